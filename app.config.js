@@ -1,0 +1,89 @@
+const path = require('node:path');
+
+const IDENTIFIER = 'app.outpaw.mobile';
+const INK = '#0B0B0B';
+
+// Absolute, because the dev entry points use this configuration from their own directories.
+function getBrandImagePath(fileName) {
+  return path.join(__dirname, 'assets/brand', fileName);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Outpaw',
+  slug: 'outpaw',
+  version: '1.0.0',
+  scheme: 'outpaw',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: getBrandImagePath('icon.png'),
+  experiments: { typedRoutes: true },
+  ios: { bundleIdentifier: IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: IDENTIFIER,
+    // Walk routes must not leave the device.
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    adaptiveIcon: {
+      foregroundImage: getBrandImagePath('adaptive-icon.png'),
+      monochromeImage: getBrandImagePath('adaptive-icon.png'),
+      backgroundColor: INK,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: getBrandImagePath('splash.png'), imageWidth: 160, backgroundColor: INK },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Outpaw uses your location to show what is near you, to check you in and to measure your walks.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Outpaw uses the photos you choose for your pets, events and profile.',
+        cameraPermission: 'Outpaw uses the camera when you take a photo of a pet, event or place.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Outpaw adds the events you choose to your calendar.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: getBrandImagePath('notification-icon.png'),
+        color: INK,
+        defaultChannel: 'events',
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
+  ],
+};
