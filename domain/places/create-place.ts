@@ -1,0 +1,16 @@
+import { getTimeZoneAt } from '../geo/time-zone';
+import type { Place, PlaceDetails } from './schemas';
+
+type NewPlace = PlaceDetails & Pick<Place, 'id' | 'externalId' | 'attribution'>;
+
+export function createPlace(newPlace: NewPlace, now: number): Place {
+  return {
+    ...newPlace,
+    timeZone: getTimeZoneAt(newPlace),
+    isRemoved: false,
+    editedFields: [],
+    starCounts: [0, 0, 0, 0, 0],
+    thumbnailUrl: null,
+    cachedAt: now,
+  };
+}

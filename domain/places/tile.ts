@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { idSchema } from '../core/schemas';
+import { type PlaceSummary, placeSummarySchema } from './schemas';
+
+/**
+ * `placeTiles/{tileId}`. Each entry is a JSON string keyed by place id: Firestore's wire format
+ * wraps every field in a typed object, which makes a map several times larger and slower to decode.
+ */
+export const placeTileSchema = z.object({
+  id: idSchema,
+  entries: z.record(z.string(), z.string()),
+});
+export type PlaceTile = z.infer<typeof placeTileSchema>;
+
+/** Leaves a margin below Firestore's document limit of 1 MiB. */
+export const MAX_TILE_BYTES = 1_000_000;
+
+const ENTRY_DEFAULTS = {
+  hours: [],
+  knownFor: [],
+  externalRating: null,
+  starCounts: [0, 0, 0, 0, 0],
+  thumbnailUrl: null,
+  attribution: '',
+} satisfies Partial<PlaceSummary>;
+
+/** Keeps the summary fields of `place`, except its id and the values that equal their default. */
+export function encodeTileEntry(place: PlaceSummary): string {
+  const defaults: Record<string, unknown> = { ...ENTRY_DEFAULTS, id: place.id };
+  const fields = Object.entries(placeSummarySchema.parse(place)).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaults[name])
+  );
+  return JSON.stringify(Object.fromEntries(fields));
+}
+
+export function decodeTileEntry(placeId: string, entry: string): PlaceSummary {
+  return placeSummarySchema.parse({ ...ENTRY_DEFAULTS, ...JSON.parse(entry), id: placeId });
+}
+
+/** Passes each invalid entry to `onError` and skips it. */
+export function decodeTile(tile: PlaceTile, onError: (error: unknown) => void): PlaceSummary[] {
+  return Object.entries(tile.entries).flatMap(([placeId, entry]) => {
+    try {
+      return [decodeTileEntry(placeId, entry)];
+    } catch (cause) {
+      onError(new Error(`Entry ${placeId} of tile ${tile.id} is invalid`, { cause }));
+      return [];
+    }
+  });
+}

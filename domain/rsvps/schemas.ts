@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from '../core/schemas';
+
+export const RSVP_STATES = ['going', 'interested'] as const;
+export type RsvpState = (typeof RSVP_STATES)[number];
+
+/** `events/{eventId}/rsvps/{userId}`. "None" is the absence of the document. */
+export const rsvpSchema = z.object({
+  eventId: idSchema,
+  userId: idSchema,
+  state: z.enum(RSVP_STATES),
+  petIds: z.array(idSchema),
+  /** Copied from the event, so that a member's RSVPs sort and page by date. */
+  eventStartAt: instantSchema,
+  eventEndAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Rsvp = z.infer<typeof rsvpSchema>;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { countSchema, idSchema, instantSchema, localDateSchema } from '../core/schemas';
+
+export const MAX_WALK_DURATION_SEC = 24 * 60 * 60;
+export const MAX_WALK_DISTANCE_M = 300_000;
+export const MAX_WALK_PET_COUNT = 20;
+
+/** `users/{userId}/walks/{walkId}`. */
+export const walkSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  petIds: z.array(idSchema).max(MAX_WALK_PET_COUNT),
+  startedAt: instantSchema,
+  durationSec: z.number().int().min(1).max(MAX_WALK_DURATION_SEC),
+  distanceM: countSchema.max(MAX_WALK_DISTANCE_M),
+  localDate: localDateSchema,
+});
+export type Walk = z.infer<typeof walkSchema>;

@@ -1,0 +1,72 @@
+import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { AppError } from '@/domain/core/errors';
+import { RATE_LIMITS, type RateLimitName } from '@/domain/core/rate-limits';
+import { instantSchema } from '@/domain/core/schemas';
+import { SECOND_MS } from '@/domain/time/durations';
+
+import type { ServerContext } from './context';
+import { createConverter } from './converter';
+import { defineJob } from './job';
+import { iteratePages } from './paging';
+
+/** `rateLimits/{name}:{subject}`: the uses inside a sliding window. */
+const counterSchema = z.object({
+  subject: z.string(),
+  usedAts: z.array(instantSchema),
+  expiresAt: instantSchema,
+});
+
+export function getRateLimits(db: Firestore): CollectionReference<z.infer<typeof counterSchema>> {
+  return db.collection('rateLimits').withConverter(createConverter(counterSchema));
+}
+
+export interface RateLimitUse {
+  name: RateLimitName;
+  /** Whose use it is: a user id, or a hash of a phone number or address. */
+  subject: string;
+  /** Overrides the count in `RATE_LIMITS`, for a limit that the operator configures. */
+  maxCount?: number;
+}
+
+/**
+ * Counts one use of each limit, or throws `limit_<name>`. It reads and then writes, so call it
+ * after the transaction's other reads, and after the early return for a repeated request.
+ */
+export async function consumeRateLimits(
+  { db, now }: ServerContext,
+  transaction: Transaction,
+  uses: RateLimitUse[]
+): Promise<void> {
+  const updates = await Promise.all(
+    uses.map(async ({ name, subject, maxCount = RATE_LIMITS[name].maxCount }) => {
+      const { windowMs } = RATE_LIMITS[name];
+      const ref = getRateLimits(db).doc(`${name}:${subject}`);
+      const counter = (await transaction.get(ref)).data();
+      const usedAts = counter?.usedAts.filter(usedAt => usedAt > now - windowMs) ?? [];
+      if (usedAts.length >= maxCount) {
+        const retryAfterSec = Math.ceil(((usedAts[0] ?? now) + windowMs - now) / SECOND_MS);
+        throw new AppError(`limit_${name}`, `${name} has reached maxCount ${maxCount}`, {
+          maxCount,
+          retryAfterSec,
+        });
+      }
+      return { ref, counter: { subject, usedAts: [...usedAts, now], expiresAt: now + windowMs } };
+    })
+  );
+  for (const { ref, counter } of updates) transaction.set(ref, counter);
+}
+
+export const deleteExpiredRateLimits = defineJob(
+  'deleteExpiredRateLimits',
+  'every 6 hours',
+  async ({ db, now }) => {
+    for await (const page of iteratePages(getRateLimits(db).where('expiresAt', '<=', now))) {
+      const batch = db.batch();
+      // The precondition keeps a counter that was used again since the query.
+      for (const { ref, updateTime } of page) batch.delete(ref, { lastUpdateTime: updateTime });
+      await batch.commit();
+    }
+  }
+);

@@ -1,0 +1,3 @@
+import type { Endpoint } from '../core/context';
+
+export const placeEndpoints: Endpoint[] = [];
