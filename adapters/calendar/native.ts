@@ -1,0 +1,5 @@
+import type { CalendarAdapter } from './types';
+
+export function createNativeCalendar(): CalendarAdapter {
+  return {};
+}

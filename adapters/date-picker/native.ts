@@ -1,0 +1,5 @@
+import type { DatePickerAdapter } from './types';
+
+export function createNativeDatePicker(): DatePickerAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImagePickerAdapter } from './types';
+
+export function createNativeImagePicker(): ImagePickerAdapter {
+  return {};
+}

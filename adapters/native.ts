@@ -1,0 +1,30 @@
+import type { FirebaseClients } from '@/services/firebase';
+
+import { systemClock } from './clock';
+import { createNativeCalendar } from './calendar/native';
+import { createNativeConnectivity } from './connectivity/native';
+import { createNativeDatePicker } from './date-picker/native';
+import { createNativeImagePicker } from './image-picker/native';
+import { nativeLinks } from './links/native';
+import { nativeLocation } from './location/native';
+import { nativeMap } from './map/native';
+import { createNativeMediaStore } from './media-store/native';
+import { createNativeNotifications } from './notifications/native';
+import { createNativeWalkTracker } from './walk-tracker/native';
+import type { Adapters } from './types';
+
+export function createNativeAdapters(firebase: FirebaseClients): Adapters {
+  return {
+    clock: systemClock,
+    calendar: createNativeCalendar(),
+    connectivity: createNativeConnectivity(),
+    datePicker: createNativeDatePicker(),
+    imagePicker: createNativeImagePicker(),
+    links: nativeLinks,
+    location: nativeLocation,
+    map: nativeMap,
+    mediaStore: createNativeMediaStore(firebase),
+    notifications: createNativeNotifications(),
+    walkTracker: createNativeWalkTracker(),
+  };
+}

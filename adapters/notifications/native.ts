@@ -1,0 +1,5 @@
+import type { NotificationsAdapter } from './types';
+
+export function createNativeNotifications(): NotificationsAdapter {
+  return {};
+}

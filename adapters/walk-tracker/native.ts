@@ -1,0 +1,5 @@
+import type { WalkTrackerAdapter } from './types';
+
+export function createNativeWalkTracker(): WalkTrackerAdapter {
+  return {};
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/ui/MessageScreen';
+import { t } from '@/lib/i18n';
+
+export default function UnknownRouteScreen(): ReactNode {
+  return <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />;
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/theme/icons';
+import { RADII, SPACE } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/use-theme';
+
+function ToastMessage({ icon, text }: { icon: IconName; text?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.toast}>
+      <Icon name={icon} size={20} tone="onAction" />
+      <AppText variant="secondaryStrong" tone="onAction" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastMessage icon="check-circle" text={text1} />,
+  error: ({ text1 }) => <ToastMessage icon="alert-circle" text={text1} />,
+};
+
+export function ToastHost(): ReactNode {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACE.sm} />;
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  toast: {
+    marginHorizontal: SPACE.edge,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderRadius: RADII.card,
+    backgroundColor: colors.action,
+    boxShadow: shadows.floating,
+  },
+  text: { flexShrink: 1 },
+}));

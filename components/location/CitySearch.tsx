@@ -1,0 +1,63 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import type { City } from '@/domain/cities/catalog';
+import { searchCities } from '@/domain/cities/search';
+import { useSearchStore } from '@/hooks/location/search-store';
+import { t } from '@/lib/i18n';
+
+interface CitySearchProps {
+  onSelect: (city: City) => void;
+  /** Shown above the recent cities while the field is empty. */
+  leadingRow?: ReactNode;
+}
+
+/** A search field above its suggestions. Put it in a full-height `Sheet`. */
+export function CitySearch({ onSelect, leadingRow }: CitySearchProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const recentCities = useSearchStore(state => state.recentCities);
+  const matches = useMemo(() => searchCities(query), [query]);
+  const hasQuery = query.trim() !== '';
+  const cities = hasQuery ? matches : recentCities;
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label={t('citySearch.label')}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => matches[0] && onSelect(matches[0])}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {!hasQuery && leadingRow}
+        {cities.map(city => (
+          <ListRow
+            key={`${city.lat},${city.lng}`}
+            icon={hasQuery ? 'map-marker-outline' : 'history'}
+            title={city.name}
+            subtitle={[city.region, city.countryName].filter(Boolean).join(', ')}
+            trailing={null}
+            onPress={() => onSelect(city)}
+          />
+        ))}
+        {cities.length === 0 && hasQuery && (
+          <EmptyState
+            illustration="world-map"
+            title={t('citySearch.emptyTitle')}
+            message={t('citySearch.emptyMessage')}
+          />
+        )}
+        {cities.length === 0 && !hasQuery && (
+          <AppText variant="secondary" tone="secondary">
+            {t('citySearch.hint')}
+          </AppText>
+        )}
+      </ScrollView>
+    </>
+  );
+}

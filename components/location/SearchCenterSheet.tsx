@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { clearSearchedCity, selectCity } from '@/hooks/location/search-store';
+import { useRequestLocation } from '@/hooks/location/use-request-location';
+import { t } from '@/lib/i18n';
+
+import { CitySearch } from './CitySearch';
+
+/** Changes the search centre that Map, Places and Guide share. */
+export function SearchCenterSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const requestLocation = useRequestLocation();
+  return (
+    <Sheet isFullHeight title={t('citySearch.title')} onClose={onClose}>
+      <CitySearch
+        onSelect={city => {
+          selectCity(city);
+          onClose();
+        }}
+        leadingRow={
+          <ListRow
+            icon="crosshairs-gps"
+            title={t('location.useMine')}
+            trailing={null}
+            onPress={() => {
+              clearSearchedCity();
+              onClose();
+              void requestLocation();
+            }}
+          />
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import type { PlaceSummary } from '@/domain/places/schemas';
+import { CATEGORY_ICONS } from '@/theme/icons';
+import { getTint } from '@/theme/themes';
+import { RADII } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+interface PlaceThumbnailProps {
+  place: Pick<PlaceSummary, 'category' | 'thumbnailUrl'>;
+  size: number;
+}
+
+export function PlaceThumbnail({
+  place: { category, thumbnailUrl },
+  size,
+}: PlaceThumbnailProps): ReactNode {
+  const color = useTheme().categories[category];
+  return (
+    <View
+      aria-hidden
+      style={[styles.tile, { width: size, height: size, backgroundColor: getTint(color) }]}
+    >
+      <Icon name={CATEGORY_ICONS[category]} size={size * 0.44} color={color} />
+      {thumbnailUrl && (
+        <Image source={thumbnailUrl} recyclingKey={thumbnailUrl} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    borderRadius: RADII.input + 2,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

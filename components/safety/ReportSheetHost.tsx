@@ -1,0 +1,3 @@
+export function ReportSheetHost(): null {
+  return null;
+}

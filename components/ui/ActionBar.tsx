@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/use-theme';
+
+/** Holds a screen's main action above the home indicator, and above the keyboard when it opens. */
+export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.md);
+  return (
+    <KeyboardStickyView offset={{ opened: paddingBottom - SPACE.md }}>
+      <View style={[styles.bar, { paddingBottom }]}>{children}</View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: {
+    gap: SPACE.sm,
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.edge,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { Tone } from '@/theme/themes';
+import { TEXT_VARIANTS, type TextVariant } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+}
+
+const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  style,
+  ...props
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  const isHeading = HEADING_VARIANTS.includes(variant);
+  return (
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      style={[TEXT_VARIANTS[variant], { color: colors[tone] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePullToRefresh } from '@/hooks/core/use-pull-to-refresh';
+import { t } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import { RADII, SIZES, SPACE } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/use-theme';
+
+import { ActionBar } from './ActionBar';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { KEYBOARD_CLEARANCE } from './ScrollBody';
+import { RowSkeletons, Skeleton } from './Skeleton';
+
+interface DetailScreenProps {
+  /** Shown in the top bar once the picture has scrolled away. */
+  title: string;
+  /** Fills the area behind the status bar and above the sheet. */
+  picture: ReactNode;
+  /** Floating `IconButton`s for the top right. */
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+const PICTURE_HEIGHT_RATIO = 0.35;
+
+/** A picture under a rounded sheet, with the main action in a bar at the bottom. */
+export function DetailScreen({
+  title,
+  picture,
+  headerActions,
+  footer,
+  onRefresh,
+  children,
+}: DetailScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
+  const collapseOffset = pictureHeight - RADII.sheet - insets.top - SIZES.button;
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  return (
+    <View style={styles.screen}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset)}
+      >
+        <View style={[styles.picture, { height: pictureHeight }]}>{picture}</View>
+        <View style={[styles.sheet, { paddingBottom: SPACE.xl + (footer ? 0 : insets.bottom) }]}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      <View
+        style={[
+          styles.topBar,
+          isCollapsed && styles.collapsedBar,
+          { paddingTop: insets.top + SPACE.sm },
+        ]}
+      >
+        <IconButton
+          variant="floating"
+          icon="chevron-left"
+          accessibilityLabel={t('common.back')}
+          onPress={goBack}
+        />
+        <View style={styles.title}>
+          {isCollapsed && (
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
+        </View>
+        {headerActions}
+      </View>
+      {footer && <ActionBar>{footer}</ActionBar>}
+    </View>
+  );
+}
+
+export function DetailSkeleton(): ReactNode {
+  return (
+    <DetailScreen title="" picture={<View style={StyleSheet.absoluteFill} />}>
+      <Skeleton width="75%" height={30} />
+      <RowSkeletons count={3} pictureSize={SIZES.touchTarget} />
+      <Skeleton height={120} radius={RADII.card} />
+    </DetailScreen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  picture: { overflow: 'hidden', backgroundColor: colors.fill },
+  sheet: {
+    marginTop: -RADII.sheet,
+    padding: SPACE.edge,
+    gap: SPACE.edge,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  topBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  collapsedBar: {
+    backgroundColor: colors.background,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  title: { flex: 1, paddingHorizontal: SPACE.xs, pointerEvents: 'none' },
+}));

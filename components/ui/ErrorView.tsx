@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { hasErrorReason } from '@/domain/core/errors';
+import { getErrorMessage } from '@/lib/error-message';
+import { t } from '@/lib/i18n';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorViewProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
+  return (
+    <EmptyState
+      icon={hasErrorReason(error, 'offline') ? 'wifi-off' : 'cloud-alert-outline'}
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error)}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { t } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+
+import { EmptyState } from './EmptyState';
+import { ErrorView } from './ErrorView';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
+
+/** For a route whose subject is missing, removed or not visible to this member. */
+export function NotFoundScreen({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <Screen>
+      <ScrollBody>
+        <EmptyState
+          illustration="paw-prints"
+          title={title}
+          message={message}
+          action={{ label: t('common.goBack'), onPress: goBack }}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function ErrorScreen(props: ComponentProps<typeof ErrorView>): ReactNode {
+  return (
+    <Screen>
+      <ScrollBody>
+        <ErrorView {...props} />
+      </ScrollBody>
+    </Screen>
+  );
+}

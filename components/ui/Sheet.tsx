@@ -1,0 +1,106 @@
+import { Portal } from '@gorhom/portal';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackHandler } from '@/hooks/core/use-back-handler';
+import { t } from '@/lib/i18n';
+import { FIXED_COLORS } from '@/theme/themes';
+import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/use-theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Takes the whole height and leaves scrolling to its child, for a search with results. */
+  isFullHeight?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * A modal panel from the bottom edge; render it while it is open. Unlike a native modal it lets
+ * toasts and a second sheet show above it. Its children render at the root, so keep the state of a
+ * text input in a child component, or the cursor lags a render behind.
+ */
+export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useBackHandler(true, onClose);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View entering={FadeIn.duration(MOTION_MS.fast)} style={styles.scrim}>
+          <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { paddingTop: insets.top + SPACE.md }]}
+        >
+          <Animated.View
+            entering={FadeInDown.duration(MOTION_MS.normal)}
+            style={[
+              styles.panel,
+              isFullHeight && styles.fullHeight,
+              { paddingBottom: Math.max(insets.bottom, SPACE.lg) },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+            </View>
+            {isFullHeight ? (
+              <View style={[styles.content, styles.fullHeight]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: FIXED_COLORS.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+    paddingLeft: SPACE.edge,
+    paddingRight: SPACE.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.edge },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.edge, paddingHorizontal: SPACE.edge },
+}));

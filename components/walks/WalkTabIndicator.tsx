@@ -1,0 +1,3 @@
+export function WalkTabIndicator(): null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import { registerNotificationTask } from '../notifications/notification-task';
+import { registerWalkTask } from '../walks/walk-task';
+import type { AppDependencies } from './use-dependencies';
+
+/** An entry point calls this at module scope, since the system can start the app without a screen. */
+export function registerBackgroundTasks(dependencies: AppDependencies): void {
+  registerNotificationTask(dependencies);
+  registerWalkTask(dependencies);
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { t } from '@/lib/i18n';
+
+import { confirmAction } from './confirmation-store';
+
+/**
+ * Asks before a screen with unsaved changes closes by a button, a swipe or Android back.
+ * Returns a function to call after saving, before navigating away.
+ */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const canLeave =
+      isSavedRef.current ||
+      (await confirmAction({
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return function markSaved() {
+    isSavedRef.current = true;
+  };
+}

@@ -1,0 +1,17 @@
+import { type Coordinates, getDistanceM } from '@/domain/geo/coordinates';
+import { formatDistance } from '@/lib/format/distance';
+
+import { useFormatContext } from '../core/use-format-context';
+import { useDevicePosition } from './position-store';
+
+/** Past this the member is browsing another city, where their own distance says nothing. */
+const MAX_LABELED_DISTANCE_M = 100_000;
+
+/** The distance to `target` from `origin`, which is the device by default. */
+export function useDistanceLabel(target: Coordinates, origin?: Coordinates): string | null {
+  const context = useFormatContext();
+  const position = useDevicePosition();
+  if (origin) return formatDistance(getDistanceM(origin, target), context);
+  const distanceM = position ? getDistanceM(position, target) : Infinity;
+  return distanceM <= MAX_LABELED_DISTANCE_M ? formatDistance(distanceM, context) : null;
+}

@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+
+import type { PlaceSummary } from '@/domain/places/schemas';
+import { assertOnline } from '@/lib/query-client';
+
+import { useFirebase } from '../core/use-dependencies';
+import { useNow } from '../core/use-format-context';
+import { expireTiles, getExpiredTileIds, loadTiles, useTileStore } from './tile-store';
+
+export interface PlaceTiles {
+  /** The places of the requested tiles, as far as they are cached. */
+  places: PlaceSummary[];
+  /** Some tile has never been read, and no request has failed. */
+  isPending: boolean;
+  /** With places, it means that they may be out of date. */
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+/** Reads `tileIds` while the screen has focus. Memoize the array. */
+export function usePlaceTiles(tileIds: string[]): PlaceTiles {
+  const firebase = useFirebase();
+  const now = useNow();
+  const tiles = useTileStore(state => state.tiles);
+  const expiredIds = getExpiredTileIds(tiles, tileIds, now);
+
+  const query = useQuery({
+    queryKey: ['placeTiles', expiredIds.join()],
+    queryFn: async () => {
+      assertOnline();
+      await loadTiles(firebase, expiredIds, now);
+      return null;
+    },
+    enabled: useIsFocused() && expiredIds.length > 0,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isPublic: true },
+  });
+
+  return {
+    places: useMemo(() => tileIds.flatMap(id => tiles.get(id)?.places ?? []), [tileIds, tiles]),
+    isPending: !query.error && tileIds.some(tileId => !tiles.has(tileId)),
+    error: query.error,
+    refetch: async () => (query.error ? query.refetch() : expireTiles(tileIds)),
+  };
+}

@@ -1,0 +1,50 @@
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useOwnProfile } from '../members/use-member';
+import { setSignInPrompt } from './sign-in-prompt-store';
+import { useUserId } from './session-store';
+
+/** True when signed in, unless the profile is known to be missing because onboarding is open. */
+export function useIsMember(): boolean {
+  const userId = useUserId();
+  const profile = useOwnProfile().data;
+  return userId !== null && profile !== null;
+}
+
+/** `prompt` is the sign-in screen's sentence, such as "Sign in to join Canal loop." */
+export function openSignIn(prompt: string): void {
+  setSignInPrompt(prompt);
+  router.push('/auth');
+}
+
+/**
+ * Wraps an action that needs a member. For a guest it opens sign-in, and runs the action when the
+ * screen regains focus with a member. Call it in a screen's tree, not inside a `Sheet`.
+ */
+export function useMemberAction<Args extends unknown[]>(
+  prompt: string,
+  action: (...args: Args) => unknown
+): (...args: Args) => void {
+  const isMember = useIsMember();
+  const isFocused = useIsFocused();
+  const pendingArgsRef = useRef<Args | null>(null);
+
+  const resumeAction = useEffectEvent(() => {
+    const args = pendingArgsRef.current;
+    pendingArgsRef.current = null;
+    if (args && isMember) action(...args);
+  });
+  useEffect(() => {
+    if (isFocused) resumeAction();
+  }, [isFocused]);
+
+  return function runAsMember(...args) {
+    if (isMember) {
+      action(...args);
+      return;
+    }
+    pendingArgsRef.current = args;
+    openSignIn(prompt);
+  };
+}

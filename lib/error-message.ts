@@ -1,0 +1,9 @@
+import { AppError } from '@/domain/core/errors';
+
+import { t } from './i18n';
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof AppError
+    ? t(`errors.${error.reason}`, error.params)
+    : t('errors.unknown');
+}

@@ -1,0 +1,5 @@
+import { t } from './i18n';
+
+it.each(['{{end}}', '%{end}', '$&'])('keeps the parameter value %s as text', start => {
+  expect(t('time.range', { start, end: '9am' })).toBe(`${start} to 9am`);
+});

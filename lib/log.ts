@@ -1,0 +1,3 @@
+export function logError(message: string, cause: unknown): void {
+  console.warn(message, cause);
+}

@@ -1,0 +1,33 @@
+import { onIdTokenChanged } from 'firebase/auth';
+
+import { type Role, roleSchema } from '@/domain/members/schemas';
+import { logError } from '@/lib/log';
+
+import type { Unsubscribe } from './document-source';
+import type { FirebaseClients } from './firebase';
+
+interface SessionListener {
+  onUserChange: (userId: string | null) => void;
+  /** Follows `onUserChange` once the token is read, which needs a connection after an hour. */
+  onRoleChange: (role: Role) => void;
+}
+
+export function subscribeToSession(
+  { auth }: FirebaseClients,
+  { onUserChange, onRoleChange }: SessionListener
+): Unsubscribe {
+  return onIdTokenChanged(auth, user => {
+    onUserChange(user?.uid ?? null);
+    user
+      ?.getIdTokenResult()
+      .then(({ claims }) => {
+        if (auth.currentUser === user) onRoleChange(roleSchema.catch('member').parse(claims.role));
+      })
+      .catch(error => logError(`Reading the role claim of user ${user.uid} failed`, error));
+  });
+}
+
+/** A changed claim reaches the device only with a new token. */
+export async function refreshIdToken({ auth }: FirebaseClients): Promise<void> {
+  await auth.currentUser?.getIdToken(true);
+}
