@@ -1,0 +1,5 @@
+import type { ImagePickerAdapter } from '@/adapters/image-picker/types';
+
+export function createBrowserImagePicker(): ImagePickerAdapter {
+  return {};
+}

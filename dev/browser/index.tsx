@@ -1,0 +1,82 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import type { ReactNode } from 'react';
+
+import type { LocationPermission } from '@/adapters/location/types';
+import { createNativeMediaStore } from '@/adapters/media-store/native';
+import { AppRoot } from '@/components/app/AppRoot';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
+import { showToast } from '@/lib/toast';
+
+import { DEMO_POSITIONS } from '../demo-positions';
+import { connectToEmulators, DEV_CONFIG, getEmulatorOptions } from '../emulator-clients';
+import { createFakeAdapters } from '../fakes/adapters';
+import { createFakeLinks } from '../fakes/links';
+import { DevMenu } from '../menu/DevMenu';
+import type { DeviceControls } from '../menu/DevMenuContent';
+import { syncClockWithServer } from '../menu/sync-clock';
+import { getCurrentStack } from '../stack';
+import { getTestEmail, TEST_PASSWORD } from '../test-logins';
+import { createBrowserDatePicker } from './date-picker';
+import { createBrowserImagePicker } from './image-picker';
+import { browserMap } from './map';
+
+declare global {
+  /** Set by a browser test before the app starts. It also hides the dev menu. */
+  var deviceSetup: { position?: Coordinates | null; permission?: LocationPermission } | undefined;
+}
+
+const stack = getCurrentStack();
+const app = initializeApp(getEmulatorOptions(stack));
+const auth = initializeAuth(app, { persistence: browserLocalPersistence });
+const firebase = connectToEmulators(
+  { auth, db: getFirestore(app), functions: getFunctions(app) },
+  stack
+);
+
+const adapters = {
+  ...createFakeAdapters(),
+  map: browserMap,
+  links: createFakeLinks(request => showToast(`A phone would open ${request}`)),
+  datePicker: createBrowserDatePicker(),
+  imagePicker: createBrowserImagePicker(),
+  mediaStore: createNativeMediaStore(firebase),
+};
+const { position = DEMO_POSITIONS['Lincoln Park'], permission = 'granted' } =
+  globalThis.deviceSetup ?? {};
+adapters.location.setPosition(position);
+adapters.location.setPermission(permission);
+syncClockWithServer(firebase, adapters.clock);
+
+const controls: DeviceControls = {
+  setIsOnline: adapters.connectivity.setIsOnline,
+  setClockOffset: adapters.clock.setOffset,
+  setPosition: adapters.location.setPosition,
+};
+const dependencies = { firebase, config: DEV_CONFIG, adapters };
+registerBackgroundTasks(dependencies);
+
+// Browser tests drive the device through this.
+Object.assign(globalThis, {
+  device: {
+    adapters,
+    router,
+    async signIn(userId: string) {
+      await signInWithEmailAndPassword(auth, getTestEmail(userId), TEST_PASSWORD);
+    },
+  },
+});
+
+function App(): ReactNode {
+  const overlay = globalThis.deviceSetup ? null : <DevMenu controls={controls} />;
+  return <AppRoot dependencies={dependencies} overlay={overlay} />;
+}
+
+registerRootComponent(App);

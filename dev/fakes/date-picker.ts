@@ -1,0 +1,7 @@
+import type { DatePickerAdapter } from '@/adapters/date-picker/types';
+
+export type FakeDatePicker = DatePickerAdapter;
+
+export function createFakeDatePicker(): FakeDatePicker {
+  return {};
+}

@@ -1,0 +1,31 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { RATE_LIMITS } from '@/domain/core/rate-limits';
+import type { ServerContext } from '@/functions/src/core/context';
+
+import { createFakePushSender, createFakeSmsSender } from './fakes/senders';
+import { getFunctionUrl, getStackEnvironment, type Stack } from './stack';
+
+/** A server context on the emulators of `stack`, with the fake senders. */
+export function createDevContext(
+  stack: Stack,
+  log: (line: string) => void = () => {}
+): ServerContext {
+  Object.assign(process.env, getStackEnvironment(stack));
+  const { projectId } = stack;
+  const app =
+    getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
+  const db = getFirestore(app);
+  return {
+    db,
+    auth: getAuth(app),
+    now: Date.now(),
+    mediaBaseUrl: getFunctionUrl(stack, 'serveMedia'),
+    phoneCodeSecret: 'dev-secret',
+    smsDailyLimit: RATE_LIMITS.sms_total.maxCount,
+    smsSender: createFakeSmsSender(db, log),
+    pushSender: createFakePushSender(db),
+  };
+}

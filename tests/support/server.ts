@@ -1,0 +1,34 @@
+// Calls handlers in this process, on a project of its own that is emptied before each test.
+import { registerProject } from '@/dev/commands/check-indexes';
+import { createDevContext } from '@/dev/server-context';
+import { getOrigin, getStack } from '@/dev/stack';
+
+const testStack = getStack('test');
+export const stack = { ...testStack, projectId: `demo-worker-${process.pid}` };
+registerProject(testStack, stack.projectId);
+
+/** Pass it to jobs and to the functions in `dev/inserts`. `now` is set before each test. */
+export const server = createDevContext(stack);
+
+/** Calls `callable` as `member`, or as a guest for null. `overrides` replaces parts of the context. */
+export function callAs(member, callable, input, overrides = {}) {
+  const identity = {
+    userId: member?.id ?? null,
+    isModerator: member?.role === 'moderator',
+    address: '127.0.0.1',
+  };
+  return callable.handleRequest({ ...server, ...overrides }, identity, input);
+}
+
+beforeEach(async () => {
+  const projectPath = `emulator/v1/projects/${stack.projectId}`;
+  await Promise.all([
+    fetch(`${getOrigin(stack, 'firestore')}/${projectPath}/databases/(default)/documents`, {
+      method: 'DELETE',
+    }),
+    fetch(`${getOrigin(stack, 'auth')}/${projectPath}/accounts`, { method: 'DELETE' }),
+  ]);
+  server.now = Date.now();
+});
+
+afterAll(() => server.db.terminate());
