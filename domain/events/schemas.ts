@@ -20,11 +20,8 @@ export const attendeePreviewSchema = z.object({
 });
 export type AttendeePreview = z.infer<typeof attendeePreviewSchema>;
 
-/** `events/{eventId}`. Named `PetEvent` because `Event` is a global type. */
-export const eventSchema = coordinatesSchema.extend({
-  id: idSchema,
-  /** Null after the host deleted their account. */
-  hostId: idSchema.nullable(),
+/** The fields that a moderator screens. */
+export const eventContentSchema = coordinatesSchema.extend({
   title: z.string(),
   type: z.enum(EVENT_TYPES),
   description: z.string(),
@@ -37,7 +34,24 @@ export const eventSchema = coordinatesSchema.extend({
   startAt: instantSchema,
   endAt: instantSchema,
   capacity: z.number().int().positive().nullable(),
+});
+export type EventContent = z.infer<typeof eventContentSchema>;
+
+/** A change that members must be told about, and the revision at which it happened. */
+export const eventNoticeSchema = z.object({
+  kind: z.enum(['approved', 'rejected', 'rescheduled', 'capacity_raised', 'cancelled', 'removed']),
+  revision: z.number().int().positive(),
+});
+export type EventNotice = z.infer<typeof eventNoticeSchema>;
+
+/** `events/{eventId}`. Named `PetEvent` because `Event` is a global type. */
+export const eventSchema = eventContentSchema.extend({
+  id: idSchema,
+  /** Null after the host deleted their account. */
+  hostId: idSchema.nullable(),
   seriesId: idSchema.nullable(),
+  /** How many weekly dates were submitted together; 1 outside a series. */
+  occurrenceCount: z.number().int().positive().default(1),
   coverPhotoId: idSchema.nullable(),
   /** Copied from the cover photo while that is approved and not hidden. */
   coverUrl: z.string().nullable(),
@@ -47,6 +61,16 @@ export const eventSchema = coordinatesSchema.extend({
   wasLiveWhenCancelled: z.boolean(),
   /** Increases with each edit by the host. */
   revision: z.number().int().positive(),
+  /** True while it is pending, or live with an edit that no moderator has seen. */
+  isAwaitingReview: z.boolean().default(false),
+  /** Shared by the occurrences that one decision covers. An edit or a decision clears it. */
+  reviewGroupId: idSchema.nullable().default(null),
+  /** The last approved content, kept while a later edit is not approved. */
+  approvedContent: eventContentSchema.nullable().default(null),
+  /** Kept through a resubmission, until the event is approved. */
+  rejectionReason: z.string().nullable().default(null),
+  /** Written with the change and removed after the fan-out, so an interrupted one can resume. */
+  unsentNotices: z.array(eventNoticeSchema).default([]),
   isHidden: z.boolean(),
   goingCount: countSchema,
   interestedCount: countSchema,

@@ -1,5 +1,0 @@
-import type { DatePickerAdapter } from './types';
-
-export function createNativeDatePicker(): DatePickerAdapter {
-  return {};
-}

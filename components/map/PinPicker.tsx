@@ -1,0 +1,140 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapHandle } from '@/adapters/map/types';
+import { CitySearch } from '@/components/location/CitySearch';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { getRegionAround } from '@/domain/geo/bounds';
+import { type Coordinates, wrapLongitude } from '@/domain/geo/coordinates';
+import { useBackHandler } from '@/hooks/core/use-back-handler';
+import { useAdapters } from '@/hooks/core/use-dependencies';
+import { useDevicePosition } from '@/hooks/location/position-store';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+import { CenterPin } from './CenterPin';
+import { PositionDot } from './PinDisc';
+
+interface PinPickerProps {
+  /** Null opens the city search first. */
+  initialPosition: Coordinates | null;
+  /** The parent stops rendering the picker after either callback. */
+  onConfirm: (position: Coordinates) => void;
+  onClose: () => void;
+}
+
+const STREET_RADIUS_M = 500;
+const CITY_RADIUS_M = 3000;
+
+function PinPickerContent({ initialPosition, onConfirm, onClose }: PinPickerProps): ReactNode {
+  const { map } = useAdapters();
+  const devicePosition = useDevicePosition();
+  const mapRef = useRef<MapHandle>(null);
+  const [initialRegion, setInitialRegion] = useState(
+    initialPosition && getRegionAround(initialPosition, STREET_RADIUS_M)
+  );
+  const [position, setPosition] = useState(initialPosition);
+  const [isSearchOpen, setIsSearchOpen] = useState(initialPosition === null);
+
+  function moveMap({ lat, lng }: Coordinates, radiusM: number): void {
+    const region = getRegionAround({ lat, lng }, radiusM);
+    setPosition({ lat, lng });
+    if (initialRegion) mapRef.current?.animateToRegion(region);
+    else setInitialRegion(region);
+  }
+
+  return (
+    <Screen
+      isDismissible
+      title={t('pinPicker.title')}
+      onBack={onClose}
+      headerAction={
+        <IconButton
+          icon="magnify"
+          accessibilityLabel={t('pinPicker.searchCity')}
+          onPress={() => setIsSearchOpen(true)}
+        />
+      }
+      footer={
+        <>
+          <AppText variant="caption" tone="secondary" style={styles.hint}>
+            {t('pinPicker.hint')}
+          </AppText>
+          <Button
+            label={t('pinPicker.confirm')}
+            isDisabled={!position}
+            onPress={() => position && onConfirm(position)}
+          />
+        </>
+      }
+    >
+      {initialRegion && (
+        <>
+          <map.View
+            ref={mapRef}
+            initialRegion={initialRegion}
+            onRegionChange={({ lat, lng }) => setPosition({ lat, lng: wrapLongitude(lng) })}
+          >
+            {devicePosition && (
+              <map.Marker position={devicePosition}>
+                <PositionDot />
+              </map.Marker>
+            )}
+          </map.View>
+          <CenterPin />
+        </>
+      )}
+      {devicePosition && (
+        <IconButton
+          icon="crosshairs-gps"
+          variant="floating"
+          accessibilityLabel={t('pinPicker.locate')}
+          onPress={() => moveMap(devicePosition, STREET_RADIUS_M)}
+          style={styles.locate}
+        />
+      )}
+      {isSearchOpen && (
+        <Sheet
+          isFullHeight
+          title={t('citySearch.title')}
+          onClose={position ? () => setIsSearchOpen(false) : onClose}
+        >
+          <CitySearch
+            onSelect={city => {
+              moveMap(city, CITY_RADIUS_M);
+              setIsSearchOpen(false);
+            }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+/** A full-screen map that moves under a fixed pin. Render it while it is open. */
+export function PinPicker(props: PinPickerProps): ReactNode {
+  useBackHandler(true, props.onClose);
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={t('pinPicker.title')}
+        onAccessibilityEscape={props.onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <PinPickerContent {...props} />
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
+  locate: { position: 'absolute', right: SPACE.edge, bottom: SPACE.xxl },
+});
