@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { createTextSchema, idSchema, instantSchema } from '../core/schemas';
+import { placeChangesSchema } from './draft';
+
+export const MAX_SUGGESTION_NOTE_LENGTH = 500;
+
+export const suggestionNoteSchema = createTextSchema(0, MAX_SUGGESTION_NOTE_LENGTH);
+
+/** `placeSuggestions/{suggestionId}`. */
+export const placeSuggestionSchema = z.object({
+  id: idSchema,
+  authorId: idSchema,
+  /** The place to correct; null for a new place. */
+  placeId: idSchema.nullable(),
+  placeName: z.string(),
+  /** Every field for a new place; the changed fields for a correction. */
+  changes: placeChangesSchema,
+  note: z.string(),
+  status: z.enum(['pending', 'approved', 'rejected']),
+  createdAt: instantSchema,
+});
+export type PlaceSuggestion = z.infer<typeof placeSuggestionSchema>;

@@ -1,0 +1,80 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { AppError } from '@/domain/core/errors';
+import { toValidationError } from '@/domain/core/validation';
+import { approveSuggestionContract, rejectSuggestionContract } from '@/domain/places/contracts';
+import { placeDraftSchema } from '@/domain/places/draft';
+import type { PlaceSuggestion } from '@/domain/places/suggestion';
+
+import { type CallContext, defineCallable } from '../core/callable';
+import { getPlaces } from '../core/collections';
+import { logModeration } from '../core/moderation-log';
+import { writeNewPlace, writePlaceEdit } from './catalog';
+import { getPlaceSuggestions } from './collections';
+import { readListedPlace } from './read-place';
+
+async function readPendingSuggestion(
+  db: Firestore,
+  transaction: Transaction,
+  suggestionId: string
+): Promise<PlaceSuggestion> {
+  const suggestion = (await transaction.get(getPlaceSuggestions(db).doc(suggestionId))).data();
+  if (!suggestion) throw new AppError('not_found', `Suggestion ${suggestionId} does not exist`);
+  if (suggestion.status !== 'pending') {
+    throw new AppError('already_decided', `Suggestion ${suggestionId} is ${suggestion.status}`);
+  }
+  return suggestion;
+}
+
+function writeDecision(
+  context: CallContext<'moderator'>,
+  transaction: Transaction,
+  suggestion: PlaceSuggestion,
+  action: 'approve' | 'reject'
+): void {
+  const status = action === 'approve' ? 'approved' : 'rejected';
+  transaction.update(getPlaceSuggestions(context.db).doc(suggestion.id), { status });
+  logModeration(context, transaction, {
+    action,
+    targetType: 'suggestion',
+    targetId: suggestion.id,
+    targetOwnerId: suggestion.authorId,
+    summary: suggestion.placeName,
+  });
+}
+
+export const approveSuggestion = defineCallable(
+  approveSuggestionContract,
+  { access: 'moderator' },
+  async (context, { suggestionId, changes }) => {
+    const { db } = context;
+    await db.runTransaction(async transaction => {
+      const suggestion = await readPendingSuggestion(db, transaction, suggestionId);
+      if (suggestion.placeId === null) {
+        const draft = placeDraftSchema.safeParse(changes);
+        if (!draft.success) {
+          throw toValidationError(draft.error, `changes for ${suggestionId} lack required fields`);
+        }
+        // A member chose `suggestionId`, so as a place id it could overwrite an existing place.
+        await writeNewPlace(context, transaction, getPlaces(db).doc().id, draft.data);
+      } else {
+        const place = await readListedPlace(db, transaction, suggestion.placeId);
+        await writePlaceEdit(context, transaction, place, changes);
+      }
+      writeDecision(context, transaction, suggestion, 'approve');
+    });
+    return {};
+  }
+);
+
+export const rejectSuggestion = defineCallable(
+  rejectSuggestionContract,
+  { access: 'moderator' },
+  async (context, { suggestionId }) => {
+    await context.db.runTransaction(async transaction => {
+      const suggestion = await readPendingSuggestion(context.db, transaction, suggestionId);
+      writeDecision(context, transaction, suggestion, 'reject');
+    });
+    return {};
+  }
+);
