@@ -1,5 +1,6 @@
 import { collection, where } from 'firebase/firestore';
 
+import { type Comment, commentSchema } from '@/domain/comments/schemas';
 import {
   decideReportCaseContract,
   restoreMemberContract,
@@ -12,6 +13,8 @@ import {
   type ReportDecision,
 } from '@/domain/moderation/report-cases';
 import { type Suspension, suspensionSchema } from '@/domain/moderation/suspensions';
+import { type Photo, photoSchema } from '@/domain/photos/schemas';
+import { type Review, reviewSchema } from '@/domain/reviews/schemas';
 import { type Report, reportSchema } from '@/domain/safety/reports';
 
 import { createDocumentSource, type DocumentSource } from './document-source';
@@ -44,6 +47,29 @@ export function getCaseReportsSource(
     schema: reportSchema,
     pageSize: CASE_REPORTS_PAGE_SIZE,
   });
+}
+
+export function getReportedCommentSource(
+  firebase: FirebaseClients,
+  eventId: string,
+  commentId: string
+): DocumentSource<Comment> {
+  return createDocumentSource(firebase, ['events', eventId, 'comments', commentId], commentSchema);
+}
+
+export function getReportedReviewSource(
+  firebase: FirebaseClients,
+  placeId: string,
+  authorId: string
+): DocumentSource<Review> {
+  return createDocumentSource(firebase, ['places', placeId, 'reviews', authorId], reviewSchema);
+}
+
+export function getReportedPhotoSource(
+  firebase: FirebaseClients,
+  photoId: string
+): DocumentSource<Photo> {
+  return createDocumentSource(firebase, ['photos', photoId], photoSchema);
 }
 
 export function getModerationLogSource({ db }: FirebaseClients): ListSource<ModerationLogEntry> {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { countSchema, idSchema, instantSchema } from '../core/schemas';
-import { reportStatusSchema, reportTargetSchema } from '../safety/reports';
+import type { PetEvent } from '../events/schemas';
+import { HIDING_REPORTER_COUNT, reportStatusSchema, reportTargetSchema } from '../safety/reports';
 
 /** `reportCases/{caseId}`: all reports on one target, and one card of the Reports queue. */
 export const reportCaseSchema = z.object({
@@ -23,3 +24,13 @@ export type ReportCase = z.infer<typeof reportCaseSchema>;
 
 export const REPORT_DECISIONS = ['dismiss', 'remove'] as const;
 export type ReportDecision = (typeof REPORT_DECISIONS)[number];
+
+export function isHiddenByReports({
+  newReporterCount,
+}: Pick<ReportCase, 'newReporterCount'>): boolean {
+  return newReporterCount >= HIDING_REPORTER_COUNT;
+}
+
+export function getEventExcerpt({ title, description }: PetEvent): string {
+  return `${title}\n${description}`.trim();
+}

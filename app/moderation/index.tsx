@@ -1,0 +1,32 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { MODERATION_TABS, ModerationTabs } from '@/components/moderation/ModerationTabs';
+import { MenuButton } from '@/components/ui/MenuButton';
+import type { MenuItem } from '@/components/ui/MenuSheet';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
+
+export default function ModerationScreen(): ReactNode {
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = MODERATION_TABS.find(name => name === params.tab) ?? 'events';
+  const title = t('moderation.title');
+  const menuItems: MenuItem[] = [
+    {
+      title: t('moderationLog.title'),
+      icon: 'history',
+      onPress: () => router.push('/moderation/log'),
+    },
+    {
+      title: t('suspension.listTitle'),
+      icon: 'account-lock-outline',
+      onPress: () => router.push('/moderation/suspended'),
+    },
+  ];
+
+  return (
+    <Screen title={title} headerAction={<MenuButton title={title} items={menuItems} />}>
+      <ModerationTabs tab={tab} onChange={name => router.setParams({ tab: name })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { SuspensionRow } from '@/components/moderation/SuspensionRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { useSuspensions } from '@/hooks/moderation/use-suspensions';
+import { t } from '@/lib/i18n';
+
+export default function SuspendedMembersScreen(): ReactNode {
+  return (
+    <Screen title={t('suspension.listTitle')}>
+      <PagedList
+        list={useSuspensions()}
+        getKey={suspension => suspension.id}
+        renderItem={suspension => <SuspensionRow key={suspension.id} suspension={suspension} />}
+        emptyState={
+          <EmptyState
+            icon="account-check-outline"
+            title={t('suspension.emptyTitle')}
+            message={t('suspension.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { REASON_ICONS } from '@/components/safety/reason-icons';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { ReportCase } from '@/domain/moderation/report-cases';
+import type { Report } from '@/domain/safety/reports';
+import { useMemberName } from '@/hooks/safety/use-member-name';
+import { useCaseReports } from '@/hooks/moderation/use-report-queue';
+import { getErrorMessage } from '@/lib/error-message';
+import { joinFacts } from '@/lib/format/text';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+function ReportLine({ report }: { report: Report }): ReactNode {
+  const reporterName = useMemberName(report.reporterId);
+  return (
+    <View style={styles.line}>
+      <Icon name={REASON_ICONS[report.reason]} size={20} tone="secondary" />
+      <View style={styles.text}>
+        <AppText variant="secondaryStrong">
+          {joinFacts(t(`report.reasons.${report.reason}`), reporterName)}
+        </AppText>
+        {report.note !== '' && (
+          <AppText variant="secondary" tone="secondary">
+            {report.note}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function CaseReports({ reportCase }: { reportCase: ReportCase }): ReactNode {
+  const { items, isPending, error, fetchNextPage, isFetchingNextPage } = useCaseReports(reportCase);
+  if (isPending) return <Skeleton width="60%" height={20} />;
+  return (
+    <View style={styles.list}>
+      {items.map(report => (
+        <ReportLine key={report.id} report={report} />
+      ))}
+      {error && (
+        <AppText variant="caption" tone="negative">
+          {getErrorMessage(error)}
+        </AppText>
+      )}
+      {items.length > 0 && items.length < reportCase.openReportCount && (
+        <Button
+          variant="link"
+          label={t('common.showMore')}
+          isBusy={isFetchingNextPage}
+          onPress={fetchNextPage}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.sm },
+  line: { flexDirection: 'row', gap: SPACE.sm },
+  text: { flex: 1 },
+});

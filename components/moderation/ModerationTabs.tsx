@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useReportQueueCount } from '@/hooks/moderation/use-report-queue';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+import { ReportQueue } from './ReportQueue';
+
+export const MODERATION_TABS = ['events', 'photos', 'reports', 'places'] as const;
+export type ModerationTab = (typeof MODERATION_TABS)[number];
+
+interface ModerationTabsProps {
+  tab: ModerationTab;
+  onChange: (tab: ModerationTab) => void;
+}
+
+function formatTabLabel(tab: ModerationTab, size: string | null): string {
+  const label = t(`moderation.tabs.${tab}`);
+  return size === null || size === '0' ? label : t('moderation.tabWithCount', { label, size });
+}
+
+export function ModerationTabs({ tab, onChange }: ModerationTabsProps): ReactNode {
+  const counts: Record<ModerationTab, string | null> = {
+    events: null,
+    photos: null,
+    reports: useReportQueueCount(),
+    places: null,
+  };
+  const options = MODERATION_TABS.map(value => ({
+    value,
+    label: formatTabLabel(value, counts[value]),
+  }));
+
+  return (
+    <>
+      <View style={styles.tabs}>
+        <SegmentedControl options={options} value={tab} onChange={onChange} />
+      </View>
+      {tab === 'reports' && <ReportQueue />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SPACE.edge, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipRow';
+import { Divider } from '@/components/ui/Divider';
+import { Tag } from '@/components/ui/Tag';
+import { isHiddenByReports, type ReportCase } from '@/domain/moderation/report-cases';
+import { useNow } from '@/hooks/core/use-format-context';
+import { useReportDecision } from '@/hooks/moderation/use-report-queue';
+import { joinFacts } from '@/lib/format/text';
+import { formatTimeAgo } from '@/lib/format/time';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+import { CaseReports } from './CaseReports';
+import { ReportedContent } from './ReportedContent';
+import { ReportedOwnerRow } from './ReportedOwnerRow';
+
+export function ReportCard({ reportCase }: { reportCase: ReportCase }): ReactNode {
+  const { target, ownerId, openReportCount, openedAt } = reportCase;
+  const { dismiss, remove, pendingDecision } = useReportDecision(reportCase);
+  const age = formatTimeAgo(openedAt, useNow());
+
+  return (
+    <Card testID={`report-case-${target.id}`} style={styles.card}>
+      <ChipGroup>
+        {isHiddenByReports(reportCase) && (
+          <Tag tone="negative" icon="eye-off-outline" label={t('reportQueue.hidden')} />
+        )}
+        <Tag tone="caution" label={t('reportQueue.reportCount', { count: openReportCount })} />
+        <Tag label={joinFacts(t(`moderation.targetTypes.${target.type}`), age)} />
+      </ChipGroup>
+      <View style={styles.content}>
+        {ownerId !== null && <ReportedOwnerRow userId={ownerId} />}
+        <ReportedContent reportCase={reportCase} />
+      </View>
+      <Divider />
+      <CaseReports reportCase={reportCase} />
+      <View style={styles.actions}>
+        <Button
+          variant="outline"
+          label={t('reportQueue.dismiss')}
+          isBusy={pendingDecision === 'dismiss'}
+          onPress={dismiss}
+          style={styles.action}
+        />
+        <Button
+          label={t('reportQueue.remove')}
+          isBusy={pendingDecision === 'remove'}
+          onPress={remove}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md, padding: SPACE.lg, marginBottom: SPACE.lg },
+  content: { gap: SPACE.xs },
+  actions: { flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.xs },
+  action: { flex: 1 },
+});

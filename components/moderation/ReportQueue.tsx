@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { useReportQueue } from '@/hooks/moderation/use-report-queue';
+import { t } from '@/lib/i18n';
+
+import { ReportCard } from './ReportCard';
+
+export function ReportQueue(): ReactNode {
+  return (
+    <PagedList
+      list={useReportQueue()}
+      getKey={reportCase => reportCase.id}
+      // The key keeps a recycled cell from carrying a decision in progress to another case.
+      renderItem={reportCase => <ReportCard key={reportCase.id} reportCase={reportCase} />}
+      emptyState={
+        <EmptyState
+          icon="shield-check-outline"
+          title={t('reportQueue.emptyTitle')}
+          message={t('reportQueue.emptyMessage')}
+        />
+      }
+    />
+  );
+}

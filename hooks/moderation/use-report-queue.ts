@@ -1,0 +1,63 @@
+import type { ReportCase, ReportDecision } from '@/domain/moderation/report-cases';
+import type { Report } from '@/domain/safety/reports';
+import { t } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
+import {
+  decideReportCase,
+  getCaseReportsSource,
+  getReportQueueSource,
+} from '@/services/moderation';
+
+import { confirmAction } from '../core/confirmation-store';
+import { useAction } from '../core/use-action';
+import { useFirebase } from '../core/use-dependencies';
+import { type List, useCountLabel, useList } from '../core/use-list';
+
+export function useReportQueue(): List<ReportCase> {
+  return useList(getReportQueueSource(useFirebase()), { isLive: true });
+}
+
+/** Follows the live first page, and counts on the server only when that page is full. */
+export function useReportQueueCount(): string | null {
+  const firebase = useFirebase();
+  const { items, isPending, hasNextPage } = useReportQueue();
+  const serverCount = useCountLabel(hasNextPage ? getReportQueueSource(firebase) : null);
+  if (isPending) return null;
+  return hasNextPage ? serverCount : String(items.length);
+}
+
+export function useCaseReports(reportCase: ReportCase): List<Report> {
+  return useList(getCaseReportsSource(useFirebase(), reportCase));
+}
+
+interface ReportDecisionActions {
+  dismiss: () => void;
+  remove: () => void;
+  pendingDecision: ReportDecision | undefined;
+}
+
+export function useReportDecision({ id, target }: ReportCase): ReportDecisionActions {
+  const firebase = useFirebase();
+  const action = useAction({
+    perform: (decision: ReportDecision) => decideReportCase(firebase, id, decision),
+    invalidates: [['reportCases'], ['moderationLog'], ['suspensions']],
+    onSuccess: (_output, decision) =>
+      showToast(t(decision === 'dismiss' ? 'reportQueue.dismissed' : 'reportQueue.removed')),
+  });
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t(`reportQueue.removeTitles.${target.type}`),
+      message: t(`reportQueue.removeMessages.${target.type}`),
+      confirmLabel: t('reportQueue.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await action.run('remove');
+  }
+
+  return {
+    dismiss: () => action.run('dismiss'),
+    remove: confirmRemoval,
+    pendingDecision: action.isPending ? action.input : undefined,
+  };
+}
