@@ -1,4 +1,4 @@
-import { type Gateway, postJson } from './post-json';
+import { assertSuccessStatus, type Gateway, postJson } from './post-json';
 
 export interface PushToken {
   platform: 'ios' | 'android';
@@ -17,13 +17,28 @@ export interface PushSender {
 }
 
 const STATUS_GONE = 410;
+const MAX_UNANSWERED_COUNT = 3;
 
+/**
+ * Create one for each request or job run. It stops calling a gateway that mostly does not answer,
+ * since a timeout for each page of recipients would outlast the function.
+ */
 export function createHttpPushSender(gateway: Gateway): PushSender {
+  let answeredCount = 0;
+  let unansweredCount = 0;
+
   return {
     async send({ platform, token }, payload) {
-      const response = await postJson(gateway, { platform, token, payload });
-      if (response.status === STATUS_GONE) return 'token_rejected';
-      if (!response.ok) throw new Error(`The push gateway returned status ${response.status}`);
+      if (unansweredCount >= MAX_UNANSWERED_COUNT && unansweredCount > answeredCount) {
+        throw new Error(`The push gateway is skipped after ${unansweredCount} unanswered requests`);
+      }
+      const status = await postJson(gateway, { platform, token, payload }).catch(error => {
+        unansweredCount += 1;
+        throw error;
+      });
+      answeredCount += 1;
+      if (status === STATUS_GONE) return 'token_rejected';
+      assertSuccessStatus('push', status);
       return 'sent';
     },
   };

@@ -1,4 +1,4 @@
-import { type Gateway, postJson } from './post-json';
+import { assertSuccessStatus, type Gateway, postJson } from './post-json';
 
 export interface SmsSender {
   /** `phone` is in E.164 form. Rejects when the message was not accepted. */
@@ -8,8 +8,7 @@ export interface SmsSender {
 export function createHttpSmsSender(gateway: Gateway): SmsSender {
   return {
     async send(phone, text) {
-      const response = await postJson(gateway, { phone, text });
-      if (!response.ok) throw new Error(`The SMS gateway returned status ${response.status}`);
+      assertSuccessStatus('SMS', await postJson(gateway, { phone, text }));
     },
   };
 }

@@ -1,3 +1,10 @@
 import type { Endpoint } from '../core/context';
+import { markInboxRead } from './mark-inbox-read';
+import { releasePushToken } from './release-push-token';
+import { sendDueReminders } from './send-reminders';
 
-export const notificationEndpoints: Endpoint[] = [];
+export const notificationEndpoints: Endpoint[] = [
+  markInboxRead,
+  releasePushToken,
+  sendDueReminders,
+];

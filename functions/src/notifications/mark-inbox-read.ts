@@ -1,0 +1,22 @@
+import { markInboxReadContract } from '@/domain/notifications/contracts';
+
+import { defineCallable } from '../core/callable';
+import { iteratePages } from '../core/paging';
+import { getInbox } from './collections';
+
+export const markInboxRead = defineCallable(
+  markInboxReadContract,
+  { access: 'account' },
+  async ({ db, caller }, { readUntil }) => {
+    const unreadEntries = getInbox(db, caller.userId)
+      .where('isRead', '==', false)
+      .where('createdAt', '<=', readUntil)
+      .orderBy('createdAt', 'desc');
+    for await (const page of iteratePages(unreadEntries)) {
+      const batch = db.batch();
+      for (const { ref } of page) batch.update(ref, { isRead: true });
+      await batch.commit();
+    }
+    return {};
+  }
+);

@@ -1,0 +1,89 @@
+import { createHash } from 'node:crypto';
+
+import { chunk } from 'es-toolkit';
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+import type { PetEvent } from '@/domain/events/schemas';
+import type { InboxEntry, NotificationKind } from '@/domain/notifications/schemas';
+import type { RsvpState } from '@/domain/rsvps/schemas';
+import { excludeHiddenUsers } from '@/domain/safety/block-filter';
+
+import { getAccessRef, getRsvps } from '../core/collections';
+import type { ServerContext } from '../core/context';
+import { iteratePages } from '../core/paging';
+import { getInbox } from './collections';
+import { pushInboxEntry } from './push';
+
+export interface Notice {
+  kind: NotificationKind;
+  event: Pick<PetEvent, 'id' | 'title' | 'type' | 'startAt' | 'timeZone'>;
+  /** Any text that tells notices of one kind and event apart, such as a revision or comment id. */
+  dedupeKey: string;
+  /** The member who caused it. They, and members blocked in either direction, are not notified. */
+  actorId?: string;
+}
+
+const MAX_CONCURRENT_RECIPIENT_COUNT = 100;
+
+function createInboxEntry({ kind, event, dedupeKey, actorId }: Notice, now: number): InboxEntry {
+  return {
+    id: createHash('sha256').update(`${kind}:${event.id}:${dedupeKey}`).digest('hex'),
+    kind,
+    eventId: event.id,
+    eventTitle: event.title,
+    eventType: event.type,
+    eventStartAt: event.startAt,
+    timeZone: event.timeZone,
+    actorId: actorId ?? null,
+    isRead: false,
+    createdAt: now,
+  };
+}
+
+/** Only the call that creates the inbox entry pushes, so repeated and concurrent calls send once. */
+async function deliverEntry(
+  context: ServerContext,
+  userId: string,
+  entry: InboxEntry
+): Promise<void> {
+  try {
+    await getInbox(context.db, userId).doc(entry.id).create(entry);
+  } catch (error) {
+    if ((error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS) return;
+    throw error;
+  }
+  await pushInboxEntry(context, userId, entry);
+}
+
+async function readExcludedUserIds({ db }: ServerContext, actorId?: string): Promise<string[]> {
+  if (!actorId) return [];
+  const access = (await getAccessRef(db, actorId).get()).data();
+  return [actorId, ...(access?.hiddenUserIds ?? [])];
+}
+
+/** Call it after the transaction has committed, and again on a retry: it completes the delivery. */
+export async function notifyUsers(
+  context: ServerContext,
+  userIds: string[],
+  notice: Notice
+): Promise<void> {
+  const entry = createInboxEntry(notice, context.now);
+  const excludedUserIds = await readExcludedUserIds(context, notice.actorId);
+  const recipientIds = excludeHiddenUsers(userIds, excludedUserIds, userId => userId);
+  for (const batch of chunk(recipientIds, MAX_CONCURRENT_RECIPIENT_COUNT)) {
+    await Promise.all(batch.map(userId => deliverEntry(context, userId, entry)));
+  }
+}
+
+/** Notifies every member with an RSVP to `notice.event`, or only those in `state`. */
+export async function notifyRsvpHolders(
+  context: ServerContext,
+  notice: Notice,
+  { state }: { state?: RsvpState } = {}
+): Promise<void> {
+  const rsvps = getRsvps(context.db, notice.event.id);
+  for await (const page of iteratePages(state ? rsvps.where('state', '==', state) : rsvps)) {
+    const userIds = page.map(rsvp => rsvp.id);
+    await notifyUsers(context, userIds, notice);
+  }
+}

@@ -1,0 +1,93 @@
+import { Mutex } from 'es-toolkit';
+
+import { createId } from '@/lib/ids';
+import { logError } from '@/lib/log';
+import { assertOnline } from '@/lib/query-client';
+import { releasePushToken, saveDevice } from '@/services/devices';
+import { getSettingsSource } from '@/services/members';
+import { fetchGoingEvents } from '@/services/reminders';
+
+import type { AppDependencies } from '../core/use-dependencies';
+import { type Registration, useDeviceStore } from './device-store';
+import { reconcileLocalReminders } from './local-reminders';
+
+type Dependencies = Pick<AppDependencies, 'firebase' | 'adapters'>;
+
+// The screen, the background task and sign-out can all start a sync.
+const syncMutex = new Mutex();
+
+/** The local steps come first, since they work offline. */
+async function detachAccount({
+  firebase,
+  adapters: { notifications },
+}: Dependencies): Promise<void> {
+  await notifications.clearNotifications();
+  useDeviceStore.setState({ localReminders: [] });
+
+  const { registration } = useDeviceStore.getState();
+  if (registration) {
+    await notifications
+      .unregisterDevice()
+      .catch(error => logError('Unregistering from pushes failed', error));
+    assertOnline();
+    await releasePushToken(firebase, registration.pushToken);
+  }
+  useDeviceStore.setState({ userId: null, registration: null });
+}
+
+/** Null while the device has no token, which leaves local reminders and the inbox working. */
+async function refreshRegistration({
+  firebase,
+  adapters,
+}: Dependencies): Promise<Registration | null> {
+  const previous = useDeviceStore.getState().registration;
+  const token = await adapters.notifications
+    .getDeviceToken()
+    .catch(error => logError('Reading the push token failed', error));
+  if (!token || token.pushToken === previous?.pushToken) return previous;
+
+  if (previous) await releasePushToken(firebase, previous.pushToken);
+  // A token can outlast a reinstall, and still be listed under another account.
+  await releasePushToken(firebase, token.pushToken);
+  const registration = { ...token, deviceId: createId() };
+  useDeviceStore.setState({ registration });
+  return registration;
+}
+
+async function syncAccount(dependencies: Dependencies, userId: string): Promise<void> {
+  const { firebase, adapters } = dependencies;
+  const isGranted = (await adapters.notifications.getPermission()) === 'granted';
+  if (!isGranted && useDeviceStore.getState().userId === null) return;
+
+  // Every read precedes the first change, so a failed read cancels no reminder.
+  assertOnline();
+  const settings = await getSettingsSource(firebase, userId).fetch();
+  if (!settings) return;
+  const events = isGranted ? await fetchGoingEvents(firebase, userId, adapters.clock.getNow()) : [];
+
+  useDeviceStore.setState({ userId });
+  await reconcileLocalReminders(adapters, events, settings.reminderMinutes);
+
+  const registration = await refreshRegistration(dependencies);
+  if (!registration) return;
+  const { deviceId, ...token } = registration;
+  const { localReminders } = useDeviceStore.getState();
+  const updatedAt = adapters.clock.getNow();
+  await saveDevice(firebase, userId, deviceId, { ...token, localReminders, updatedAt });
+}
+
+/**
+ * Makes the local reminders and the device document those of `userId`, or removes them for null.
+ * After a rejection, the next call continues the work.
+ */
+export async function syncDevice(dependencies: Dependencies, userId: string | null): Promise<void> {
+  await syncMutex.acquire();
+  try {
+    await useDeviceStore.persist.rehydrate();
+    const storedUserId = useDeviceStore.getState().userId;
+    if (storedUserId !== null && storedUserId !== userId) await detachAccount(dependencies);
+    if (userId !== null) await syncAccount(dependencies, userId);
+  } finally {
+    syncMutex.release();
+  }
+}
