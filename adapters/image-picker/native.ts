@@ -1,5 +1,37 @@
+import {
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+import { AppError } from '@/domain/core/errors';
+
+import { encodeJpeg } from './encode-jpeg';
 import type { ImagePickerAdapter } from './types';
 
+async function launchCamera(): Promise<ImagePickerResult> {
+  const { granted, status } = await requestCameraPermissionsAsync();
+  if (!granted) throw new AppError('camera_denied', `The camera permission is ${status}`);
+  return launchCameraAsync({ mediaTypes: 'images' });
+}
+
+/** The system's photo picker needs no permission. */
+function launchLibrary(maxCount: number): Promise<ImagePickerResult> {
+  return launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+}
+
 export function createNativeImagePicker(): ImagePickerAdapter {
-  return {};
+  return {
+    async pickImages(source, maxCount) {
+      const { assets } = await (source === 'camera' ? launchCamera() : launchLibrary(maxCount));
+      return assets?.map(asset => asset.uri) ?? [];
+    },
+    encodeJpeg,
+  };
 }

@@ -19,5 +19,14 @@ export const photoSchema = z.object({
   status: z.enum(['pending', 'approved', 'rejected']),
   isHidden: z.boolean(),
   createdAt: instantSchema,
+  /** For a pet photo or a cover: when the clean-up job next checks that something refers to it. */
+  orphanCheckAt: instantSchema.optional(),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+export type PhotoTarget = Pick<Photo, 'context' | 'contextId'>;
+
+/** True when anyone may see the photo, and so when its URLs may be copied to other documents. */
+export function isPublicPhoto({ status, isHidden }: Photo): boolean {
+  return status === 'approved' && !isHidden;
+}

@@ -6,7 +6,7 @@ import type { Endpoint } from '../core/context';
 import { readMediaFile } from './media-files';
 
 /** `private` keeps a removed photo out of shared caches; a file's bytes never change. */
-const CACHE_CONTROL = 'private, immutable, max-age=31536000';
+const CACHE_CONTROL = 'private, max-age=31536000, immutable';
 
 export const serveMedia: Endpoint = {
   name: 'serveMedia',

@@ -1,0 +1,7 @@
+import type { Pet } from '@/domain/pets/schemas';
+import { t } from '@/lib/i18n';
+
+/** The breed, or the species when the owner gave none. */
+export function formatBreed({ breed, species }: Pet): string {
+  return breed || t(species === 'other' ? 'pets.otherSpecies' : `species.${species}`);
+}

@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { type PhotoFieldOptions, usePhotoField } from '@/hooks/photos/use-photo-field';
+import { t } from '@/lib/i18n';
+
+import { AddTile } from './AddTile';
+import { PhotoFieldTile } from './PhotoFieldTile';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { UploadTile } from './UploadTile';
+
+interface PhotoFieldProps extends PhotoFieldOptions {
+  label: string;
+}
+
+/** A form's photos. Each uploads when it is picked, and joins `photoIds` once it is stored. */
+export function PhotoField({ label, ...options }: PhotoFieldProps): ReactNode {
+  const field = usePhotoField(options);
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const { photoIds, maxCount } = options;
+  const { uploadingCount } = field.uploads;
+  const hint =
+    uploadingCount > 0
+      ? t('photos.uploadingCount', { count: uploadingCount })
+      : t('photos.screeningNote');
+
+  return (
+    <Field label={label} hint={hint} error={field.errorMessage}>
+      <PhotoGrid>
+        {photoIds.map((photoId, index) => (
+          <PhotoFieldTile
+            key={photoId}
+            photoId={photoId}
+            index={index}
+            isMain={index === 0 && maxCount > 1}
+            field={field}
+          />
+        ))}
+        {field.unfinishedUploads.map(upload => (
+          <UploadTile key={upload.photoId} upload={upload} uploads={field.uploads} />
+        ))}
+        {field.remainingCount > 0 && (
+          <AddTile
+            label={t(maxCount > 1 ? 'photos.add' : 'photos.addOne')}
+            icon="camera-plus-outline"
+            onPress={() => setIsChoosingSource(true)}
+            style={styles.addTile}
+          />
+        )}
+      </PhotoGrid>
+      {isChoosingSource && (
+        <PhotoSourceSheet
+          maxCount={field.remainingCount}
+          onChoose={field.addPhotos}
+          onClose={() => setIsChoosingSource(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ addTile: { flex: 1 } });

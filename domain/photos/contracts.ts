@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { defineContract, emptySchema } from '../core/contract';
+import { describeIssue, idSchema } from '../core/schemas';
+import { SECOND_MS } from '../time/durations';
+import { MAX_PHOTO_BASE64_LENGTH, MAX_PHOTO_KILOBYTES } from './limits';
+import { photoSchema } from './schemas';
+
+const MAX_URL_LENGTH = 500;
+
+export const uploadPhotoContract = defineContract({
+  name: 'uploadPhoto',
+  input: photoSchema.pick({ context: true, contextId: true }).extend({
+    photoId: idSchema,
+    base64: z
+      .string()
+      .refine(
+        base64 => base64.length <= MAX_PHOTO_BASE64_LENGTH,
+        describeIssue('photo_too_large', { maxKilobytes: MAX_PHOTO_KILOBYTES })
+      ),
+  }),
+  output: photoSchema.pick({ url: true }),
+  // The largest photo takes 30 seconds at 250 kbit/s.
+  timeoutMs: 30 * SECOND_MS,
+});
+
+export const deletePhotoContract = defineContract({
+  name: 'deletePhoto',
+  input: z.object({ url: z.string().max(MAX_URL_LENGTH) }),
+  output: emptySchema,
+});
+
+export const reviewPhotoContract = defineContract({
+  name: 'reviewPhoto',
+  input: z.object({ photoId: idSchema, decision: z.enum(['approve', 'reject']) }),
+  output: emptySchema,
+});
+export type PhotoReview = z.infer<typeof reviewPhotoContract.input>;

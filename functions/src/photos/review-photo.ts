@@ -1,0 +1,57 @@
+import { AppError } from '@/domain/core/errors';
+import { type PhotoReview, reviewPhotoContract } from '@/domain/photos/contracts';
+import type { Photo } from '@/domain/photos/schemas';
+
+import { type CallContext, defineCallable } from '../core/callable';
+import { getPhotos } from '../core/collections';
+import { getModerationLog, logModeration } from '../core/moderation-log';
+import { refreshPhotoCopies } from './photo-copies';
+import { eraseReplacedAvatars } from './replaced-avatars';
+
+async function isRepeatedReview(
+  { db, caller }: CallContext<'moderator'>,
+  { photoId, decision }: PhotoReview
+): Promise<boolean> {
+  const entries = await getModerationLog(db)
+    .where('targetId', '==', photoId)
+    .where('moderatorId', '==', caller.userId)
+    .where('action', '==', decision)
+    .limit(1)
+    .get();
+  return !entries.empty;
+}
+
+function applyReview(context: CallContext<'moderator'>, review: PhotoReview): Promise<Photo> {
+  const { photoId, decision } = review;
+  const ref = getPhotos(context.db).doc(photoId);
+  return context.db.runTransaction(async transaction => {
+    const photo = (await transaction.get(ref)).data();
+    if (!photo) throw new AppError('not_found', `Photo ${photoId} does not exist`);
+    if (photo.status !== 'pending') {
+      if (await isRepeatedReview(context, review)) return photo;
+      throw new AppError('already_decided', `Photo ${photoId} has status ${photo.status}`);
+    }
+
+    const status = decision === 'approve' ? 'approved' : 'rejected';
+    transaction.update(ref, { status });
+    logModeration(context, transaction, {
+      action: decision,
+      targetType: 'photo',
+      targetId: photoId,
+      targetOwnerId: photo.ownerId,
+      summary: `${photo.context} photo`,
+    });
+    return { ...photo, status };
+  });
+}
+
+export const reviewPhoto = defineCallable(
+  reviewPhotoContract,
+  { access: 'moderator' },
+  async (context, review) => {
+    const photo = await applyReview(context, review);
+    await refreshPhotoCopies(context, photo);
+    if (photo.context === 'avatar') await eraseReplacedAvatars(context, photo);
+    return {};
+  }
+);

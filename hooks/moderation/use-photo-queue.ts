@@ -1,0 +1,35 @@
+import type { PhotoReview } from '@/domain/photos/contracts';
+import type { Photo } from '@/domain/photos/schemas';
+import { t } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
+import { getPendingPhotosSource, reviewPhoto } from '@/services/photos';
+
+import { type Action, useAction } from '../core/use-action';
+import { useFirebase } from '../core/use-dependencies';
+import { type List, useCountLabel, useList } from '../core/use-list';
+import { useIsModerator } from '../session/session-store';
+
+/** The pending photos, oldest first. It stays pending for anyone but a moderator. */
+export function usePhotoQueue(): List<Photo> {
+  const firebase = useFirebase();
+  return useList(useIsModerator() ? getPendingPhotosSource(firebase) : null, { isLive: true });
+}
+
+/** Null until it has loaded. */
+export function usePhotoQueueCount(): string | null {
+  const firebase = useFirebase();
+  const { items, isPending, error, hasNextPage } = usePhotoQueue();
+  const serverCount = useCountLabel(hasNextPage ? getPendingPhotosSource(firebase) : null);
+  if (isPending || (error && items.length === 0)) return null;
+  return hasNextPage ? serverCount : String(items.length);
+}
+
+export function useReviewPhoto(): Action<PhotoReview, void> {
+  const firebase = useFirebase();
+  return useAction({
+    perform: (review: PhotoReview) => reviewPhoto(firebase, review),
+    invalidates: [getPendingPhotosSource(firebase).key],
+    onSuccess: (_output, { decision }) =>
+      showToast(t(decision === 'approve' ? 'photoQueue.approved' : 'photoQueue.rejected')),
+  });
+}
