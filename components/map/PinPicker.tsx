@@ -31,7 +31,12 @@ interface PinPickerProps {
 const STREET_RADIUS_M = 500;
 const CITY_RADIUS_M = 3000;
 
-function PinPickerContent({ initialPosition, onConfirm, onClose }: PinPickerProps): ReactNode {
+/** The picker as the whole of a route, for a flow that starts with it. */
+export function PinPickerScreen({
+  initialPosition,
+  onConfirm,
+  onClose,
+}: PinPickerProps): ReactNode {
   const { map } = useAdapters();
   const devicePosition = useDevicePosition();
   const mapRef = useRef<MapHandle>(null);
@@ -128,7 +133,7 @@ export function PinPicker(props: PinPickerProps): ReactNode {
         onAccessibilityEscape={props.onClose}
         style={StyleSheet.absoluteFill}
       >
-        <PinPickerContent {...props} />
+        <PinPickerScreen {...props} />
       </View>
     </Portal>
   );

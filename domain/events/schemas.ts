@@ -37,9 +37,17 @@ export const eventContentSchema = coordinatesSchema.extend({
 });
 export type EventContent = z.infer<typeof eventContentSchema>;
 
-/** A change that members must be told about, and the revision at which it happened. */
+/** A change that must reach the RSVPs and inboxes. `status_changed` notifies nobody. */
 export const eventNoticeSchema = z.object({
-  kind: z.enum(['approved', 'rejected', 'rescheduled', 'capacity_raised', 'cancelled', 'removed']),
+  kind: z.enum([
+    'approved',
+    'rejected',
+    'rescheduled',
+    'capacity_raised',
+    'cancelled',
+    'removed',
+    'status_changed',
+  ]),
   revision: z.number().int().positive(),
 });
 export type EventNotice = z.infer<typeof eventNoticeSchema>;

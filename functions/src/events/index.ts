@@ -1,3 +1,18 @@
 import type { Endpoint } from '../core/context';
+import { cancelEvent } from './cancel-event';
+import { createEvent } from './create-event';
+import { listNeighbors } from './list-neighbors';
+import { approveEvent, rejectEvent, removeEvent } from './moderate-event';
+import { sendUnsentEventNotices } from './notices';
+import { updateEvent } from './update-event';
 
-export const eventEndpoints: Endpoint[] = [];
+export const eventEndpoints: Endpoint[] = [
+  createEvent,
+  updateEvent,
+  cancelEvent,
+  approveEvent,
+  rejectEvent,
+  removeEvent,
+  listNeighbors,
+  sendUnsentEventNotices,
+];

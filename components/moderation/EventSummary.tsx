@@ -1,0 +1,74 @@
+import { formatDistanceStrict } from 'date-fns';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ChipGroup } from '@/components/ui/ChipRow';
+import { Tag } from '@/components/ui/Tag';
+import type { PetEvent } from '@/domain/events/schemas';
+import { hasEventEnded } from '@/domain/events/time-filter';
+import { DAY_MS } from '@/domain/time/durations';
+import { useFormatContext } from '@/hooks/core/use-format-context';
+import { joinFacts } from '@/lib/format/text';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+import { EventChanges, formatSchedule, formatVenue } from './EventChanges';
+
+const URGENT_LEAD_MS = 2 * DAY_MS;
+
+function formatUrgency(event: PetEvent, now: number): string {
+  if (hasEventEnded(event, now)) return t('eventQueue.ended');
+  if (event.startAt <= now) return t('eventQueue.started');
+  return t('eventQueue.startsIn', { duration: formatDistanceStrict(event.startAt, now) });
+}
+
+/** All the text that a decision covers, in full, with what changed since the last approval. */
+export function EventSummary({ event }: { event: PetEvent }): ReactNode {
+  const context = useFormatContext();
+  const { approvedContent, capacity, description, goingCount, meetingPoint, rejectionReason } =
+    event;
+  const details = joinFacts(
+    meetingPoint && t('eventQueue.meetingPoint', { meetingPoint }),
+    capacity !== null && t('eventQueue.capacity', { count: capacity }),
+    goingCount > 0 && t('attendance.going', { count: goingCount })
+  );
+
+  return (
+    <>
+      <ChipGroup>
+        <Tag
+          label={formatUrgency(event, context.now)}
+          tone={event.startAt - context.now < URGENT_LEAD_MS ? 'caution' : 'text'}
+        />
+        <Tag label={t(`eventTypes.${event.type}`)} />
+        {event.reviewGroupId && event.seriesId && (
+          <Tag icon="repeat" label={t('eventQueue.weekly', { count: event.occurrenceCount })} />
+        )}
+        {event.status === 'live' && <Tag tone="positive" label={t('eventQueue.stillLive')} />}
+      </ChipGroup>
+      <View style={styles.heading}>
+        <AppText variant="heading">{event.title}</AppText>
+        <AppText variant="secondary" tone="secondary">
+          {joinFacts(formatSchedule(event, context), formatVenue(event))}
+        </AppText>
+        {details ? (
+          <AppText variant="secondary" tone="secondary">
+            {details}
+          </AppText>
+        ) : null}
+      </View>
+      {description && (approvedContent?.description ?? description) === description ? (
+        <AppText variant="secondary">{description}</AppText>
+      ) : null}
+      {approvedContent && <EventChanges before={approvedContent} after={event} />}
+      {rejectionReason ? (
+        <AppText variant="secondary" tone="negative">
+          {t('eventQueue.previousRejection', { reason: rejectionReason })}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: SPACE.xs } });

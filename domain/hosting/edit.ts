@@ -1,0 +1,59 @@
+import { isEventFull } from '../events/capacity';
+import {
+  type EventContent,
+  eventContentSchema,
+  type EventNotice,
+  type PetEvent,
+} from '../events/schemas';
+import { listChanges } from './changes';
+import { DraftError } from './schedule';
+import { getNextStatus } from './transitions';
+
+export type EventCoverFields = Pick<PetEvent, 'coverPhotoId' | 'coverUrl' | 'coverThumbnailUrl'>;
+
+export function assertCapacity(
+  capacity: number | null,
+  { goingCount }: Pick<PetEvent, 'goingCount'>
+): void {
+  if (capacity === null || capacity >= goingCount) return;
+  const message = `capacity ${capacity} is below goingCount ${goingCount}`;
+  throw new DraftError('capacity', 'capacity_below_going', message, { goingCount });
+}
+
+export function queueNotice(event: PetEvent, kind: EventNotice['kind']): PetEvent {
+  return { ...event, unsentNotices: [...event.unsentNotices, { kind, revision: event.revision }] };
+}
+
+/** Returns `event` itself when nothing changes, so a repeated request writes nothing. */
+export function applyEdit(
+  event: PetEvent,
+  content: EventContent,
+  cover: EventCoverFields,
+  now: number
+): PetEvent {
+  const changes = listChanges(event, content);
+  const isRescheduled = changes.includes('time') || changes.includes('pin');
+  const status = getNextStatus(event, isRescheduled ? 'reschedule' : 'edit', now);
+  assertCapacity(content.capacity, event);
+
+  // A cover is screened as a photo, so it does not put the event in the queue.
+  if (changes.length === 0 && status === event.status) {
+    return cover.coverPhotoId === event.coverPhotoId ? event : { ...event, ...cover };
+  }
+
+  const edited: PetEvent = {
+    ...event,
+    ...content,
+    ...cover,
+    status,
+    revision: event.revision + 1,
+    isAwaitingReview: true,
+    reviewGroupId: null,
+    approvedContent:
+      event.approvedContent ?? (event.status === 'live' ? eventContentSchema.parse(event) : null),
+  };
+  if (isRescheduled) return queueNotice(edited, 'rescheduled');
+  if (status !== event.status) return queueNotice(edited, 'status_changed');
+  const hasGainedSpot = status === 'live' && isEventFull(event) && !isEventFull(edited);
+  return hasGainedSpot ? queueNotice(edited, 'capacity_raised') : edited;
+}

@@ -1,0 +1,122 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { AppError } from '@/domain/core/errors';
+import type { PetEvent } from '@/domain/events/schemas';
+import {
+  approveEventContract,
+  rejectEventContract,
+  removeEventContract,
+} from '@/domain/hosting/contracts';
+import { applyApproval, applyRejection, applyRemoval } from '@/domain/hosting/decisions';
+import { queueNotice } from '@/domain/hosting/edit';
+
+import { type CallContext, defineCallable } from '../core/callable';
+import { getModerationLog, logModeration } from '../core/moderation-log';
+import { changeEvents, readEvent, readRelatedEvents } from './store';
+
+const STATUS_BY_ACTION = { approve: 'live', reject: 'rejected', remove: 'removed' } as const;
+
+interface Decision {
+  action: keyof typeof STATUS_BY_ACTION;
+  eventId: string;
+  /** The revision that the moderator read. A removal applies to any. */
+  revision?: number;
+  reason?: string;
+  applyDecision: (occurrence: PetEvent, isFirst: boolean) => PetEvent;
+}
+
+/** Passes for a retry by the moderator who made this decision. */
+async function assertOwnDecision(
+  { db, caller }: CallContext<'moderator'>,
+  transaction: Transaction,
+  event: PetEvent,
+  action: Decision['action']
+): Promise<void> {
+  if (event.status === 'cancelled') {
+    throw new AppError('event_closed', `Event ${event.id} was cancelled by its host`);
+  }
+  const ownEntries = await transaction.get(
+    getModerationLog(db)
+      .where('targetId', '==', event.id)
+      .where('moderatorId', '==', caller.userId)
+      .where('action', '==', action)
+      .limit(1)
+  );
+  if (ownEntries.empty || event.status !== STATUS_BY_ACTION[action]) {
+    throw new AppError('already_decided', `Event ${event.id} already has status ${event.status}`);
+  }
+}
+
+/** Applies the decision to the event and to the rest of its review group. */
+async function decideEvent(
+  context: CallContext<'moderator'>,
+  { action, eventId, revision, reason, applyDecision }: Decision
+): Promise<Record<string, never>> {
+  await changeEvents(context, async transaction => {
+    const event = await readEvent(context.db, transaction, eventId);
+    if (revision !== undefined && revision !== event.revision) {
+      const message = `revision ${revision} of event ${eventId} was replaced by ${event.revision}`;
+      throw new AppError('event_revision_changed', message);
+    }
+    const isDecided = action === 'remove' ? event.status === 'removed' : !event.isAwaitingReview;
+    if (isDecided) {
+      await assertOwnDecision(context, transaction, event, action);
+      return [event];
+    }
+
+    const group = await readRelatedEvents(context.db, transaction, event, 'reviewGroupId');
+    logModeration(context, transaction, {
+      action,
+      targetType: 'event',
+      targetId: eventId,
+      targetOwnerId: event.hostId,
+      summary: reason ? `${event.title}: ${reason}` : event.title,
+    });
+    return group.map((occurrence, index) => applyDecision(occurrence, index === 0));
+  });
+  return {};
+}
+
+// The host hears once about a series. Its other occurrences were never live, so have no RSVPs.
+
+export const approveEvent = defineCallable(
+  approveEventContract,
+  { access: 'moderator' },
+  (context, input) =>
+    decideEvent(context, {
+      ...input,
+      action: 'approve',
+      applyDecision(event, isFirst) {
+        const approved = applyApproval(event, context.now);
+        return isFirst && event.status === 'pending' ? queueNotice(approved, 'approved') : approved;
+      },
+    })
+);
+
+export const rejectEvent = defineCallable(
+  rejectEventContract,
+  { access: 'moderator' },
+  (context, input) =>
+    decideEvent(context, {
+      ...input,
+      action: 'reject',
+      applyDecision(event, isFirst) {
+        const rejected = applyRejection(event, input.reason, context.now);
+        return isFirst ? queueNotice(rejected, 'rejected') : rejected;
+      },
+    })
+);
+
+export const removeEvent = defineCallable(
+  removeEventContract,
+  { access: 'moderator' },
+  (context, input) =>
+    decideEvent(context, {
+      ...input,
+      action: 'remove',
+      applyDecision(event, isFirst) {
+        const removed = applyRemoval(event, context.now);
+        return isFirst ? removed : { ...removed, unsentNotices: [] };
+      },
+    })
+);

@@ -1,0 +1,88 @@
+import type { PetEvent } from '@/domain/events/schemas';
+import { canApplyAction } from '@/domain/hosting/transitions';
+import { t } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
+import { cancelEvent } from '@/services/hosting';
+import type { IconName } from '@/theme/icons';
+
+import { confirmAction } from '../core/confirmation-store';
+import { useAction } from '../core/use-action';
+import { useFirebase } from '../core/use-dependencies';
+import { useNow } from '../core/use-format-context';
+import { useIsModerator, useUserId } from '../session/session-store';
+import { openEditEvent, openHostAgain } from './navigation';
+import { useRemoveEvent } from './use-remove-event';
+
+interface EventMenuItem {
+  title: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+function useCancelItems(event: PetEvent): EventMenuItem[] {
+  const firebase = useFirebase();
+  const cancellation = useAction({
+    perform: (includesFollowing: boolean) =>
+      cancelEvent(firebase, { eventId: event.id, includesFollowing }),
+    invalidates: [['events']],
+    onSuccess: count => showToast(t('eventActions.cancelled', { count })),
+  });
+
+  function createItem(title: string, includesFollowing: boolean): EventMenuItem {
+    return {
+      title,
+      icon: includesFollowing ? 'calendar-multiple' : 'calendar-remove-outline',
+      isDestructive: true,
+      async onPress() {
+        const isConfirmed = await confirmAction({
+          title: includesFollowing
+            ? t('eventActions.cancelFollowingTitle')
+            : t('eventActions.cancelTitle', { title: event.title }),
+          message: t('eventActions.cancelMessage'),
+          confirmLabel: title,
+          cancelLabel: t('eventActions.keep'),
+          isDestructive: true,
+        });
+        if (isConfirmed) await cancellation.run(includesFollowing);
+      },
+    };
+  }
+
+  if (!event.seriesId) return [createItem(t('eventActions.cancel'), false)];
+  return [
+    createItem(t('eventActions.cancelOne'), false),
+    createItem(t('eventActions.cancelFollowing'), true),
+  ];
+}
+
+/** The entries of an event's menu for its host and for moderators; empty for anyone else. */
+export function useEventMenuItems(event: PetEvent): EventMenuItem[] {
+  const now = useNow();
+  const userId = useUserId();
+  const isModerator = useIsModerator();
+  const cancelItems = useCancelItems(event);
+  const { confirmRemoval } = useRemoveEvent(event);
+  const isHost = userId !== null && userId === event.hostId;
+
+  const items: EventMenuItem[] = [];
+  if (isHost && canApplyAction(event, 'edit', now)) {
+    const title = t('hostPanel.edit');
+    items.push({ title, icon: 'pencil-outline', onPress: () => openEditEvent(event.id) });
+  }
+  if (isHost && event.status !== 'removed') {
+    const title = t('hostPanel.hostAgain');
+    items.push({ title, icon: 'repeat', onPress: () => openHostAgain(event.id) });
+  }
+  if (isHost && canApplyAction(event, 'cancel', now)) items.push(...cancelItems);
+  if (isModerator && canApplyAction(event, 'remove', now)) {
+    const title = t('eventActions.remove');
+    items.push({
+      title,
+      icon: 'shield-remove-outline',
+      isDestructive: true,
+      onPress: confirmRemoval,
+    });
+  }
+  return items;
+}
