@@ -1,4 +1,8 @@
+import { doc, type DocumentReference } from 'firebase/firestore';
+
+import { type Preferences, type ProfileInput, roundHome } from '@/domain/members/profile';
 import {
+  DEFAULT_REMINDER_MINUTES,
   type Member,
   type MemberAccess,
   memberAccessSchema,
@@ -9,6 +13,7 @@ import {
 
 import { createDocumentSource, type DocumentSource } from './document-source';
 import type { FirebaseClients } from './firebase';
+import { commitWrites } from './request';
 
 export function getMemberSource(firebase: FirebaseClients, userId: string): DocumentSource<Member> {
   return createDocumentSource(firebase, ['users', userId], memberSchema);
@@ -27,4 +32,54 @@ export function getAccessSource(
   userId: string
 ): DocumentSource<MemberAccess> {
   return createDocumentSource(firebase, ['users', userId, 'private', 'access'], memberAccessSchema);
+}
+
+function getSettingsRef({ db }: FirebaseClients, userId: string): DocumentReference {
+  return doc(db, 'users', userId, 'private', 'settings');
+}
+
+interface OwnDocuments {
+  profile: Member;
+  settings: MemberSettings;
+}
+
+/**
+ * Creates or updates the profile and the home together, so a retry after a lost response is safe.
+ * The first save records `now` as the acceptance of the terms.
+ */
+export function saveProfile(
+  firebase: FirebaseClients,
+  userId: string,
+  { displayName, home }: ProfileInput,
+  now: number
+): Promise<OwnDocuments> {
+  const profileRef = doc(firebase.db, 'users', userId);
+  const settingsRef = getSettingsRef(firebase, userId);
+
+  return commitWrites(firebase, `Saving the profile of user ${userId}`, async transaction => {
+    const [storedProfile, storedSettings] = await Promise.all([
+      transaction.get(profileRef),
+      transaction.get(settingsRef),
+    ]);
+    const profile = { createdAt: now, ...storedProfile.data(), displayName, homeCity: home.name };
+    const settings = {
+      reminderMinutes: DEFAULT_REMINDER_MINUTES,
+      isVisibleToNeighbors: true,
+      termsAcceptedAt: now,
+      ...storedSettings.data(),
+      ...roundHome(home),
+    };
+    transaction.set(profileRef, profile).set(settingsRef, settings);
+    return { profile: memberSchema.parse({ ...profile, id: userId }), settings };
+  });
+}
+
+export function savePreferences(
+  firebase: FirebaseClients,
+  userId: string,
+  changes: Partial<Preferences>
+): Promise<void> {
+  return commitWrites(firebase, `Saving the preferences of user ${userId}`, transaction => {
+    transaction.update(getSettingsRef(firebase, userId), changes);
+  });
 }

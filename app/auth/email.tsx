@@ -1,0 +1,1 @@
+export { EmailForm as default } from '@/components/auth/EmailForm';

@@ -1,0 +1,116 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Platform, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MS,
+  codeFormSchema,
+  normalizeCode,
+} from '@/domain/auth/phone-code';
+import { formatPhoneNumber } from '@/domain/auth/phone-number';
+import { MINUTE_MS } from '@/domain/time/durations';
+import { useBackHandler } from '@/hooks/core/use-back-handler';
+import { useZodForm } from '@/hooks/core/use-zod-form';
+import { createFormErrorHandler } from '@/hooks/session/form-errors';
+import {
+  type SentCode,
+  useCodeRequest,
+  useRemainingSeconds,
+} from '@/hooks/session/use-code-request';
+import { useCodeSignIn } from '@/hooks/session/use-sign-in';
+import { t } from '@/lib/i18n';
+import { showErrorToast, showToast } from '@/lib/toast';
+import { SPACE } from '@/theme/tokens';
+
+import { StepHeading } from './StepHeading';
+import { SubmitFooter } from './SubmitFooter';
+
+interface ResendButtonProps {
+  sentCode: SentCode;
+  onResent: (sentCode: SentCode) => void;
+}
+
+function ResendButton({ sentCode, onResent }: ResendButtonProps): ReactNode {
+  const seconds = useRemainingSeconds(sentCode.resendAt);
+  const codeRequest = useCodeRequest({ onSent: onResent, onError: showErrorToast });
+
+  async function resendCode(): Promise<void> {
+    if (await codeRequest.run(sentCode.phone)) showToast(t('phoneSignIn.resent'));
+  }
+
+  return (
+    <Button
+      variant="link"
+      label={seconds > 0 ? t('phoneSignIn.resendIn', { seconds }) : t('phoneSignIn.resend')}
+      isDisabled={seconds > 0}
+      isBusy={codeRequest.isPending}
+      onPress={resendCode}
+      style={styles.resend}
+    />
+  );
+}
+
+export function CodeForm({
+  sentCode,
+  onResent,
+  onBack,
+}: ResendButtonProps & { onBack: () => void }): ReactNode {
+  const form = useZodForm(codeFormSchema, { code: '' });
+  const signIn = useCodeSignIn(
+    sentCode.phone,
+    createFormErrorHandler(form.setError, {
+      code_wrong: 'code',
+      code_expired: 'code',
+      code_used: 'code',
+      code_locked: 'code',
+    })
+  );
+  const submitForm = form.handleSubmit(({ code }) => signIn.run(code));
+  useBackHandler(true, onBack);
+
+  const digits = normalizeCode(useWatch({ control: form.control, name: 'code' }));
+  const submitCompleteCode = useEffectEvent(() => void submitForm());
+  useEffect(() => {
+    if (digits.length === CODE_LENGTH) submitCompleteCode();
+  }, [digits]);
+
+  return (
+    <Screen
+      onBack={onBack}
+      footer={
+        <SubmitFooter
+          control={form.control}
+          label={t('common.continue')}
+          isBusy={signIn.isPending}
+          onSubmit={submitForm}
+        />
+      }
+    >
+      <ScrollBody>
+        <StepHeading
+          title={t('phoneSignIn.codeTitle')}
+          message={t('phoneSignIn.codeMessage', {
+            phone: formatPhoneNumber(sentCode.phone),
+            minutes: CODE_LIFETIME_MS / MINUTE_MS,
+          })}
+        />
+        <FormTextField
+          autoFocus
+          control={form.control}
+          name="code"
+          label={t('phoneSignIn.code')}
+          inputMode="numeric"
+          autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        />
+        <ResendButton sentCode={sentCode} onResent={onResent} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ resend: { alignSelf: 'flex-start', marginTop: -SPACE.md } });

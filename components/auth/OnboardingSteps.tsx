@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+
+import { hasLocationAccess, usePositionStore } from '@/hooks/location/position-store';
+import {
+  setOnboardingOpen,
+  setOnboardingStep,
+  useOnboardingStore,
+} from '@/hooks/session/onboarding-store';
+import { goBack } from '@/lib/navigation';
+
+import { LocationStep } from './LocationStep';
+import { ProfileStep } from './ProfileStep';
+
+export function OnboardingSteps({ userId }: { userId: string }): ReactNode {
+  const navigation = useNavigation();
+  const step = useOnboardingStore(state => state.step);
+  const canLocate = usePositionStore(state => hasLocationAccess(state.permission));
+
+  // Leaving by a button, a swipe or Android back closes onboarding. Closing the app does not.
+  useEffect(() => {
+    setOnboardingOpen(userId, true);
+    return navigation.addListener('beforeRemove', () => setOnboardingOpen(userId, false));
+  }, [navigation, userId]);
+
+  if (step === 'profile') {
+    return (
+      <ProfileStep
+        userId={userId}
+        onDone={() => setOnboardingStep(canLocate ? 'pet' : 'location')}
+      />
+    );
+  }
+  return <LocationStep onDone={goBack} />;
+}

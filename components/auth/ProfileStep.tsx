@@ -1,0 +1,62 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProfileFields } from '@/components/profile/ProfileFields';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { profileFormSchema } from '@/domain/members/profile';
+import { useZodForm } from '@/hooks/core/use-zod-form';
+import { useSaveProfile } from '@/hooks/members/use-save-profile';
+import { saveOnboardingDraft, useOnboardingStore } from '@/hooks/session/onboarding-store';
+import { t } from '@/lib/i18n';
+
+import { LegalLinks } from './LegalLinks';
+import { OnboardingLayout } from './OnboardingLayout';
+
+export function ProfileStep({ userId, onDone }: { userId: string; onDone: () => void }): ReactNode {
+  const { control, handleSubmit, subscribe } = useZodForm(
+    profileFormSchema,
+    useOnboardingStore.getState().draft
+  );
+  const saveProfile = useSaveProfile(userId);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => saveOnboardingDraft({ ...values }),
+      }),
+    [subscribe]
+  );
+
+  const submitForm = handleSubmit(async input => {
+    if (await saveProfile.run(input)) onDone();
+  });
+
+  return (
+    <OnboardingLayout
+      step="profile"
+      footer={
+        <>
+          <AppText variant="caption" tone="secondary" style={styles.consent}>
+            {t('onboarding.consent')}
+          </AppText>
+          <Button
+            label={t('common.continue')}
+            isBusy={saveProfile.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ProfileFields control={control} />
+      <View style={styles.links}>
+        <LegalLinks />
+      </View>
+    </OnboardingLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  consent: { textAlign: 'center' },
+  links: { flexGrow: 1, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { profileFormSchema } from '@/domain/members/profile';
+import type { Member, MemberSettings } from '@/domain/members/schemas';
+import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
+import { useZodForm } from '@/hooks/core/use-zod-form';
+import { useOwnAccess } from '@/hooks/members/use-member';
+import { useSaveProfile } from '@/hooks/members/use-save-profile';
+import { t } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
+
+import { ProfileFields } from './ProfileFields';
+import { RestrictionBanner } from './RestrictionBanner';
+
+interface EditProfileFormProps {
+  member: Member;
+  settings: MemberSettings | null;
+}
+
+export function EditProfileForm({ member, settings }: EditProfileFormProps): ReactNode {
+  const isSuspended = useOwnAccess().data?.isSuspended;
+  const form = useZodForm(profileFormSchema, {
+    displayName: member.displayName,
+    home: settings && { name: member.homeCity, lat: settings.homeLat, lng: settings.homeLng },
+  });
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const saveProfile = useSaveProfile(member.id);
+
+  const submitForm = form.handleSubmit(async input => {
+    if (!(await saveProfile.run(input))) return;
+    markSaved();
+    showToast(t('profileForm.saved'));
+    goBack();
+  });
+
+  return (
+    <Screen
+      isDismissible
+      title={t('profileForm.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={isSuspended}
+          isBusy={saveProfile.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollBody>
+        <RestrictionBanner />
+        <ProfileFields control={form.control} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ComingUpSection } from '@/components/events/ComingUpSection';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Member } from '@/domain/members/schemas';
+import { useIsModerator } from '@/hooks/session/session-store';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+import { ProfileHeader } from './ProfileHeader';
+import { ProfileStats } from './ProfileStats';
+import { RestrictionBanner } from './RestrictionBanner';
+import { SettingsButton } from './SettingsButton';
+
+export function OwnProfile({ member }: { member: Member }): ReactNode {
+  const queryClient = useQueryClient();
+  const isModerator = useIsModerator();
+
+  return (
+    <TabScreen>
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <View style={styles.header}>
+          <Touchable
+            accessibilityHint={t('profileForm.title')}
+            onPress={() => router.push('/settings/profile')}
+            style={styles.identity}
+          >
+            <ProfileHeader member={member} subtitle={member.homeCity} />
+          </Touchable>
+          <SettingsButton />
+        </View>
+        <RestrictionBanner />
+        <ProfileStats />
+        {isModerator && (
+          <ListRow
+            icon="shield-check-outline"
+            title={t('ownProfile.moderation')}
+            subtitle={t('ownProfile.moderationDetail')}
+            onPress={() => router.push('/moderation')}
+          />
+        )}
+        <ComingUpSection />
+        <ListRow
+          icon="bookmark-outline"
+          title={t('ownProfile.savedPlaces')}
+          subtitle={t('ownProfile.savedPlacesDetail')}
+          onPress={() => router.push('/profile/saved')}
+        />
+      </ScrollBody>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  identity: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useOwnAccess, useOwnProfile } from '@/hooks/members/use-member';
+import { useSupport } from '@/hooks/session/use-support';
+import { t } from '@/lib/i18n';
+
+/** Tells a member that they are suspended or that their profile is hidden. */
+export function RestrictionBanner(): ReactNode {
+  const { contactSupport } = useSupport();
+  const isSuspended = useOwnAccess().data?.isSuspended;
+  const isHidden = useOwnProfile().data?.isHidden;
+  const action = { label: t('ownProfile.contact'), onPress: contactSupport };
+  return (
+    <>
+      {isSuspended && (
+        <Banner
+          icon="account-lock-outline"
+          tone="negative"
+          message={t('ownProfile.suspended')}
+          action={action}
+        />
+      )}
+      {isHidden && (
+        <Banner icon="eye-off-outline" message={t('ownProfile.hidden')} action={action} />
+      )}
+    </>
+  );
+}

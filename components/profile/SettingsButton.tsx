@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { t } from '@/lib/i18n';
+
+export function SettingsButton(): ReactNode {
+  return (
+    <IconButton
+      variant="filled"
+      icon="cog-outline"
+      accessibilityLabel={t('settings.title')}
+      onPress={() => router.push('/settings')}
+    />
+  );
+}
