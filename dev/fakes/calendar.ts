@@ -1,7 +1,17 @@
-import type { CalendarAdapter } from '@/adapters/calendar/types';
+import type { CalendarAdapter, CalendarEntry } from '@/adapters/calendar/types';
 
-export type FakeCalendar = CalendarAdapter;
+export interface FakeCalendar extends CalendarAdapter {
+  /** The entries that the app offered, oldest first. */
+  entries: CalendarEntry[];
+}
 
-export function createFakeCalendar(): FakeCalendar {
-  return {};
+export function createFakeCalendar(onEntry?: (entry: CalendarEntry) => void): FakeCalendar {
+  const entries: CalendarEntry[] = [];
+  return {
+    entries,
+    async openEntryForm(entry) {
+      entries.push(entry);
+      onEntry?.(entry);
+    },
+  };
 }

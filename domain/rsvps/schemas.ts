@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../core/schemas';
+import { EVENT_STATUSES } from '../events/schemas';
 
 export const RSVP_STATES = ['going', 'interested'] as const;
 export type RsvpState = (typeof RSVP_STATES)[number];
@@ -14,6 +15,9 @@ export const rsvpSchema = z.object({
   /** Copied from the event, so that a member's RSVPs sort and page by date. */
   eventStartAt: instantSchema,
   eventEndAt: instantSchema,
+  /** Copied from the event, for counting attended events. Absent means live. */
+  eventStatus: z.enum(EVENT_STATUSES).optional(),
+  /** When `state` last changed, which is the order of the attendee list. */
   updatedAt: instantSchema,
 });
 export type Rsvp = z.infer<typeof rsvpSchema>;

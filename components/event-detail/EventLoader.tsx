@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
+import type { PetEvent } from '@/domain/events/schemas';
+import type { Rsvp } from '@/domain/rsvps/schemas';
+import { useEvent } from '@/hooks/events/use-event';
+import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
+import { useOwnRsvp } from '@/hooks/rsvps/use-rsvp';
+import { useUserId } from '@/hooks/session/session-store';
+import { t } from '@/lib/i18n';
+
+export interface LoadedEvent {
+  event: PetEvent;
+  /** The member's own RSVP: null without one, and undefined while it loads. */
+  rsvp: Rsvp | null | undefined;
+  isHost: boolean;
+  isStale: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+interface EventLoaderProps {
+  skeleton: ReactNode;
+  children: (loadedEvent: LoadedEvent) => ReactNode;
+}
+
+/** Follows the event that the route's `id` names, and shows every state in which there is none. */
+export function EventLoader({ skeleton, children }: EventLoaderProps): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const userId = useUserId();
+  const rsvp = useOwnRsvp(id);
+  const query = useEvent(id, { isLive: true, isPersisted: Boolean(rsvp) });
+  const isHostBlocked = useIsHiddenUser(query.data?.hostId);
+
+  if (query.isPending) return skeleton;
+  if (query.isLoadingError) return <ErrorScreen error={query.error} onRetry={query.refetch} />;
+  if (!query.data || isHostBlocked) {
+    return (
+      <NotFoundScreen
+        title={t('eventDetail.notFoundTitle')}
+        message={t('eventDetail.notFoundMessage')}
+      />
+    );
+  }
+  return children({
+    event: query.data,
+    rsvp,
+    isHost: userId !== null && userId === query.data.hostId,
+    isStale: query.isRefetchError,
+    refetch: query.refetch,
+  });
+}

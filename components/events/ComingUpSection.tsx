@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useUpcomingOwnEvents } from '@/hooks/events/use-own-events';
+import { t } from '@/lib/i18n';
+
+import { OwnEventRow } from './OwnEventRow';
+import { SectionListBody } from './SectionListBody';
+
+const MAX_ROW_COUNT = 3;
+
+export function ComingUpSection(): ReactNode {
+  const list = useUpcomingOwnEvents();
+  return (
+    <Section
+      title={t('ownEvents.tabs.upcoming')}
+      action={{
+        label: t('common.seeAll'),
+        accessibilityLabel: t('ownEvents.seeAllLabel'),
+        onPress: () => router.push('/profile/events?tab=upcoming'),
+      }}
+    >
+      <SectionListBody
+        list={list}
+        emptyState={
+          <ListRow
+            icon="calendar-search"
+            title={t('ownEvents.emptyTitles.upcoming')}
+            subtitle={t('ownEvents.find')}
+            onPress={() => router.navigate('/')}
+          />
+        }
+      >
+        {list.items.slice(0, MAX_ROW_COUNT).map(item => (
+          <OwnEventRow key={item.event.id} {...item} />
+        ))}
+      </SectionListBody>
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Section } from '@/components/ui/Section';
+import { mergeLists } from '@/hooks/events/merge-lists';
+import { usePastHostEvents, useUpcomingEvents } from '@/hooks/events/use-public-events';
+import { t } from '@/lib/i18n';
+
+import { EventRows } from './EventRows';
+import { SectionListBody } from './SectionListBody';
+
+/** A member's public events: the upcoming ones, then the past ones. */
+export function HostedEventsSection({ hostId }: { hostId: string }): ReactNode {
+  const upcomingList = useUpcomingEvents('hostId', hostId);
+  const pastList = usePastHostEvents(hostId);
+  return (
+    <Section title={t('eventSections.hosted')}>
+      <SectionListBody
+        list={mergeLists([upcomingList, pastList], event => event.endAt)}
+        emptyState={
+          <AppText variant="secondary" tone="secondary">
+            {t('eventSections.hostedEmpty')}
+          </AppText>
+        }
+      >
+        <EventRows list={upcomingList} />
+        <EventRows list={pastList} />
+      </SectionListBody>
+    </Section>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { hasEventEnded } from '@/domain/events/time-filter';
+import { useNow } from '@/hooks/core/use-format-context';
+import type { OwnEvent } from '@/hooks/events/use-own-events';
+import { t } from '@/lib/i18n';
+
+import { EventRow } from './EventRow';
+
+export function OwnEventRow({ event, role }: OwnEvent): ReactNode {
+  const hasEnded = hasEventEnded(event, useNow());
+  if (role === 'host') {
+    return <EventRow event={event} note={t(hasEnded ? 'rsvp.hosted' : 'rsvp.hosting')} />;
+  }
+  return <EventRow event={event} note={hasEnded ? undefined : t(`rsvp.${role}`)} />;
+}

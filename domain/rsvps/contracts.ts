@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { defineContract, emptySchema } from '../core/contract';
+import { idSchema } from '../core/schemas';
+import { RSVP_STATES } from './schemas';
+
+export const MAX_RSVP_PET_COUNT = 20;
+
+export const setRsvpContract = defineContract({
+  name: 'setRsvp',
+  input: z.object({
+    eventId: idSchema,
+    state: z.enum(RSVP_STATES),
+    /** When omitted, the stored pets stay. */
+    petIds: z.array(idSchema).max(MAX_RSVP_PET_COUNT).optional(),
+  }),
+  output: emptySchema,
+});
+export type SetRsvpInput = z.input<typeof setRsvpContract.input>;
+
+export const deleteRsvpContract = defineContract({
+  name: 'deleteRsvp',
+  input: z.object({ eventId: idSchema }),
+  output: emptySchema,
+});

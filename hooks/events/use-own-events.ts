@@ -1,0 +1,90 @@
+import type { PetEvent } from '@/domain/events/schemas';
+import { hasEventEnded } from '@/domain/events/time-filter';
+import { hasAttended } from '@/domain/rsvps/rules';
+import type { Rsvp, RsvpState } from '@/domain/rsvps/schemas';
+import { excludeHiddenUsers } from '@/domain/safety/block-filter';
+import {
+  getEventSource,
+  getOwnEventsSource,
+  getOwnUpcomingEventsSource,
+  getPastHostEventsSource,
+} from '@/services/events';
+import { getPastRsvpsSource, getUpcomingRsvpsSource } from '@/services/rsvps';
+
+import { useFirebase } from '../core/use-dependencies';
+import { useDocuments } from '../core/use-document';
+import { useNow } from '../core/use-format-context';
+import { type List, useList } from '../core/use-list';
+import { useHiddenUserIds } from '../members/use-hidden-users';
+import { useUserId } from '../session/session-store';
+import { mergeLists } from './merge-lists';
+
+export interface OwnEvent {
+  event: PetEvent;
+  role: RsvpState | 'host';
+}
+
+function toHostedList(list: List<PetEvent>): List<OwnEvent> {
+  return { ...list, items: list.items.map(event => ({ event, role: 'host' })) };
+}
+
+/** Reads the event of each RSVP under the key that the detail screen uses. */
+function useRsvpEvents(rsvps: List<Rsvp>, isPersisted: boolean): List<OwnEvent> {
+  const firebase = useFirebase();
+  const hiddenUserIds = useHiddenUserIds();
+  const sources = rsvps.items.map(rsvp => getEventSource(firebase, rsvp.eventId));
+  const queries = useDocuments(sources, { isPersisted });
+  const isLoadingEvents = queries.some(query => query.isPending);
+  const items = rsvps.items.flatMap((rsvp, index) => {
+    const event = queries[index]?.data;
+    return event ? [{ event, role: rsvp.state }] : [];
+  });
+
+  return {
+    ...rsvps,
+    items: excludeHiddenUsers(items, hiddenUserIds, item => item.event.hostId),
+    isPending: rsvps.isPending || (isLoadingEvents && items.length === 0),
+    error: rsvps.error ?? queries.find(query => query.error)?.error ?? null,
+    isFetchingNextPage: rsvps.isFetchingNextPage || (isLoadingEvents && items.length > 0),
+    refetch: () => Promise.all([rsvps.refetch(), ...queries.map(query => query.refetch())]),
+  };
+}
+
+export function useUpcomingRsvps(): List<Rsvp> {
+  const firebase = useFirebase();
+  const userId = useUserId();
+  const now = useNow();
+  const source = userId ? getUpcomingRsvpsSource(firebase, userId, now) : null;
+  return useList(source, { isPersisted: true });
+}
+
+/** Events that the member hosts or has an RSVP to, soonest first. They are stored on the device. */
+export function useUpcomingOwnEvents(): List<OwnEvent> {
+  const firebase = useFirebase();
+  const userId = useUserId();
+  const now = useNow();
+  const hosted = useList(userId ? getOwnUpcomingEventsSource(firebase, userId, now) : null, {
+    isLive: true,
+    isPersisted: true,
+  });
+  const joined = useRsvpEvents(useUpcomingRsvps(), true);
+  const list = mergeLists([toHostedList(hosted), joined], ({ event }) => event.startAt);
+  return { ...list, items: list.items.filter(({ event }) => !hasEventEnded(event, now)) };
+}
+
+export function useHostedOwnEvents(): List<OwnEvent> {
+  const firebase = useFirebase();
+  const userId = useUserId();
+  return toHostedList(useList(userId ? getOwnEventsSource(firebase, userId) : null));
+}
+
+export function useAttendedOwnEvents(): List<OwnEvent> {
+  const firebase = useFirebase();
+  const userId = useUserId();
+  const now = useNow();
+  const hosted = useList(userId ? getPastHostEventsSource(firebase, userId, now) : null);
+  const rsvps = useList(userId ? getPastRsvpsSource(firebase, userId, now) : null);
+  const joined = useRsvpEvents(rsvps, false);
+  const list = mergeLists([toHostedList(hosted), joined], ({ event }) => -event.endAt);
+  return { ...list, items: list.items.filter(({ event, role }) => hasAttended(event, role, now)) };
+}
