@@ -1,0 +1,103 @@
+// The ways into the event form. Each supplies its initial values.
+import { type ReactNode, useState } from 'react';
+
+import { PinPickerScreen } from '@/components/map/PinPicker';
+import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { getCopyFormValues, getEditFormValues, getNewFormValues } from '@/domain/hosting/form';
+import { canApplyAction } from '@/domain/hosting/transitions';
+import { useNow } from '@/hooks/core/use-format-context';
+import { useEvent } from '@/hooks/events/use-event';
+import { useSearchCenter } from '@/hooks/location/use-search-center';
+import { usePhoto } from '@/hooks/photos/use-photos';
+import { usePlace } from '@/hooks/places/use-place';
+import { useUserId } from '@/hooks/session/session-store';
+import { t } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import { RADII, SIZES } from '@/theme/tokens';
+
+import { EventFormScreen } from './EventFormScreen';
+
+function FormSkeleton(): ReactNode {
+  return (
+    <Screen isDismissible>
+      <ScrollBody>
+        <Skeleton height={172} radius={RADII.card} />
+        <Skeleton height={SIZES.button} radius={RADII.input} />
+        <Skeleton height={80} radius={RADII.input} />
+        <Skeleton height={SIZES.button} radius={RADII.input} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function MissingSourceScreen(): ReactNode {
+  return <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />;
+}
+
+/** Starts on the map, centred on `position` or else on the search centre. */
+export function NewEventForm({ position }: { position: Coordinates | null }): ReactNode {
+  const now = useNow();
+  const searchCenter = useSearchCenter();
+  const [pin, setPin] = useState<Coordinates | null>(null);
+  if (pin) return <EventFormScreen initialValues={getNewFormValues(pin, null, now)} />;
+
+  const center = position ?? searchCenter;
+  return (
+    <PinPickerScreen
+      key={center ? 'centered' : 'uncentered'}
+      initialPosition={center}
+      onConfirm={setPin}
+      onClose={goBack}
+    />
+  );
+}
+
+export function PlaceEventForm({ placeId }: { placeId: string }): ReactNode {
+  const now = useNow();
+  const { data: place, isPending, isLoadingError, error, refetch } = usePlace(placeId);
+  if (isPending) return <FormSkeleton />;
+  if (isLoadingError) return <ErrorScreen error={error} onRetry={refetch} />;
+  if (!place) return <MissingSourceScreen />;
+  return <EventFormScreen initialValues={getNewFormValues(place, place.id, now)} />;
+}
+
+export function CopiedEventForm({ eventId }: { eventId: string }): ReactNode {
+  const now = useNow();
+  const userId = useUserId();
+  const { data: event, isPending, isLoadingError, error, refetch } = useEvent(eventId);
+  const coverQuery = usePhoto(event?.coverPhotoId ?? null);
+  if (isPending || (coverQuery.isLoading && !coverQuery.isFetched)) return <FormSkeleton />;
+  if (isLoadingError) return <ErrorScreen error={error} onRetry={refetch} />;
+  if (event?.hostId !== userId) return <MissingSourceScreen />;
+
+  const isCoverGone = coverQuery.data === null || coverQuery.data?.status === 'rejected';
+  const coverPhotoId = isCoverGone ? null : event.coverPhotoId;
+  return <EventFormScreen initialValues={{ ...getCopyFormValues(event, now), coverPhotoId }} />;
+}
+
+export function EditedEventForm({ eventId }: { eventId: string }): ReactNode {
+  const now = useNow();
+  const userId = useUserId();
+  const {
+    data: event,
+    isPending,
+    isLoadingError,
+    error,
+    refetch,
+  } = useEvent(eventId, { isLive: true });
+  if (isPending) return <FormSkeleton />;
+  if (isLoadingError) return <ErrorScreen error={error} onRetry={refetch} />;
+  if (event?.hostId !== userId || !canApplyAction(event, 'edit', now)) {
+    return (
+      <NotFoundScreen
+        title={t('hostForm.unavailableTitle')}
+        message={t('hostForm.unavailableMessage')}
+      />
+    );
+  }
+  return <EventFormScreen initialValues={getEditFormValues(event)} editedEvent={event} />;
+}

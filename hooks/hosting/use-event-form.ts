@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { PetEvent } from '@/domain/events/schemas';
+import { isReschedule } from '@/domain/hosting/changes';
+import { createEventFormSchema, type EventFormValues, toEventDraft } from '@/domain/hosting/form';
+import { t } from '@/lib/i18n';
+import { createId } from '@/lib/ids';
+import { goBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
+import { createEvent, updateEvent } from '@/services/hosting';
+
+import { confirmAction } from '../core/confirmation-store';
+import { useAction } from '../core/use-action';
+import { useAdapters, useFirebase } from '../core/use-dependencies';
+import { useDiscardGuard } from '../core/use-discard-guard';
+import { useZodForm } from '../core/use-zod-form';
+
+export type EventForm = UseFormReturn<EventFormValues, unknown, EventFormValues>;
+
+interface EventFormState {
+  form: EventForm;
+  /** Made once for a new event, so that a retry cannot create a second one. */
+  eventId: string;
+  isSubmitting: boolean;
+  submitValues: (values: EventFormValues) => Promise<void>;
+}
+
+function needsRescreening(editedEvent: PetEvent | null, values: EventFormValues): boolean {
+  return editedEvent?.status === 'live' && isReschedule(editedEvent, values);
+}
+
+function confirmRescreening(): Promise<boolean> {
+  return confirmAction({
+    title: t('hostForm.rescreeningTitle'),
+    message: t('hostForm.rescreeningMessage'),
+    confirmLabel: t('hostForm.rescreeningConfirm'),
+    cancelLabel: t('common.keepEditing'),
+  });
+}
+
+/** A null `editedEvent` creates an event. */
+export function useEventForm(
+  initialValues: EventFormValues,
+  editedEvent: PetEvent | null
+): EventFormState {
+  const firebase = useFirebase();
+  const { clock } = useAdapters();
+  const [eventId] = useState(() => editedEvent?.id ?? createId());
+  const form = useZodForm(createEventFormSchema(editedEvent, clock.getNow), initialValues);
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  const submission = useAction({
+    async perform(values: EventFormValues) {
+      const draft = toEventDraft(values);
+      if (editedEvent) return updateEvent(firebase, { eventId, draft });
+      await createEvent(firebase, { eventId, draft, occurrenceCount: values.occurrenceCount });
+      return 'pending';
+    },
+    invalidates: [['events']],
+    onSuccess(status) {
+      showToast(t(status === 'pending' ? 'hostForm.submitted' : 'hostForm.saved'));
+      markSaved();
+      if (editedEvent) goBack();
+      else router.replace(`/event/${eventId}`);
+    },
+  });
+
+  async function submitValues(values: EventFormValues): Promise<void> {
+    if (needsRescreening(editedEvent, values) && !(await confirmRescreening())) return;
+    await submission.run(values);
+  }
+
+  return { form, eventId, isSubmitting: submission.isPending, submitValues };
+}
