@@ -1,0 +1,56 @@
+import { buildEvent } from '@/dev/builders';
+import { markInboxRead } from '@/functions/src/notifications/mark-inbox-read';
+import { notifyUsers } from '@/functions/src/notifications/notify';
+import { releasePushToken } from '@/functions/src/notifications/release-push-token';
+import { insertDevice, readDevices, readInbox } from '@/tests/support/notifications';
+import { callAs, server } from '@/tests/support/server';
+
+const member = { id: 'member' };
+const otherMember = { id: 'other' };
+
+function notifyAt(now, { id }) {
+  const notice = { kind: 'approved', event: buildEvent(), dedupeKey: '1' };
+  return notifyUsers({ ...server, now }, [id], notice);
+}
+
+describe('markInboxRead', () => {
+  it('leaves entries created after readUntil unread', async () => {
+    await notifyAt(1000, member);
+    await notifyAt(2000, member);
+
+    await callAs(member, markInboxRead, { readUntil: 1000 });
+
+    expect(await readInbox(server, member)).toMatchObject([{ isRead: true }, { isRead: false }]);
+  });
+
+  it('leaves another member’s entries unread', async () => {
+    await notifyAt(1000, otherMember);
+
+    await callAs(member, markInboxRead, { readUntil: 1000 });
+
+    expect(await readInbox(server, otherMember)).toMatchObject([{ isRead: false }]);
+  });
+
+  it('refuses a guest', async () => {
+    await expect(callAs(null, markInboxRead, { readUntil: 1000 })).rejects.toMatchObject({
+      reason: 'sign_in_required',
+    });
+  });
+});
+
+describe('releasePushToken', () => {
+  it('removes only the devices with that token, without a session', async () => {
+    const { pushToken } = await insertDevice(server, member);
+    const otherDevice = await insertDevice(server, member);
+
+    await callAs(null, releasePushToken, { pushToken });
+
+    expect(await readDevices(server, member)).toEqual([otherDevice]);
+  });
+
+  it('refuses an empty token', async () => {
+    await expect(callAs(null, releasePushToken, { pushToken: '' })).rejects.toMatchObject({
+      reason: 'invalid_input',
+    });
+  });
+});
