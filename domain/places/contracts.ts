@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineContract, emptySchema } from '../core/contract';
 import { describeIssue, idSchema } from '../core/schemas';
 import { placeChangesSchema, placeDraftSchema } from './draft';
-import { suggestionNoteSchema } from './suggestion';
+import { isEmptyCorrection, suggestionNoteSchema } from './suggestion';
 
 export const addPlaceContract = defineContract({
   name: 'addPlace',
@@ -38,10 +38,7 @@ export const suggestCorrectionContract = defineContract({
       changes: placeChangesSchema,
       note: suggestionNoteSchema,
     })
-    .refine(
-      ({ changes, note }) => note !== '' || Object.keys(changes).length > 0,
-      describeIssue('empty_correction')
-    ),
+    .refine(correction => !isEmptyCorrection(correction), describeIssue('empty_correction')),
   output: emptySchema,
 });
 

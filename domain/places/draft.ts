@@ -57,10 +57,6 @@ export type PlaceChanges = z.infer<typeof placeChangesSchema>;
 
 const DRAFT_FIELDS = placeDraftSchema.keyof().options;
 
-export function toPlaceDraft(source: PlaceDraft): PlaceDraft {
-  return pick(source, DRAFT_FIELDS);
-}
-
 /** The fields in which `after` differs from `before`. A moved pin counts as `lat` and `lng`. */
 export function getChangedFields(before: PlaceDraft, after: PlaceDraft): PlaceDraftField[] {
   const hasMoved = before.lat !== after.lat || before.lng !== after.lng;

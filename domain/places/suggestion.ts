@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createTextSchema, idSchema, instantSchema } from '../core/schemas';
-import { placeChangesSchema } from './draft';
+import { placeChangesSchema, type PlaceDraft, placeDraftSchema } from './draft';
 
 export const MAX_SUGGESTION_NOTE_LENGTH = 500;
 
@@ -21,3 +21,19 @@ export const placeSuggestionSchema = z.object({
   createdAt: instantSchema,
 });
 export type PlaceSuggestion = z.infer<typeof placeSuggestionSchema>;
+
+export function isEmptyCorrection({
+  changes,
+  note,
+}: Pick<PlaceSuggestion, 'changes' | 'note'>): boolean {
+  return note === '' && Object.keys(changes).length === 0;
+}
+
+/** The place as it would be after approval. Null for a correction whose `place` is not loaded. */
+export function getSuggestedDraft(
+  { placeId, changes }: PlaceSuggestion,
+  place: PlaceDraft | null
+): PlaceDraft | null {
+  if (placeId === null) return placeDraftSchema.safeParse(changes).data ?? null;
+  return place && { ...place, ...changes };
+}

@@ -57,7 +57,7 @@ export const approveSuggestion = defineCallable(
         }
         // A member chose `suggestionId`, so as a place id it could overwrite an existing place.
         await writeNewPlace(context, transaction, getPlaces(db).doc().id, draft.data);
-      } else {
+      } else if (Object.keys(changes).length > 0) {
         const place = await readListedPlace(db, transaction, suggestion.placeId);
         await writePlaceEdit(context, transaction, place, changes);
       }

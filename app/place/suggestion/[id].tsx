@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ApprovalForm } from '@/components/place-editor/ApprovalForm';
+import { LoadingScreen } from '@/components/places/LoadingScreen';
+import { PlaceLoader } from '@/components/places/PlaceLoader';
+import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
+import { useSuggestion } from '@/hooks/moderation/use-place-queue';
+import { useIsModerator } from '@/hooks/session/session-store';
+import { t } from '@/lib/i18n';
+
+export default function SuggestionScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isModerator = useIsModerator();
+  const query = useSuggestion(id);
+
+  if (query.isPending) return <LoadingScreen />;
+  if (query.isLoadingError) return <ErrorScreen error={query.error} onRetry={query.refetch} />;
+  const suggestion = query.data;
+  if (!suggestion || !isModerator) {
+    return (
+      <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />
+    );
+  }
+  if (suggestion.placeId === null) return <ApprovalForm suggestion={suggestion} place={null} />;
+  return (
+    <PlaceLoader placeId={suggestion.placeId}>
+      {place => <ApprovalForm suggestion={suggestion} place={place} />}
+    </PlaceLoader>
+  );
+}

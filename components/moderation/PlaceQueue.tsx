@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SuggestionCard } from '@/components/place-editor/SuggestionCard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { usePlaceQueue } from '@/hooks/moderation/use-place-queue';
+import { t } from '@/lib/i18n';
+
+/** Members' pending suggestions, oldest first. */
+export function PlaceQueue(): ReactNode {
+  return (
+    <PagedList
+      list={usePlaceQueue()}
+      getKey={suggestion => suggestion.id}
+      // The key keeps a recycled card from showing another suggestion's request as pending.
+      renderItem={suggestion => <SuggestionCard key={suggestion.id} suggestion={suggestion} />}
+      header={
+        <Button
+          variant="outline"
+          isCompact
+          icon="plus"
+          label={t('places.add')}
+          onPress={() => router.push('/place/new')}
+        />
+      }
+      emptyState={
+        <EmptyState
+          icon="map-marker-check-outline"
+          title={t('placeQueue.emptyTitle')}
+          message={t('placeQueue.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import type { Place } from '@/domain/places/schemas';
+import { useSendSuggestion } from '@/hooks/places/use-place-editing';
+import { t } from '@/lib/i18n';
+
+import { PlaceForm } from './PlaceForm';
+
+/** A member's correction to `place`, or their suggestion of a new place for null. */
+export function SuggestionForm({ place }: { place: Place | null }): ReactNode {
+  const send = useSendSuggestion(place?.id ?? null);
+  return (
+    <PlaceForm
+      isSuggestion
+      title={t(place ? 'placeDetail.suggestEdit' : 'places.suggest')}
+      submitLabel={t('placeEditor.send')}
+      draft={place}
+      onSubmit={send.run}
+    />
+  );
+}

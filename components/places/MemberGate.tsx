@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { openSignIn, useIsMember } from '@/hooks/session/use-member-action';
+import { t } from '@/lib/i18n';
+
+interface MemberGateProps {
+  title: string;
+  /** Says what signing in is for. */
+  prompt: string;
+  children: ReactNode;
+}
+
+/** Shows a guest, who can arrive by a link, the way to sign in instead of `children`. */
+export function MemberGate({ title, prompt, children }: MemberGateProps): ReactNode {
+  if (useIsMember()) return children;
+  return (
+    <Screen>
+      <ScrollBody>
+        <EmptyState
+          illustration="paw-prints"
+          title={title}
+          message={prompt}
+          action={{ label: t('common.signIn'), onPress: () => openSignIn(prompt) }}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

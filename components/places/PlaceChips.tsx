@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { PLACE_CATEGORIES } from '@/domain/places/schemas';
+import type { PlaceFilters } from '@/domain/places/search';
+import { t } from '@/lib/i18n';
+import { CATEGORY_ICONS } from '@/theme/icons';
+import { useTheme } from '@/theme/use-theme';
+
+interface PlaceChipsProps {
+  filters: PlaceFilters;
+  onChange: (changes: PlaceFilters) => void;
+}
+
+/** Open now and Vets come first, so that both show on the narrowest phone. */
+export function PlaceChips({ filters, onChange }: PlaceChipsProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <ChipRow>
+      <Chip
+        label={t('common.all')}
+        isSelected={!filters.category}
+        onPress={() => onChange({ category: null })}
+      />
+      <Chip
+        label={t('places.openNow')}
+        icon="clock-outline"
+        isSelected={filters.isOpenNow}
+        onPress={() => onChange({ isOpenNow: !filters.isOpenNow })}
+      />
+      {PLACE_CATEGORIES.map(category => (
+        <Chip
+          key={category}
+          label={t(`categoryGroups.${category}`)}
+          icon={CATEGORY_ICONS[category]}
+          iconColor={theme.categories[category]}
+          isSelected={category === filters.category}
+          onPress={() => onChange({ category: category === filters.category ? null : category })}
+        />
+      ))}
+    </ChipRow>
+  );
+}

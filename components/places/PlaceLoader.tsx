@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
+import type { Place } from '@/domain/places/schemas';
+import { usePlace } from '@/hooks/places/use-place';
+import { t } from '@/lib/i18n';
+
+import { LoadingScreen } from './LoadingScreen';
+import { RemovedPlaceScreen } from './RemovedPlaceScreen';
+
+interface PlaceLoaderProps {
+  placeId: string;
+  skeleton?: ReactNode;
+  children: (place: Place, isStale: boolean) => ReactNode;
+}
+
+/** The loading, error, missing and removed states of every screen that is about one place. */
+export function PlaceLoader({
+  placeId,
+  skeleton = <LoadingScreen />,
+  children,
+}: PlaceLoaderProps): ReactNode {
+  const query = usePlace(placeId, { isLive: true });
+
+  if (query.isPending) return skeleton;
+  if (query.isLoadingError) return <ErrorScreen error={query.error} onRetry={query.refetch} />;
+  if (!query.data) {
+    return (
+      <NotFoundScreen
+        title={t('placeDetail.notFoundTitle')}
+        message={t('common.notFoundMessage')}
+      />
+    );
+  }
+  if (query.data.isRemoved) return <RemovedPlaceScreen place={query.data} />;
+  return children(query.data, query.isRefetchError);
+}

@@ -1,0 +1,112 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LocationBanner } from '@/components/location/LocationBanner';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import type { PlaceFilters } from '@/domain/places/search';
+import { useFormatContext } from '@/hooks/core/use-format-context';
+import type { SearchCenter } from '@/hooks/location/use-search-center';
+import type { PlaceSearchResults } from '@/hooks/places/use-place-search';
+import type { SearchRadius } from '@/hooks/places/use-search-radius';
+import { useIsModerator } from '@/hooks/session/session-store';
+import { useMemberAction } from '@/hooks/session/use-member-action';
+import { formatRadius } from '@/lib/format/distance';
+import { t } from '@/lib/i18n';
+import { CATEGORY_ICONS } from '@/theme/icons';
+import { SPACE } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+import { AttributionNote } from './AttributionNote';
+import { PlaceDivider } from './PlaceDivider';
+import { PlaceRow } from './PlaceRow';
+
+interface PlaceResultsProps {
+  results: PlaceSearchResults;
+  center: SearchCenter;
+  radius: SearchRadius;
+  filters: PlaceFilters;
+  onClearFilters: () => void;
+}
+
+function describeNoResults(
+  { category, isOpenNow, features, name }: PlaceFilters,
+  params: { radius: string; origin: string }
+): { title: string; message: string; canClear: boolean } {
+  if (name?.trim() || features?.length) {
+    const message = t('places.noMatchMessage', params);
+    return { title: t('places.noMatchTitle'), message, canClear: true };
+  }
+  if (isOpenNow) {
+    const message = t('places.noneOpenMessage', params);
+    return { title: t('places.noneOpenTitle'), message, canClear: true };
+  }
+  const title = t(`places.emptyTitles.${category ?? 'all'}`);
+  return { title, message: t('places.emptyMessage', params), canClear: false };
+}
+
+export function PlaceResults({
+  results,
+  center,
+  radius: { valueM, widerM, select },
+  filters,
+  onClearFilters,
+}: PlaceResultsProps): ReactNode {
+  const theme = useTheme();
+  const context = useFormatContext();
+  const radius = formatRadius(valueM, context);
+  const origin = center.source === 'device' ? t('places.you') : center.name;
+  const { canClear, ...emptyText } = describeNoResults(filters, { radius, origin });
+
+  const widenAction = widerM && {
+    label: t('places.searchWider', { radius: formatRadius(widerM, context) }),
+    onPress: () => select(widerM),
+  };
+  const clearAction = canClear && { label: t('places.clearFilters'), onPress: onClearFilters };
+  const suggestAction = {
+    label: t(useIsModerator() ? 'places.add' : 'places.suggest'),
+    onPress: useMemberAction(t('places.suggestPrompt'), () => router.push('/place/new')),
+  };
+  const [action, secondaryAction] = compact([widenAction, clearAction, suggestAction]);
+
+  const footer = (
+    <View style={styles.footer}>
+      <AppText variant="secondary" tone="secondary">
+        {t('places.resultCount', { count: results.totalCount, radius })}
+      </AppText>
+      {widenAction ? <Button variant="outline" {...widenAction} /> : null}
+      <Button variant="link" {...suggestAction} />
+      <AttributionNote places={results.items} />
+    </View>
+  );
+
+  return (
+    <PagedList
+      // A new search starts at the top of the list.
+      key={JSON.stringify([center.name, filters])}
+      list={results}
+      getKey={place => place.id}
+      renderItem={place => <PlaceRow place={place} origin={center} />}
+      Separator={PlaceDivider}
+      header={<LocationBanner />}
+      footer={results.totalCount > 0 && footer}
+      emptyState={
+        <EmptyState
+          {...emptyText}
+          icon={filters.category ? CATEGORY_ICONS[filters.category] : 'map-search-outline'}
+          iconColor={filters.category ? theme.categories[filters.category] : undefined}
+          action={action}
+          secondaryAction={secondaryAction}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
+});

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SearchCenterSheet } from '@/components/location/SearchCenterSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import type { SearchCenter } from '@/hooks/location/use-search-center';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+export function SearchAreaButton({ center }: { center: SearchCenter }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const area = t(center.source === 'device' ? 'places.nearYou' : 'places.inCity', {
+    name: center.name,
+  });
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('places.changeArea', { area })}
+        hitSlop={SPACE.md}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <AppText variant="secondary" tone="secondary" numberOfLines={1} style={styles.label}>
+          {area}
+        </AppText>
+        <Icon name="chevron-down" size={20} tone="secondary" />
+      </Touchable>
+      {isOpen && <SearchCenterSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  label: { flexShrink: 1, marginRight: SPACE.xs },
+});

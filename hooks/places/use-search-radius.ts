@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { getSearchRadiiM } from '@/domain/places/search';
+
+import { useFormatContext } from '../core/use-format-context';
+
+export interface SearchRadius {
+  valueM: number;
+  optionsM: number[];
+  /** The next larger option; undefined at the largest. */
+  widerM: number | undefined;
+  select: (radiusM: number) => void;
+}
+
+export function useSearchRadius(): SearchRadius {
+  const optionsM = getSearchRadiiM(useFormatContext().usesMiles);
+  // An index, because the options change with the device's unit.
+  const [index, setIndex] = useState(0);
+  return {
+    valueM: optionsM[index] ?? optionsM[0],
+    optionsM,
+    widerM: optionsM[index + 1],
+    select: radiusM => setIndex(optionsM.indexOf(radiusM)),
+  };
+}

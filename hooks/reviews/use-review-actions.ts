@@ -1,0 +1,45 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { Place } from '@/domain/places/schemas';
+import type { ReviewDraft } from '@/domain/reviews/schemas';
+import { t } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
+import { deleteReview, saveReview } from '@/services/reviews';
+
+import { confirmAction } from '../core/confirmation-store';
+import { type Action, useAction } from '../core/use-action';
+import { useFirebase } from '../core/use-dependencies';
+import { expireTileAt } from '../places/tile-store';
+
+function getAffectedKeys(placeId: string): QueryKey[] {
+  return [['places', placeId], ['reviews']];
+}
+
+export function useSaveReview(place: Place): Action<ReviewDraft, void> {
+  const firebase = useFirebase();
+  return useAction({
+    perform: (draft: ReviewDraft) =>
+      saveReview(firebase, place.id, draft).finally(() => expireTileAt(place)),
+    invalidates: getAffectedKeys(place.id),
+  });
+}
+
+/** Returns a function that asks first. `place` is undefined or null while it is not loaded. */
+export function useDeleteReview(placeId: string, place?: Place | null): () => Promise<void> {
+  const firebase = useFirebase();
+  const action = useAction({
+    perform: () => deleteReview(firebase, placeId).finally(() => place && expireTileAt(place)),
+    invalidates: getAffectedKeys(placeId),
+    onSuccess: () => showToast(t('reviews.deleted')),
+  });
+
+  return async function confirmAndDelete() {
+    const isConfirmed = await confirmAction({
+      title: t('reviews.deleteTitle'),
+      message: t('reviews.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await action.run();
+  };
+}

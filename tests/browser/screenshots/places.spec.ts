@@ -1,0 +1,167 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { insertReview } from '@/dev/insert-review';
+import { insertMember, insertPlace } from '@/dev/inserts';
+
+import { captureScreen } from '../support/capture';
+import { navigateTo, openApp, server, setIsOnline, setPosition } from '../support/device';
+
+// In the Indiana countryside, away from the seeded cities.
+const REMOTE_POSITION = { lat: 40.6 + Math.random() / 2, lng: -87.2 + Math.random() / 2 };
+
+function tap(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+function scrollTo(page: Page, text: string) {
+  return page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
+test('list', async ({ page }) => {
+  await openApp(page, { url: '/places' });
+  await page.getByText('The Muddy Boot').waitFor();
+  await captureScreen(page, 'places-list');
+
+  await tap(page, 'Open now');
+  await tap(page, 'Vets');
+  await page.getByText('Night Owl Animal ER').waitFor();
+  await captureScreen(page, 'places-open-vets');
+
+  await tap(page, 'Filters');
+  await tap(page, 'Fenced');
+  await captureScreen(page, 'places-filters');
+  await tap(page, 'Done');
+  await captureScreen(page, 'places-no-match');
+});
+
+test('list without places', async ({ page }) => {
+  await openApp(page, { url: '/places', position: { lat: 44.5, lng: -100.5 } });
+  await tap(page, 'Trainers');
+  await page.getByText('No trainers here yet').waitFor();
+  await captureScreen(page, 'places-empty');
+
+  await setIsOnline(page, false);
+  await tap(page, 'Search 10 miles');
+  await captureScreen(page, 'places-offline');
+});
+
+test('detail', async ({ page }) => {
+  await openApp(page, { url: '/place/the-muddy-boot', userId: 'priya' });
+  await page.getByText('Sam Okafor').waitFor();
+  await captureScreen(page, 'place-detail');
+
+  await tap(page, /^(Open|Close[ds]) /);
+  await scrollTo(page, 'Thursday');
+  await captureScreen(page, 'place-hours');
+  await scrollTo(page, 'Sam Okafor');
+  await captureScreen(page, 'place-reviews');
+  await scrollTo(page, 'Host here');
+  await captureScreen(page, 'place-detail-end');
+  await tap(page, 'See all reviews');
+  await page.getByText('Aiko Tanaka').waitFor();
+  await captureScreen(page, 'place-all-reviews');
+
+  await navigateTo(page, '/place/oz-park');
+  await page.getByText('No reviews yet').waitFor();
+  await captureScreen(page, 'place-without-details');
+});
+
+test('profile lists', async ({ page }) => {
+  await openApp(page, { url: '/profile/saved' });
+  await captureScreen(page, 'profile-saved-guest');
+  await page.evaluate(() => globalThis.device.signIn('priya'));
+  await page.getByText('Night Owl Animal ER').waitFor();
+  await captureScreen(page, 'profile-saved');
+  await navigateTo(page, '/profile/check-ins');
+  await page.getByText('Wiggly Field').waitFor();
+  await captureScreen(page, 'profile-check-ins');
+  await navigateTo(page, '/profile/reviews');
+  await page.getByText('Kindred Paws Veterinary').waitFor();
+  await captureScreen(page, 'profile-reviews');
+});
+
+test('check-in and review', async ({ page }) => {
+  const member = await insertMember(server);
+  const place = await insertPlace(server, {
+    ...REMOTE_POSITION,
+    name: 'The Saint Francis of Assisi Memorial Veterinary Hospital and Rehabilitation Centre',
+    category: 'vet',
+    hoursNote: 'By appointment, April to October',
+    externalRating: 4.2,
+    attribution: '© OpenStreetMap contributors',
+  });
+  await openApp(page, { url: `/place/${place.id}`, userId: member.id });
+  await setPosition(page, REMOTE_POSITION);
+  await tap(page, /^Save /);
+  await page.getByText('Saved to your places').waitFor();
+  await tap(page, 'Check in');
+  await page.getByText('1 check-in in the last 2 hours').waitFor();
+  await captureScreen(page, 'place-checked-in');
+
+  await tap(page, 'Write a review');
+  await page.getByLabel('Your review (optional)').fill('Kind, quick and clear about costs.');
+  await tap(page, 'Post review');
+  await page.getByText('Choose from 1 to 5 stars').waitFor();
+  await page.getByRole('radio', { name: '4 stars' }).last().click();
+  await captureScreen(page, 'review-form');
+  await tap(page, 'Post review');
+  await page.getByText('Thanks for your review').waitFor();
+
+  await insertReview(server, { placeId: place.id, authorId: member.id, isHidden: true });
+  await page.getByText(/^Hidden after reports/).waitFor();
+  await scrollTo(page, 'You');
+  await captureScreen(page, 'review-hidden');
+});
+
+test('suggestion and moderation', async ({ page }) => {
+  const member = await insertMember(server);
+  const name = `Sniff Trail ${Date.now() % 10_000}`;
+  await openApp(page, { url: '/place/new', userId: member.id, position: REMOTE_POSITION });
+  await tap(page, 'Send suggestion');
+  await page.getByText('Drop a pin where the place is').waitFor();
+  await captureScreen(page, 'place-form-errors');
+
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await tap(page, 'Park');
+  await tap(page, 'Drop a pin');
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await page.getByRole('switch').click();
+  await tap(page, /^Saturday: /);
+  await tap(page, 'Add more hours');
+  await tap(page, 'Sun');
+  await captureScreen(page, 'place-form-day-hours');
+  await tap(page, 'Use these hours');
+  await tap(page, 'Off-lead');
+  await scrollTo(page, 'Friday');
+  await captureScreen(page, 'place-form-hours');
+  await tap(page, 'Send suggestion');
+  await page.getByText(/^Thanks!/).waitFor();
+
+  await page.evaluate(() => globalThis.device.signIn('morgan'));
+  await navigateTo(page, '/moderation');
+  await page
+    .getByRole('tab', { name: /^Places/ })
+    .last()
+    .click();
+  await page.getByText(name).waitFor();
+  await captureScreen(page, 'moderation-places');
+  await tap(page, `More options for ${name}`);
+  await tap(page, 'Edit, then approve');
+  await page.getByLabel('Address (optional)').fill('County Road 12');
+  await captureScreen(page, 'place-form-approval');
+  await tap(page, 'Approve');
+  await page.getByText('Suggestion approved').waitFor();
+
+  await navigateTo(page, '/places');
+  await tap(page, new RegExp(name));
+  await expect(page.getByText(/County Road 12/)).toBeVisible();
+  await tap(page, `More options for ${name}`);
+  await tap(page, 'Remove place');
+  await page.getByText(`Remove ${name}?`).waitFor();
+  await tap(page, 'Remove place');
+  await page.getByText('This place was removed').waitFor();
+  await captureScreen(page, 'place-removed');
+});
