@@ -20,6 +20,16 @@ service cloud.firestore {
       return exists(accessPath) && get(accessPath).data.get('isSuspended', false);
     }
 
+    // An ID token stays valid for up to an hour after its account is deleted.
+    function isActiveUser(userId) {
+      return isUser(userId)
+        && !exists(/databases/$(database)/documents/accountDeletions/$(hashing.sha256(userId).toHexString().lower()));
+    }
+
+    function canPostAs(userId) {
+      return isActiveUser(userId) && !isSuspended();
+    }
+
     function hasLimit(maxCount) {
       return request.query.limit != null && request.query.limit <= maxCount;
     }
@@ -70,8 +80,8 @@ service cloud.firestore {
       }
 
       allow get: if resource == null || resource.data.get('isHidden', false) == false || isUser(userId) || isModerator();
-      allow create: if isUser(userId) && hasFields(['displayName', 'homeCity', 'createdAt']) && isValidProfile() && !isSuspended();
-      allow update: if isUser(userId) && changesOnly(['displayName', 'homeCity']) && isValidProfile() && !isSuspended();
+      allow create: if canPostAs(userId) && hasFields(['displayName', 'homeCity', 'createdAt']) && isValidProfile();
+      allow update: if canPostAs(userId) && changesOnly(['displayName', 'homeCity']) && isValidProfile();
 
       match /private/settings {
         function isValidSettings() {
@@ -85,7 +95,7 @@ service cloud.firestore {
         }
 
         allow get: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidSettings();
+        allow create, update: if isActiveUser(userId) && isValidSettings();
       }
 
       match /private/access {
@@ -95,7 +105,7 @@ service cloud.firestore {
       // `qualifyingDates` holds the dates that count towards a streak, as YYYY-MM-DD.
       match /private/walkSummary {
         allow get: if isUser(userId);
-        allow create, update: if isUser(userId) && hasFields(['qualifyingDates'])
+        allow create, update: if isActiveUser(userId) && hasFields(['qualifyingDates'])
           && isListOf(request.resource.data.qualifyingDates, 20000, '[0-9]{4}-[0-9]{2}-[0-9]{2}');
       }
 
@@ -113,7 +123,7 @@ service cloud.firestore {
 
         allow get, delete: if isUser(userId);
         allow list: if isUser(userId) && isPage();
-        allow create, update: if isUser(userId) && isValidWalk();
+        allow create, update: if isActiveUser(userId) && isValidWalk();
       }
 
       // `localReminders` lists the keys of the reminders that the device scheduled itself.
@@ -128,13 +138,13 @@ service cloud.firestore {
         }
 
         allow get, delete: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidDevice();
+        allow create, update: if isActiveUser(userId) && isValidDevice();
       }
 
       match /savedPlaces/{placeId} {
         allow get, delete: if isUser(userId);
         allow list: if isUser(userId) && isPage();
-        allow create, update: if isUser(userId) && hasFields(['createdAt']) && request.resource.data.createdAt is int;
+        allow create, update: if isActiveUser(userId) && hasFields(['createdAt']) && request.resource.data.createdAt is int;
       }
 
       match /{collectionId}/{documentId} {
@@ -151,7 +161,7 @@ service cloud.firestore {
       function isValidPet() {
         let pet = request.resource.data;
         return hasFields(['ownerId', 'name', 'species', 'breed', 'personality', 'bio', 'photoIds', 'createdAt'])
-          && isUser(pet.ownerId)
+          && canPostAs(pet.ownerId)
           && isText(pet.name, 1, 30)
           && pet.species in ['dog', 'cat', 'rabbit', 'bird', 'other']
           && isText(pet.breed, 0, 60)
@@ -163,8 +173,8 @@ service cloud.firestore {
 
       allow get: if isSignedIn();
       allow list: if isSignedIn() && isPage();
-      allow create: if isValidPet() && !isSuspended();
-      allow update: if isUser(resource.data.ownerId) && isValidPet() && !isSuspended();
+      allow create: if isValidPet();
+      allow update: if isUser(resource.data.ownerId) && isValidPet();
       allow delete: if isUser(resource.data.ownerId);
     }
 
@@ -233,7 +243,7 @@ service cloud.firestore {
 
     match /{collectionId}/{documentId} {
       function isModerationCollection() {
-        return isModerator() && collectionId in ['reports', 'moderationLog'];
+        return isModerator() && collectionId in ['reports', 'reportCases', 'suspensions', 'moderationLog'];
       }
 
       allow get: if isModerationCollection();
