@@ -2,10 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useEventQueueCount } from '@/hooks/moderation/use-event-queue';
+import { usePhotoQueueCount } from '@/hooks/moderation/use-photo-queue';
+import { usePlaceQueueCount } from '@/hooks/moderation/use-place-queue';
 import { useReportQueueCount } from '@/hooks/moderation/use-report-queue';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
+import { EventQueue } from './EventQueue';
+import { PhotoQueue } from './PhotoQueue';
+import { PlaceQueue } from './PlaceQueue';
 import { ReportQueue } from './ReportQueue';
 
 export const MODERATION_TABS = ['events', 'photos', 'reports', 'places'] as const;
@@ -23,10 +29,10 @@ function formatTabLabel(tab: ModerationTab, size: string | null): string {
 
 export function ModerationTabs({ tab, onChange }: ModerationTabsProps): ReactNode {
   const counts: Record<ModerationTab, string | null> = {
-    events: null,
-    photos: null,
+    events: useEventQueueCount(),
+    photos: usePhotoQueueCount(),
     reports: useReportQueueCount(),
-    places: null,
+    places: usePlaceQueueCount(),
   };
   const options = MODERATION_TABS.map(value => ({
     value,
@@ -38,6 +44,9 @@ export function ModerationTabs({ tab, onChange }: ModerationTabsProps): ReactNod
       <View style={styles.tabs}>
         <SegmentedControl options={options} value={tab} onChange={onChange} />
       </View>
+      {tab === 'events' && <EventQueue />}
+      {tab === 'photos' && <PhotoQueue />}
+      {tab === 'places' && <PlaceQueue />}
       {tab === 'reports' && <ReportQueue />}
     </>
   );

@@ -1,3 +1,17 @@
 import type { Endpoint } from '../core/context';
+import { blockMember, unblockMember } from './blocks';
+import { decideReportCase } from './decide-report-case';
+import { deleteAccount, resumeAccountDeletions } from './delete-account';
+import { submitReport } from './submit-report';
+import { restoreMember, suspendMember } from './suspensions';
 
-export const safetyEndpoints: Endpoint[] = [];
+export const safetyEndpoints: Endpoint[] = [
+  submitReport,
+  decideReportCase,
+  blockMember,
+  unblockMember,
+  suspendMember,
+  restoreMember,
+  deleteAccount,
+  resumeAccountDeletions,
+];

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { hasErrorReason } from '@/domain/core/errors';
+import type { AccountDeletion } from '@/hooks/safety/use-delete-account';
+import { getErrorMessage } from '@/lib/error-message';
+import { t } from '@/lib/i18n';
+
+/** After most failures the device cannot know whether the server began the deletion. */
+function getFailureMessage(error: Error): string {
+  const hasNotStarted =
+    hasErrorReason(error, 'offline') || hasErrorReason(error, 'session_expired');
+  return hasNotStarted ? getErrorMessage(error) : t('accountDeletion.interrupted');
+}
+
+export function DeletionFooter({ deletion }: { deletion: AccountDeletion }): ReactNode {
+  const { start, isPending, error } = deletion;
+  return (
+    <>
+      {isPending && (
+        <Banner tone="text" icon="timer-sand" message={t('accountDeletion.inProgress')} />
+      )}
+      {error && (
+        <Banner tone="negative" icon="alert-circle-outline" message={getFailureMessage(error)} />
+      )}
+      <Button
+        variant="danger"
+        label={t('accountDeletion.submit')}
+        isBusy={isPending}
+        onPress={start}
+      />
+    </>
+  );
+}
