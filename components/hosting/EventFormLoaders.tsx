@@ -7,7 +7,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import { getCopyFormValues, getEditFormValues, getNewFormValues } from '@/domain/hosting/form';
+import {
+  type EventFormValues,
+  getCopyFormValues,
+  getEditFormValues,
+  getNewFormValues,
+} from '@/domain/hosting/form';
 import { canApplyAction } from '@/domain/hosting/transitions';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useEvent } from '@/hooks/events/use-event';
@@ -42,15 +47,15 @@ function MissingSourceScreen(): ReactNode {
 export function NewEventForm({ position }: { position: Coordinates | null }): ReactNode {
   const now = useNow();
   const searchCenter = useSearchCenter();
-  const [pin, setPin] = useState<Coordinates | null>(null);
-  if (pin) return <EventFormScreen initialValues={getNewFormValues(pin, null, now)} />;
+  const [initialValues, setInitialValues] = useState<EventFormValues | null>(null);
+  if (initialValues) return <EventFormScreen initialValues={initialValues} />;
 
   const center = position ?? searchCenter;
   return (
     <PinPickerScreen
       key={center ? 'centered' : 'uncentered'}
       initialPosition={center}
-      onConfirm={setPin}
+      onConfirm={(pin, placeId) => setInitialValues(getNewFormValues(pin, placeId, now))}
       onClose={goBack}
     />
   );

@@ -13,7 +13,7 @@ import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { EVENT_TYPES, type PetEvent } from '@/domain/events/schemas';
+import type { EventType, PetEvent } from '@/domain/events/schemas';
 import { isReschedule } from '@/domain/hosting/changes';
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -28,6 +28,9 @@ import { SPACE } from '@/theme/tokens';
 
 import { PinField } from './PinField';
 import { SCHEDULE_FIELDS, ScheduleFields } from './ScheduleFields';
+
+/** This order fills two lines on most phones. */
+const TYPE_CHIP_ORDER: EventType[] = ['meetup', 'walk', 'class', 'adoption', 'contest', 'other'];
 
 interface EventFormScreenProps {
   initialValues: EventFormValues;
@@ -57,10 +60,10 @@ function TypeField({ form }: { form: EventForm }): ReactNode {
   return (
     <Field label={t('hostForm.type')}>
       <ChipGroup>
-        {EVENT_TYPES.map(type => (
+        {TYPE_CHIP_ORDER.map(type => (
           <Chip
             key={type}
-            icon={EVENT_TYPE_ICONS[type]}
+            icon={type === 'other' ? undefined : EVENT_TYPE_ICONS[type]}
             label={t(`eventTypes.${type}`)}
             isSelected={type === selectedType}
             onPress={() => form.setValue('type', type, { shouldDirty: true })}
@@ -89,11 +92,11 @@ export function EventFormScreen({
   // The form focuses an invalid text field itself, but a picker cannot take focus.
   function revealScheduleError(errors: FieldErrors<EventFormValues>): void {
     if (errors.title || !SCHEDULE_FIELDS.some(field => errors[field])) return;
+    Keyboard.dismiss();
     scrollRef.current?.scrollTo({ y: scheduleOffset - SPACE.edge });
   }
 
   function submitForm(): void {
-    Keyboard.dismiss();
     void form.handleSubmit(submitValues, revealScheduleError)();
   }
 

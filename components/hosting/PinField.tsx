@@ -32,9 +32,11 @@ export function PinField({ form }: { form: EventForm }): ReactNode {
     setIsPickerOpen(true);
   }
 
-  function movePin(position: Coordinates): void {
+  function movePin(position: Coordinates, pickedPlaceId: string | null): void {
     setIsPickerOpen(false);
-    if (hasPinMoved(pin, position)) form.setValue('pin', position, { shouldDirty: true });
+    if (!hasPinMoved(pin, position)) return;
+    form.setValue('pin', position, { shouldDirty: true });
+    if (pickedPlaceId) form.setValue('placeId', pickedPlaceId);
   }
 
   return (

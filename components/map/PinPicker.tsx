@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { pick } from 'es-toolkit';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,18 +14,19 @@ import { getRegionAround } from '@/domain/geo/bounds';
 import { type Coordinates, wrapLongitude } from '@/domain/geo/coordinates';
 import { useBackHandler } from '@/hooks/core/use-back-handler';
 import { useAdapters } from '@/hooks/core/use-dependencies';
+import { usePlacesNearPin } from '@/hooks/hosting/use-places-near-pin';
 import { useDevicePosition } from '@/hooks/location/position-store';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
 import { CenterPin } from './CenterPin';
-import { PositionDot } from './PinDisc';
+import { PlacePin, PositionDot } from './PinDisc';
 
 interface PinPickerProps {
   /** Null opens the city search first. */
   initialPosition: Coordinates | null;
-  /** The parent stops rendering the picker after either callback. */
-  onConfirm: (position: Coordinates) => void;
+  /** `placeId` names the place under the pin. The parent closes the picker after either callback. */
+  onConfirm: (position: Coordinates, placeId: string | null) => void;
   onClose: () => void;
 }
 
@@ -43,8 +45,11 @@ export function PinPickerScreen({
   const [initialRegion, setInitialRegion] = useState(
     initialPosition && getRegionAround(initialPosition, STREET_RADIUS_M)
   );
-  const [position, setPosition] = useState(initialPosition);
+  const [position, setPosition] = useState(
+    initialPosition && pick(initialPosition, ['lat', 'lng'])
+  );
   const [isSearchOpen, setIsSearchOpen] = useState(initialPosition === null);
+  const { places, placeUnderPin } = usePlacesNearPin(position);
 
   function moveMap({ lat, lng }: Coordinates, radiusM: number): void {
     const region = getRegionAround({ lat, lng }, radiusM);
@@ -67,13 +72,19 @@ export function PinPickerScreen({
       }
       footer={
         <>
-          <AppText variant="caption" tone="secondary" style={styles.hint}>
-            {t('pinPicker.hint')}
+          <AppText
+            variant={placeUnderPin ? 'captionStrong' : 'caption'}
+            tone={placeUnderPin ? 'text' : 'secondary'}
+            numberOfLines={1}
+            aria-live="polite"
+            style={styles.hint}
+          >
+            {placeUnderPin?.name ?? t('pinPicker.hint')}
           </AppText>
           <Button
             label={t('pinPicker.confirm')}
             isDisabled={!position}
-            onPress={() => position && onConfirm(position)}
+            onPress={() => position && onConfirm(position, placeUnderPin?.id ?? null)}
           />
         </>
       }
@@ -85,6 +96,16 @@ export function PinPickerScreen({
             initialRegion={initialRegion}
             onRegionChange={({ lat, lng }) => setPosition({ lat, lng: wrapLongitude(lng) })}
           >
+            {places.map(place => (
+              <map.Marker
+                key={place.id}
+                position={place}
+                accessibilityLabel={place.name}
+                onPress={() => moveMap(place, STREET_RADIUS_M)}
+              >
+                <PlacePin category={place.category} />
+              </map.Marker>
+            ))}
             {devicePosition && (
               <map.Marker position={devicePosition}>
                 <PositionDot />

@@ -52,8 +52,8 @@ export function applyEdit(
     approvedContent:
       event.approvedContent ?? (event.status === 'live' ? eventContentSchema.parse(event) : null),
   };
-  if (isRescheduled) return queueNotice(edited, 'rescheduled');
-  if (status !== event.status) return queueNotice(edited, 'status_changed');
+  // A rejection told the RSVP holders that the event was off, so a resubmission tells them too.
+  if (isRescheduled || event.status === 'rejected') return queueNotice(edited, 'rescheduled');
   const hasGainedSpot = status === 'live' && isEventFull(event) && !isEventFull(edited);
   return hasGainedSpot ? queueNotice(edited, 'capacity_raised') : edited;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import type { PetEvent } from '@/domain/events/schemas';
 import { isReschedule } from '@/domain/hosting/changes';
@@ -68,6 +69,7 @@ export function useEventForm(
   });
 
   async function submitValues(values: EventFormValues): Promise<void> {
+    Keyboard.dismiss();
     if (needsRescreening(editedEvent, values) && !(await confirmRescreening())) return;
     await submission.run(values);
   }

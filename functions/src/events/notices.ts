@@ -44,8 +44,11 @@ async function sendNotice(
 
   switch (kind) {
     case 'approved':
-    case 'rejected':
       return notifyUsers(context, hostIds, createNotice(kind));
+    case 'rejected':
+      await notifyUsers(context, hostIds, createNotice(kind));
+      // Otherwise they would come at the new time that the reschedule announced.
+      return notifyRsvpHolders(context, createNotice('cancelled'));
     case 'rescheduled':
     case 'cancelled':
       return notifyRsvpHolders(context, createNotice(kind));

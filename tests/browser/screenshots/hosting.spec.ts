@@ -1,0 +1,108 @@
+import { expect, test } from '@playwright/test';
+
+import { insertEvent, insertMember } from '@/dev/inserts';
+
+import { captureScreen } from '../support/capture';
+import { navigateTo, openApp, server } from '../support/device';
+
+// Far from the demo city, so that these events stay out of other screenshots.
+const BRISBANE = { lat: -27.47, lng: 153.03 };
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function pickTime(page, fieldName, time) {
+  await pressButton(page, fieldName);
+  await page.getByLabel('Time', { exact: true }).fill(time);
+  await pressButton(page, 'Done');
+}
+
+test('new event', async ({ page }) => {
+  await openApp(page, { url: '/host' });
+  await captureScreen(page, 'host-guest');
+  await page.evaluate(() => globalThis.device.signIn('sam'));
+  await page.getByRole('button', { name: 'Use this spot' }).waitFor();
+  await captureScreen(page, 'host-pin-picker');
+
+  await pressButton(page, 'Use this spot');
+  await page.getByLabel('Title').fill('Puppy social hour');
+  await pickTime(page, /^Ends/, '09:00');
+  await expect(page.getByText('End must be after the start')).toBeVisible();
+  await page.getByRole('button', { name: /Move pin/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'host-form');
+
+  await pickTime(page, /^Ends/, '11:30');
+  await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+  await pressButton(page, 'More weeks');
+  await page.getByLabel('Spots (optional)').fill('0');
+  await pressButton(page, 'Submit event');
+  await expect(page.getByText(/Enter a whole number/)).toBeVisible();
+  await captureScreen(page, 'host-form-details');
+});
+
+test('rejected event', async ({ page }) => {
+  await openApp(page, { userId: 'priya' });
+  await navigateTo(page, '/event/yard-sale');
+  await page.getByRole('button', { name: 'Edit and resubmit' }).waitFor();
+  await captureScreen(page, 'host-panel-rejected');
+  await pressButton(page, 'Edit and resubmit');
+  await page.getByRole('button', { name: 'Resubmit event' }).waitFor();
+  await captureScreen(page, 'host-form-rejected');
+});
+
+test('rescheduling and cancelling an occurrence', async ({ page }) => {
+  const host = await insertMember(server, { displayName: 'Harper Quinn' });
+  const event = await insertEvent(server, {
+    ...BRISBANE,
+    city: 'Brisbane',
+    hostId: host.id,
+    seriesId: host.id,
+    title: 'River walk',
+  });
+  await openApp(page, { userId: host.id });
+  await navigateTo(page, `/event/${event.id}`);
+  await pressButton(page, 'Edit event');
+  await pickTime(page, /^Starts/, '07:07');
+  await pressButton(page, 'Save changes');
+  await page.getByText('Send it back for approval?').waitFor();
+  await captureScreen(page, 'host-rescreening-warning');
+
+  await pressButton(page, 'Save and send for approval');
+  await page.getByText(/Your change is with a moderator/).waitFor();
+  await pressButton(page, /More options for River walk/);
+  await captureScreen(page, 'host-menu');
+
+  await pressButton(page, 'Cancel this and all that follow');
+  await page.getByText('Cancel this date and all that follow?').waitFor();
+  await pressButton(page, 'Cancel this and all that follow');
+  await pressButton(page, 'Host again');
+  await expect(page.getByLabel('Title', { exact: true })).toHaveValue('River walk');
+});
+
+test('events queue', async ({ page }) => {
+  await openApp(page, { userId: 'morgan' });
+  await navigateTo(page, '/moderation');
+  await page.getByText('After-work fetch club').waitFor();
+  await captureScreen(page, 'moderation-events');
+
+  await pressButton(page, 'Reject After-work fetch club');
+  await pressButton(page, 'Needs detail');
+  await captureScreen(page, 'moderation-events-reject');
+  await pressButton(page, 'Close');
+
+  await page.getByText('Boulevard loop').evaluate(node => node.scrollIntoView());
+  await captureScreen(page, 'moderation-events-edited');
+});
+
+test('neighbours', async ({ page }) => {
+  await openApp(page, { userId: 'priya' });
+  await navigateTo(page, '/profile');
+  await page
+    .getByRole('button', { name: /met at/ })
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'neighbors');
+  await pressButton(page, 'See all neighbours');
+  await captureScreen(page, 'neighbors-sheet');
+});

@@ -1,0 +1,202 @@
+import { insertEvent, insertMember, insertPhoto } from '@/dev/inserts';
+import { HOUR_MS } from '@/domain/time/durations';
+import { approveEvent } from '@/functions/src/events/moderate-event';
+import { sendUnsentEventNotices } from '@/functions/src/events/notices';
+import { sendDueReminders } from '@/functions/src/notifications/send-reminders';
+import { insertDevice, insertRsvpDocument, readPushes } from '@/tests/support/notifications';
+import { callAs, server } from '@/tests/support/server';
+
+import {
+  editEvent,
+  NOW,
+  postponeEvent,
+  readInboxKinds,
+  readRsvp,
+  readStoredEvent,
+  START_AT,
+} from './support';
+
+let host;
+let attendee;
+beforeEach(async () => {
+  server.now = NOW;
+  [host, attendee] = await Promise.all([insertMember(server), insertMember(server)]);
+});
+
+async function insertJoinedEvent(overrides = {}, state = 'going') {
+  const event = await insertEvent(server, { hostId: host.id, startAt: START_AT, ...overrides });
+  await insertRsvpDocument(server, event, attendee, state);
+  return event;
+}
+
+it('refuses another member', async () => {
+  const event = await insertJoinedEvent();
+
+  await expect(editEvent(attendee, event, { title: 'Mine' })).rejects.toMatchObject({
+    reason: 'not_owner',
+  });
+});
+
+it('refuses a cancelled event', async () => {
+  const event = await insertJoinedEvent({ status: 'cancelled' });
+
+  await expect(editEvent(host, event, { title: 'Back' })).rejects.toMatchObject({
+    reason: 'event_closed',
+  });
+});
+
+it('refuses a capacity below goingCount', async () => {
+  const event = await insertJoinedEvent({ goingCount: 3 });
+
+  await expect(editEvent(host, event, { capacity: 2 })).rejects.toMatchObject({
+    reason: 'capacity_below_going',
+  });
+});
+
+it('keeps the event live after a text edit and lists it for review', async () => {
+  const event = await insertJoinedEvent();
+
+  await editEvent(host, event, { title: 'Renamed' });
+
+  expect(await readStoredEvent(event.id)).toMatchObject({
+    status: 'live',
+    title: 'Renamed',
+    revision: 2,
+    isAwaitingReview: true,
+  });
+});
+
+it('keeps the approved content through several edits', async () => {
+  const event = await insertJoinedEvent({ title: 'Approved' });
+
+  await editEvent(host, event, { title: 'Second' });
+  await editEvent(host, event, { title: 'Third' });
+
+  expect((await readStoredEvent(event.id)).approvedContent.title).toBe('Approved');
+});
+
+it.each([
+  [0.001, 'pending'],
+  [0.00001, 'live'],
+])('leaves an event whose pin moves by %d degrees %s', async (latOffset, status) => {
+  const event = await insertJoinedEvent();
+
+  const result = await editEvent(host, event, {
+    pin: { lat: event.lat + latOffset, lng: event.lng },
+  });
+
+  expect(result).toEqual({ status });
+});
+
+it('does not list a new cover for event review', async () => {
+  const event = await insertJoinedEvent();
+  const cover = await insertPhoto(server, {
+    ownerId: host.id,
+    context: 'event',
+    contextId: event.id,
+    status: 'pending',
+  });
+
+  await editEvent(host, event, { coverPhotoId: cover.id });
+
+  expect(await readStoredEvent(event.id)).toMatchObject({
+    coverPhotoId: cover.id,
+    isAwaitingReview: false,
+  });
+});
+
+it('returns a rejected event to pending', async () => {
+  const event = await insertJoinedEvent({ status: 'rejected' });
+
+  await expect(editEvent(host, event, { description: 'For dogs' })).resolves.toEqual({
+    status: 'pending',
+  });
+});
+
+it('copies a new time and status to the RSVPs', async () => {
+  const event = await insertJoinedEvent();
+
+  await postponeEvent(host, event, 2);
+
+  expect(await readRsvp(event, attendee)).toMatchObject({
+    eventStartAt: START_AT + 2 * HOUR_MS,
+    eventEndAt: START_AT + 4 * HOUR_MS,
+    eventStatus: 'pending',
+  });
+});
+
+it('notifies once for a reschedule that is sent twice', async () => {
+  const event = await insertJoinedEvent();
+
+  await postponeEvent(host, event, 2);
+  await postponeEvent(host, event, 2);
+
+  expect(await readInboxKinds(attendee)).toEqual(['rescheduled']);
+});
+
+it('reminds once, at 19:00, of an 18:00 event that is moved to 20:00 and approved', async () => {
+  const event = await insertJoinedEvent();
+  const device = await insertDevice(server, attendee);
+  await postponeEvent(host, event, 2);
+  await callAs(await insertMember(server, { role: 'moderator' }), approveEvent, {
+    eventId: event.id,
+    revision: 2,
+  });
+
+  const reminderCounts = [];
+  for (const hour of [17, 18, 19, 19.5]) {
+    await sendDueReminders.run({ ...server, now: START_AT + (hour - 18) * HOUR_MS });
+    const pushes = await readPushes(server, device);
+    reminderCounts.push(pushes.filter(push => push.data.kind === 'reminder').length);
+  }
+
+  expect(reminderCounts).toEqual([0, 0, 1, 1]);
+});
+
+it.each([
+  ['interested', ['capacity_available']],
+  ['going', []],
+])('tells a member who is %s %j when a full event gains a spot', async (state, expectedKinds) => {
+  const event = await insertJoinedEvent({ capacity: 1, goingCount: 1 }, state);
+
+  await editEvent(host, event, { capacity: 2 });
+
+  expect(await readInboxKinds(attendee)).toEqual(expectedKinds);
+});
+
+it('announces a spot that was added with a reschedule once it is approved', async () => {
+  const event = await insertJoinedEvent({ capacity: 1, goingCount: 1 }, 'interested');
+  await postponeEvent(host, event, 2, { capacity: 2 });
+
+  await callAs(await insertMember(server, { role: 'moderator' }), approveEvent, {
+    eventId: event.id,
+    revision: 2,
+  });
+
+  expect(await readInboxKinds(attendee)).toEqual(['capacity_available', 'rescheduled']);
+});
+
+describe('an interrupted fan-out', () => {
+  const interrupted = {
+    status: 'pending',
+    revision: 2,
+    unsentNotices: [{ kind: 'rescheduled', revision: 2 }],
+  };
+
+  it('is completed by the repeated request', async () => {
+    const event = await insertJoinedEvent(interrupted);
+
+    await editEvent(host, event);
+
+    expect(await readInboxKinds(attendee)).toEqual(['rescheduled']);
+  });
+
+  it('is completed by the job', async () => {
+    const event = await insertJoinedEvent(interrupted);
+
+    await sendUnsentEventNotices.run(server);
+
+    expect(await readInboxKinds(attendee)).toEqual(['rescheduled']);
+    expect((await readStoredEvent(event.id)).unsentNotices).toEqual([]);
+  });
+});
