@@ -24,7 +24,7 @@ const SPECIES_HUES: Record<Species, string> = {
 
 interface PetPictureProps {
   species: Species;
-  url: string | undefined;
+  url?: string;
   illustrationSize: number;
 }
 

@@ -1,4 +1,6 @@
+import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
+import { showToast } from '@/lib/toast';
 
 import { type Action, useAction } from '../core/use-action';
 import { useAdapters } from '../core/use-dependencies';
@@ -11,6 +13,7 @@ export function useDeletePhotos(): Action<string[], void> {
       for (const url of urls) await mediaStore.remove(url);
     },
     invalidates: [['photos'], ['pets']],
+    onSuccess: () => showToast(t('photos.deleted')),
   });
 }
 

@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/core/errors';
 import type { PhotoContext, PhotoTarget } from '@/domain/photos/schemas';
+import { hasAttended } from '@/domain/rsvps/rules';
 
 import type { CallContext } from '../core/callable';
 import { getEvents, getPets, getPlaces, getRsvps } from '../core/collections';
@@ -26,12 +27,12 @@ const UPLOAD_CHECKS: Record<PhotoContext, UploadCheck> = {
 
   async gallery({ db, now, caller }, eventId) {
     const event = (await getEvents(db).doc(eventId).get()).data();
-    if (event?.status !== 'live' || event.isHidden) {
-      throw new AppError('not_found', `Event ${eventId} is missing, hidden or not live`);
+    if (!event || event.isHidden) {
+      throw new AppError('not_found', `Event ${eventId} is missing or hidden`);
     }
     const rsvp = (await getRsvps(db, eventId).doc(caller.userId).get()).data();
-    const isParticipant = event.hostId === caller.userId || rsvp?.state === 'going';
-    if (now < event.endAt || !isParticipant) {
+    const role = event.hostId === caller.userId ? 'host' : (rsvp?.state ?? null);
+    if (!hasAttended(event, role, now)) {
       throw new AppError('photo_gallery_closed', `User ${caller.userId} did not attend ${eventId}`);
     }
   },

@@ -1,0 +1,131 @@
+import { format } from 'date-fns';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { openPhoto } from '@/components/photos/open-photo';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { PhotoTile } from '@/components/photos/PhotoTile';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipRow';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuButton } from '@/components/ui/MenuButton';
+import type { MenuItem } from '@/components/ui/MenuSheet';
+import { Section } from '@/components/ui/Section';
+import { StaleBanner } from '@/components/ui/StaleBanner';
+import { Tag } from '@/components/ui/Tag';
+import type { Member } from '@/domain/members/schemas';
+import type { Pet } from '@/domain/pets/schemas';
+import { useDeletePet } from '@/hooks/pets/use-delete-pet';
+import { usePetPhotos } from '@/hooks/photos/use-photos';
+import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
+import { useUserId } from '@/hooks/session/session-store';
+import { joinFacts } from '@/lib/format/text';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+import { formatBreed } from './format-pet';
+import { PetHeader } from './PetHeader';
+
+interface PetDetailProps {
+  pet: Pet;
+  owner: Member;
+  isStale: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function PetDetail({ pet, owner, isStale, onRefresh }: PetDetailProps): ReactNode {
+  const { id, name, species, breed, personality, bio } = pet;
+  const isOwn = useUserId() === owner.id;
+  const photos = usePetPhotos(pet);
+  const deletion = useDeletePet(pet);
+  const safetyItems = useSafetyMenuItems({
+    target: { type: 'user', id: owner.id },
+    ownerId: owner.id,
+  });
+  const deleteItem: MenuItem = {
+    title: t('pets.delete'),
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: deletion.start,
+  };
+
+  function refreshAll(): Promise<unknown> {
+    return Promise.all([onRefresh(), pet.photoIds.length > 0 && photos.refetch()]);
+  }
+
+  function openOwner(): void {
+    router.push({ pathname: '/member/[id]', params: { id: owner.id } });
+  }
+
+  return (
+    <DetailScreen
+      title={name}
+      picture={<PetHeader pet={pet} photos={photos.items} />}
+      headerActions={
+        <MenuButton variant="floating" title={name} items={isOwn ? [deleteItem] : safetyItems} />
+      }
+      onRefresh={refreshAll}
+      footer={
+        isOwn && (
+          <Button
+            icon="pencil-outline"
+            label={t('pets.edit', { name })}
+            isBusy={deletion.isPending}
+            onPress={() => router.push({ pathname: '/pet/[id]/edit', params: { id } })}
+          />
+        )
+      }
+    >
+      {(isStale || photos.error) && <StaleBanner onRetry={refreshAll} />}
+      <View style={styles.identity}>
+        <AppText variant="title">{name}</AppText>
+        <AppText tone="secondary">
+          {joinFacts(breed && species !== 'other' && t(`species.${species}`), formatBreed(pet))}
+        </AppText>
+      </View>
+      {personality.length > 0 && (
+        <ChipGroup>
+          {personality.map(tag => (
+            <Tag key={tag} label={tag} />
+          ))}
+        </ChipGroup>
+      )}
+      {(bio !== '' || isOwn) && (
+        <Section title={t('pets.about', { name })}>
+          <AppText tone={bio ? 'text' : 'secondary'}>{bio || t('pets.noBio', { name })}</AppText>
+        </Section>
+      )}
+      {photos.items.length > 1 && (
+        <Section title={t('pets.photos')}>
+          <PhotoGrid>
+            {photos.items.map((photo, index) => (
+              <PhotoTile
+                key={photo.id}
+                index={index}
+                photo={photo}
+                onPress={() => openPhoto(photo.id)}
+              />
+            ))}
+          </PhotoGrid>
+        </Section>
+      )}
+      <Divider />
+      <ListRow
+        leading={<Avatar name={owner.displayName} url={owner.avatarUrl} />}
+        title={isOwn ? t('pets.livesWithYou') : t('pets.livesWith', { name: owner.displayName })}
+        subtitle={joinFacts(
+          owner.homeCity,
+          t('pets.joined', { month: format(pet.createdAt, 'MMM yyyy') })
+        )}
+        onPress={isOwn ? undefined : openOwner}
+      />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({ identity: { gap: SPACE.xs } });

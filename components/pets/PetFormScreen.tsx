@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import type { Pet } from '@/domain/pets/schemas';
+import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
+import { usePetForm } from '@/hooks/pets/use-pet-form';
+import { t } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
+
+import { PetFields } from './PetFields';
+
+/** Edits `pet`, or creates one without it. */
+export function PetFormScreen({ pet }: { pet?: Pet }): ReactNode {
+  const petForm = usePetForm({ pet, onSaved: closeForm });
+  const markSaved = useDiscardGuard(petForm.hasChanges);
+
+  function closeForm({ name }: Pet): void {
+    markSaved();
+    showToast(t('pets.saved', { name }));
+    goBack();
+  }
+
+  return (
+    <Screen
+      isDismissible
+      title={pet ? t('pets.edit', { name: pet.name }) : t('pets.add')}
+      footer={<Button label={t('pets.save')} isBusy={petForm.isBusy} onPress={petForm.submit} />}
+    >
+      <ScrollBody>
+        <PetFields petForm={petForm} />
+      </ScrollBody>
+    </Screen>
+  );
+}

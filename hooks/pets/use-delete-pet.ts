@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+
+import type { Pet } from '@/domain/pets/schemas';
+import { t } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import { deletePet } from '@/services/pets';
+
+import { useFirebase } from '../core/use-dependencies';
+import { useReleasePhotos } from '../photos/use-delete-photos';
+import { usePetPhotos } from '../photos/use-photos';
+import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
+
+/** Asks, deletes `pet` and its photos, and leaves the pet's screen. */
+export function useDeletePet(pet: Pet): ConfirmedAction {
+  const firebase = useFirebase();
+  const navigation = useNavigation();
+  const photos = usePetPhotos(pet).items;
+  const releasePhotos = useReleasePhotos();
+
+  return useConfirmedAction({
+    confirmation: {
+      title: t('pets.deleteTitle', { name: pet.name }),
+      message: t('pets.deleteMessage'),
+      confirmLabel: t('pets.delete'),
+      isDestructive: true,
+    },
+    async perform() {
+      await deletePet(firebase, pet.id);
+      releasePhotos(photos.map(photo => photo.url));
+      if (navigation.isFocused()) goBack();
+    },
+    invalidates: [['pets']],
+    successMessage: t('pets.deleted', { name: pet.name }),
+  });
+}
