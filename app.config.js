@@ -33,8 +33,6 @@ module.exports = {
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistQueryClientProviderProps,
   removeOldestQuery,
@@ -20,7 +20,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const ERROR_REFETCH_INTERVAL_MS = 15 * SECOND_MS;
+export const ERROR_REFETCH_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Below the 24.8 days at which a timer's delay overflows. */
 export const PERSISTED_QUERY_MAX_AGE_MS = 21 * DAY_MS;
@@ -49,6 +49,14 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+function shouldPersistQuery({ meta, observers, state }: Query): boolean {
+  // `meta` is that of the last observer to render, which may not be the one that asked for this.
+  const isPersisted =
+    meta?.isPersisted || observers.some(({ options }) => options.meta?.isPersisted);
+  const isRecent = Date.now() - state.dataUpdatedAt < PERSISTED_QUERY_MAX_AGE_MS;
+  return Boolean(isPersisted) && state.data !== undefined && isRecent;
+}
+
 export function createPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({
@@ -60,8 +68,7 @@ export function createPersistOptions(): PersistQueryClientProviderProps['persist
     maxAge: PERSISTED_QUERY_MAX_AGE_MS,
     hydrateOptions: { defaultOptions: { queries: { gcTime: PERSISTED_QUERY_MAX_AGE_MS } } },
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined,
+      shouldDehydrateQuery: shouldPersistQuery,
       shouldDehydrateMutation: () => false,
     },
   };

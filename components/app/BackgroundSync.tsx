@@ -1,4 +1,5 @@
 import { useConnectionSync } from '@/hooks/core/use-connection';
+import { useUpcomingOwnEvents } from '@/hooks/events/use-own-events';
 import { usePositionSync } from '@/hooks/location/use-position-sync';
 import { useOwnDocumentListeners } from '@/hooks/members/use-member';
 import { useNotificationSync } from '@/hooks/notifications/use-notification-sync';
@@ -14,6 +15,7 @@ export function BackgroundSync(): null {
   useOnboardingResume();
   usePositionSync();
   useNotificationSync();
+  useUpcomingOwnEvents();
   useWalkSync();
   return null;
 }

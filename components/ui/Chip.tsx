@@ -68,7 +68,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   },
   floating: {
     backgroundColor: colors.surface,
-    borderColor: colors.surface,
+    borderColor: colors.divider,
     boxShadow: shadows.card,
   },
   selected: { backgroundColor: colors.action, borderColor: colors.action },

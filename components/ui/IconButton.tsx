@@ -49,7 +49,12 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   },
   plain: {},
   filled: { backgroundColor: colors.fill },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  floating: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    boxShadow: shadows.floating,
+  },
   primary: { backgroundColor: colors.action },
   disabled: { opacity: 0.35 },
 }));

@@ -29,6 +29,8 @@ it.each(['', '  ', '|', '_', 'qqqq'])('finds nothing for %j', query => {
 
 it.each([
   [{ lat: 41.92, lng: -87.63 }, 'Chicago'],
+  [{ lat: 41.9205, lng: -87.6505 }, 'Chicago'],
+  [{ lat: 42.045, lng: -87.688 }, 'Evanston'],
   [{ lat: 53.81, lng: -1.56 }, 'Leeds'],
   [{ lat: 0, lng: -140 }, undefined],
 ])('names the city at %j', (point, expected) => {

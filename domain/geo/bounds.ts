@@ -59,12 +59,13 @@ export function isInBounds({ lat, lng }: Coordinates, bounds: Bounds): boolean {
   return degreesEastOfWest <= bounds.east - bounds.west;
 }
 
-const FIT_MARGIN_FACTOR = 1.5;
+const DEFAULT_MARGIN_FACTORS = { lat: 1.5, lng: 1.5 };
 
 /** The viewport that shows all `points` with a margin, and at least `minRadiusM` around them. */
 export function getRegionContaining(
   points: [Coordinates, ...Coordinates[]],
-  minRadiusM: number
+  minRadiusM: number,
+  marginFactors: { lat: number; lng: number } = DEFAULT_MARGIN_FACTORS
 ): Region {
   const originLng = points[0].lng;
   const lats = points.map(point => point.lat);
@@ -75,7 +76,7 @@ export function getRegionContaining(
   const minRegion = getRegionAround(center, minRadiusM);
   return {
     ...center,
-    latDelta: Math.max(minRegion.latDelta, (north - south) * FIT_MARGIN_FACTOR),
-    lngDelta: Math.max(minRegion.lngDelta, (east - west) * FIT_MARGIN_FACTOR),
+    latDelta: Math.max(minRegion.latDelta, (north - south) * marginFactors.lat),
+    lngDelta: Math.max(minRegion.lngDelta, (east - west) * marginFactors.lng),
   };
 }

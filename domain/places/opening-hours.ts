@@ -86,3 +86,20 @@ export function getOpenStatus(
     },
   };
 }
+
+/** For filtering many places: those that share a zone and hours are evaluated once. */
+export function createOpenChecker(
+  now: number
+): (place: Pick<PlaceSummary, 'hours' | 'timeZone'>) => boolean {
+  const resultsByKey = new Map<string, boolean>();
+  return function isOpen(place) {
+    if (place.hours.length === 0) return false;
+    const key = place.timeZone + place.hours.join(';');
+    let result = resultsByKey.get(key);
+    if (result === undefined) {
+      result = getOpenStatus(place, now).state === 'open';
+      resultsByKey.set(key, result);
+    }
+    return result;
+  };
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../core/schemas';
-import { type PlaceSummary, placeSummarySchema } from './schemas';
+import { PLACE_CATEGORIES, type PlaceSummary, placeSummarySchema } from './schemas';
 
 /**
  * `placeTiles/{tileId}`. Each entry is a JSON string keyed by place id: Firestore's wire format
@@ -34,8 +34,16 @@ export function encodeTileEntry(place: PlaceSummary): string {
   return JSON.stringify(Object.fromEntries(fields));
 }
 
+const CATEGORIES = new Set<unknown>(PLACE_CATEGORIES);
+
+/**
+ * `encodeTileEntry` validated the entry. Parsing it with zod again would stall the phone
+ * on a city's thousands of entries, so this checks only what a newer release could change.
+ */
 export function decodeTileEntry(placeId: string, entry: string): PlaceSummary {
-  return placeSummarySchema.parse({ ...ENTRY_DEFAULTS, ...JSON.parse(entry), id: placeId });
+  const place: PlaceSummary = { id: placeId, ...ENTRY_DEFAULTS, ...JSON.parse(entry) };
+  if (!CATEGORIES.has(place.category)) throw new Error(`category ${place.category} is unknown`);
+  return place;
 }
 
 /** Passes each invalid entry to `onError` and skips it. */

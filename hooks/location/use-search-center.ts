@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 
-import type { City } from '@/domain/cities/catalog';
 import { findNearestCity } from '@/domain/cities/nearest';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { t } from '@/lib/i18n';
 
-import { useOwnSettings } from '../members/use-member';
+import { useOwnProfile, useOwnSettings } from '../members/use-member';
 import { useDevicePosition } from './position-store';
 import { useSearchStore } from './search-store';
 
@@ -18,9 +17,9 @@ export interface SearchCenter extends Coordinates {
 function createCenter(
   source: SearchCenter['source'],
   { lat, lng }: Coordinates,
-  city: City | null = findNearestCity({ lat, lng })
+  name: string | undefined = findNearestCity({ lat, lng })?.name
 ): SearchCenter {
-  return { source, lat, lng, name: city?.name ?? t('location.thisArea') };
+  return { source, lat, lng, name: name ?? t('location.thisArea') };
 }
 
 /** The centre that Map, Places and Guide share. Null means that the member must choose a city. */
@@ -28,13 +27,15 @@ export function useSearchCenter(): SearchCenter | null {
   const searchedCity = useSearchStore(state => state.searchedCity);
   const position = useDevicePosition();
   const settings = useOwnSettings().data;
+  const homeCity = useOwnProfile().data?.homeCity;
   const hasCenter = Boolean(searchedCity ?? position ?? settings);
   const lastRegion = useSearchStore(state => (hasCenter ? null : state.lastRegion));
 
   return useMemo(() => {
-    if (searchedCity) return createCenter('city', searchedCity, searchedCity);
+    if (searchedCity) return createCenter('city', searchedCity, searchedCity.name);
     if (position) return createCenter('device', position);
-    if (settings) return createCenter('home', { lat: settings.homeLat, lng: settings.homeLng });
+    if (settings)
+      return createCenter('home', { lat: settings.homeLat, lng: settings.homeLng }, homeCity);
     return lastRegion && createCenter('lastView', lastRegion);
-  }, [searchedCity, position, settings, lastRegion]);
+  }, [searchedCity, position, settings, homeCity, lastRegion]);
 }

@@ -18,6 +18,7 @@ import { getTestEmail, TEST_PASSWORD } from '@/dev/test-logins';
 import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
 import { useConfirmationStore } from '@/hooks/core/confirmation-store';
 import { usePositionStore } from '@/hooks/location/position-store';
+import { useMapFilterStore } from '@/hooks/map/filter-store';
 import { useTileStore } from '@/hooks/places/tile-store';
 import { useSessionStore } from '@/hooks/session/session-store';
 
@@ -27,7 +28,12 @@ const stack = getStack('test');
 export const server = createDevContext(stack);
 
 const openClients = [];
-const memoryStores = new Set([useConfirmationStore, usePositionStore, useTileStore]);
+const memoryStores = new Set([
+  useMapFilterStore,
+  useConfirmationStore,
+  usePositionStore,
+  useTileStore,
+]);
 let renderedApp = null;
 
 /** Registers zustand stores that a feature's tests need reset whenever the app closes. */

@@ -1,0 +1,20 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { createNativeConnectivity } from './native';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js')
+);
+
+it.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('reads isConnected %s as online: %s', (isConnected, expected) => {
+  const listener = jest.fn();
+  NetInfo.addEventListener.mockImplementation(onState => onState({ isConnected }));
+
+  createNativeConnectivity().subscribe(listener);
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});

@@ -1,0 +1,1 @@
+export { DiscoveryMap as default } from '@/components/map/DiscoveryMap';

@@ -1,0 +1,146 @@
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { getRegionContaining } from '@/domain/geo/bounds';
+import { createPinIndex, getItemKey, type Pin } from '@/domain/map/pins';
+import { useBackHandler } from '@/hooks/core/use-back-handler';
+import { useBottomInset } from '@/hooks/core/use-bottom-inset';
+import { useAdapters } from '@/hooks/core/use-dependencies';
+import { useDevicePosition } from '@/hooks/location/position-store';
+import { useMapFilterStore } from '@/hooks/map/filter-store';
+import { useMapCamera } from '@/hooks/map/use-map-camera';
+import { useMapContent } from '@/hooks/map/use-map-content';
+import { useMemberAction } from '@/hooks/session/use-member-action';
+import { t } from '@/lib/i18n';
+
+import { MapEmptyState } from './MapEmptyState';
+import { MapOverlay } from './MapOverlay';
+import { MapSheet, SHEET_PEEK_HEIGHT } from './MapSheet';
+import { PositionDot } from './PinDisc';
+import { PinMarker } from './PinMarker';
+import { PreviewCard } from './PreviewCard';
+
+const MIN_CLUSTER_ZOOM_RADIUS_M = 40;
+/** Chips and the sheet cover more than half of the map's height. */
+const CLUSTER_ZOOM_MARGINS = { lat: 2.8, lng: 1.5 };
+const ZOOM_OUT_FACTOR = 3;
+
+export function DiscoveryMap(): ReactNode {
+  const { map } = useAdapters();
+  const { width } = useWindowDimensions();
+  const position = useDevicePosition();
+  const { mapRef, initialRegion, region, needsCenter, handleRegionChange, moveTo, recenter } =
+    useMapCamera();
+  // A chip shows its new state at once, and the pins follow.
+  const content = useMapContent(region, useDeferredValue(useMapFilterStore()));
+
+  const items = useMemo(
+    () => [...content.events, ...content.places],
+    [content.events, content.places]
+  );
+  const pinIndex = useMemo(() => createPinIndex(items), [items]);
+  const pins = useMemo(() => pinIndex.getPins(region, width), [pinIndex, region, width]);
+
+  const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
+  const selectedItems = useMemo(
+    () =>
+      selectedKeys.length > 0 ? items.filter(item => selectedKeys.includes(getItemKey(item))) : [],
+    [items, selectedKeys]
+  );
+  const hasSelection = selectedItems.length > 0;
+
+  function clearSelection(): void {
+    setSelectedKeys([]);
+  }
+  useBackHandler(useIsFocused() && hasSelection, clearSelection);
+
+  const handlePinPress = useCallback(
+    (pin: Pin) => {
+      setSelectedKeys(pin.isCluster ? [] : pin.getItems().map(getItemKey));
+      if (pin.isCluster)
+        moveTo(
+          getRegionContaining(
+            [pin, ...pin.getItems()],
+            MIN_CLUSTER_ZOOM_RADIUS_M,
+            CLUSTER_ZOOM_MARGINS
+          )
+        );
+    },
+    [moveTo]
+  );
+
+  const hostEvent = useMemberAction(t('map.hostPrompt'), () =>
+    router.push({
+      pathname: '/host',
+      params: content.detail === 'places' ? { lat: region.lat, lng: region.lng } : {},
+    })
+  );
+
+  function zoomOut(): void {
+    moveTo({
+      ...region,
+      latDelta: region.latDelta * ZOOM_OUT_FACTOR,
+      lngDelta: region.lngDelta * ZOOM_OUT_FACTOR,
+    });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <map.View
+        ref={mapRef}
+        initialRegion={initialRegion}
+        bottomInset={useBottomInset() + SHEET_PEEK_HEIGHT}
+        onRegionChange={handleRegionChange}
+        onPress={clearSelection}
+      >
+        {position && (
+          <map.Marker position={position} accessibilityLabel={t('map.yourPosition')}>
+            <PositionDot />
+          </map.Marker>
+        )}
+        {pins.map(pin => (
+          <PinMarker
+            key={pin.key}
+            pin={pin}
+            isSelected={selectedKeys.includes(pin.key)}
+            onPress={handlePinPress}
+          />
+        ))}
+      </map.View>
+      <MapOverlay region={region} content={content} />
+      {hasSelection ? (
+        <PreviewCard items={selectedItems} onClose={clearSelection} />
+      ) : (
+        <MapSheet
+          key={String(needsCenter)}
+          content={content}
+          region={region}
+          needsAttention={needsCenter}
+          emptyState={<MapEmptyState content={content} onZoomOut={zoomOut} onHost={hostEvent} />}
+          floatingButtons={
+            <>
+              <IconButton
+                variant="floating"
+                icon="crosshairs-gps"
+                accessibilityLabel={t('map.recenter')}
+                onPress={recenter}
+              />
+              <Button
+                isCompact
+                icon="plus"
+                label={t('map.host')}
+                accessibilityLabel={t('map.hostEvent')}
+                onPress={hostEvent}
+              />
+            </>
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { includesPlaces } from '@/domain/map/filters';
+import { useMapFilterStore } from '@/hooks/map/filter-store';
+import type { MapContent } from '@/hooks/map/use-map-content';
+import { formatMapCounts, formatMapTitle } from '@/lib/format/map-summary';
+import { joinFacts } from '@/lib/format/text';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/use-theme';
+
+interface MapSheetHeaderProps {
+  content: MapContent;
+  eventCount: number;
+  placeCount: number;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+/** Says what is in view. A tap opens or closes the list, so that no drag is needed. */
+export function MapSheetHeader({
+  content,
+  eventCount,
+  placeCount,
+  isExpanded,
+  onToggle,
+}: MapSheetHeaderProps): ReactNode {
+  const styles = useStyles();
+  const filters = useMapFilterStore();
+
+  function describeView(): string {
+    if (content.detail === 'nothing') return t('map.chooseArea');
+    const counts = formatMapCounts(eventCount, placeCount);
+    if (content.detail === 'events' && includesPlaces(filters))
+      return joinFacts(counts, t('map.zoomForPlaces'));
+    if (!content.hasAllEvents) return joinFacts(counts, t('map.zoomForEvents'));
+    if (counts) return counts;
+    if (content.error) return t('map.loadFailed');
+    return t(content.isPending ? 'map.loading' : 'map.nothing');
+  }
+
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      accessibilityHint={t(isExpanded ? 'map.hideList' : 'map.showList')}
+      onPress={onToggle}
+      style={styles.header}
+    >
+      <View style={styles.text}>
+        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {formatMapTitle(filters)}
+        </AppText>
+        <AppText
+          variant="secondary"
+          tone="secondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          aria-live="polite"
+        >
+          {describeView()}
+        </AppText>
+      </View>
+      <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={26} tone="secondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(() => ({
+  header: {
+    paddingHorizontal: SPACE.edge,
+    paddingBottom: SPACE.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  text: { flex: 1 },
+}));

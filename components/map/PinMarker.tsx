@@ -1,0 +1,131 @@
+import { Image } from 'expo-image';
+import { memo, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { isEvent, type Pin } from '@/domain/map/pins';
+import { useAdapters } from '@/hooks/core/use-dependencies';
+import { useFormatContext } from '@/hooks/core/use-format-context';
+import { getTimeBadge, type TimeBadge } from '@/lib/format/event-time';
+import { t } from '@/lib/i18n';
+import { CATEGORY_ICONS, EVENT_TYPE_ICONS } from '@/theme/icons';
+import { CATEGORY_FILLS, FIXED_COLORS } from '@/theme/themes';
+import { RADII, SPACE } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+import { PinDisc } from './PinDisc';
+import { TimeBadgeLabel } from './TimeBadgeLabel';
+
+interface PinMarkerProps {
+  pin: Pin;
+  isSelected: boolean;
+  onPress: (pin: Pin) => void;
+}
+
+const DISC_SIZES = { event: 48, cluster: 42, place: 32 };
+const SELECTED_GROWTH = 10;
+
+function getPinLabel({ firstItem, count, isCluster }: Pin, badge: TimeBadge | null): string {
+  const itemLabel = isEvent(firstItem)
+    ? firstItem.title
+    : `${firstItem.name}, ${t(`categories.${firstItem.category}`)}`;
+  const parts = isCluster
+    ? [t('map.clusterLabel', { count }), badge?.text]
+    : [itemLabel, badge?.text, count > 1 && t('map.atThisSpot', { count })];
+  return parts.filter(Boolean).join(', ');
+}
+
+export const PinMarker = memo(function PinMarker({
+  pin,
+  isSelected,
+  onPress,
+}: PinMarkerProps): ReactNode {
+  const { map } = useAdapters();
+  const { colors } = useTheme();
+  const context = useFormatContext();
+  const [displayedUrl, setDisplayedUrl] = useState<string | null>(null);
+  const { firstItem: item, count, isCluster } = pin;
+  const badge = isEvent(item) ? getTimeBadge(item, context) : null;
+  const isEventAtOwnPlace = count === 2 && isEvent(item) && pin.getItems()[1]?.id === item.placeId;
+  const label = getPinLabel(pin, badge);
+
+  function renderDisc(): ReactNode {
+    if (isCluster) {
+      return (
+        <PinDisc size={DISC_SIZES.cluster} color={colors.surface}>
+          <AppText
+            variant="secondaryStrong"
+            allowFontScaling={false}
+            style={badge && styles.raised}
+          >
+            {count < 1000 ? count : t('map.thousands', { value: Math.floor(count / 1000) })}
+          </AppText>
+        </PinDisc>
+      );
+    }
+    const size =
+      (isEvent(item) ? DISC_SIZES.event : DISC_SIZES.place) + (isSelected ? SELECTED_GROWTH : 0);
+    const icon = isEvent(item) ? EVENT_TYPE_ICONS[item.type] : CATEGORY_ICONS[item.category];
+    const coverUrl = isEvent(item) ? item.coverThumbnailUrl : null;
+    return (
+      <PinDisc
+        size={size}
+        color={isEvent(item) ? FIXED_COLORS.black : CATEGORY_FILLS[item.category]}
+        ringColor={isSelected ? colors.action : undefined}
+      >
+        <View style={badge && styles.raised}>
+          <Icon name={icon} size={size / 2} color={FIXED_COLORS.white} />
+        </View>
+        {coverUrl && (
+          <Image
+            source={coverUrl}
+            onDisplay={() => setDisplayedUrl(coverUrl)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </PinDisc>
+    );
+  }
+
+  return (
+    <map.Marker
+      position={pin}
+      appearanceKey={`${label}:${isSelected}:${displayedUrl}`}
+      accessibilityLabel={label}
+      onPress={() => onPress(pin)}
+    >
+      <View collapsable={false} style={styles.pin}>
+        <View>
+          {renderDisc()}
+          {!isCluster && count > 1 && !isEventAtOwnPlace && (
+            <View style={styles.countBubble}>
+              <AppText variant="micro" allowFontScaling={false} style={styles.count}>
+                {count}
+              </AppText>
+            </View>
+          )}
+        </View>
+        {badge && <TimeBadgeLabel {...badge} />}
+      </View>
+    </map.Marker>
+  );
+});
+
+const styles = StyleSheet.create({
+  pin: { alignItems: 'center' },
+  raised: { marginBottom: SPACE.xs },
+  countBubble: {
+    position: 'absolute',
+    top: 2,
+    right: 1,
+    minWidth: 19,
+    padding: 2,
+    alignItems: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: FIXED_COLORS.past,
+    backgroundColor: FIXED_COLORS.white,
+  },
+  count: { color: FIXED_COLORS.black },
+});

@@ -1,0 +1,44 @@
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+
+import type { EventArea } from '@/domain/map/event-area';
+import { assertOnline, ERROR_REFETCH_INTERVAL_MS } from '@/lib/query-client';
+import { type AreaEvents, fetchAreaEvents } from '@/services/area-events';
+
+import { useAdapters, useFirebase } from '../core/use-dependencies';
+import { AREA_EVENTS_MAX_AGE_MS, findCoveringArea, getAreaKey } from './area-events-cache';
+
+/** The result can hold more than `requestedArea` asks for, so filter it. Memoize the area. */
+export function useAreaEvents(requestedArea: EventArea | null): UseQueryResult<AreaEvents> {
+  const firebase = useFirebase();
+  const { clock } = useAdapters();
+  const queryClient = useQueryClient();
+  const area = useMemo(
+    () => requestedArea && findCoveringArea(queryClient, requestedArea),
+    [queryClient, requestedArea]
+  );
+
+  return useQuery({
+    queryKey: getAreaKey(area),
+    queryFn: area
+      ? async () => {
+          assertOnline();
+          return fetchAreaEvents(firebase, area, clock.getNow());
+        }
+      : skipToken,
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+    staleTime: AREA_EVENTS_MAX_AGE_MS,
+    gcTime: AREA_EVENTS_MAX_AGE_MS,
+    refetchInterval: query =>
+      query.state.error ? ERROR_REFETCH_INTERVAL_MS : AREA_EVENTS_MAX_AGE_MS,
+    meta: { isPublic: true },
+  });
+}

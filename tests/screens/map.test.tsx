@@ -1,0 +1,115 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { createFakeAdapters } from '@/dev/fakes/adapters';
+import { insertEvent, insertMember, insertPlace } from '@/dev/inserts';
+import { getAccessRef } from '@/functions/src/core/collections';
+import { createArea, renderApp, server } from '@/tests/support/render-app';
+
+const HOUR_MS = 3_600_000;
+
+function findPin(name) {
+  return within(screen.getByTestId('map')).findByRole('button', { name });
+}
+
+async function visitAreaWithPark() {
+  const area = createArea();
+  await insertPlace(server, { ...area, name: 'Elm Park' });
+  await renderApp({ position: area });
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('outpaw.mapSnapshot')).toContain('Elm Park')
+  );
+}
+
+it('opens a park and three events at one coordinate as a list of four', async () => {
+  const area = createArea();
+  await insertPlace(server, area);
+  for (const title of ['First', 'Second', 'Third']) await insertEvent(server, { ...area, title });
+  await renderApp({ position: area });
+
+  fireEvent.press(await findPin(/4 at this spot/));
+
+  expect(
+    within(screen.getByTestId('preview')).getAllByText(/First|Second|Third|Corner Park/)
+  ).toHaveLength(4);
+});
+
+it('zooms in on a cluster until its pins separate', async () => {
+  const area = createArea();
+  await insertPlace(server, { ...area, name: 'Elm Park' });
+  await insertPlace(server, { ...area, lat: area.lat + 0.0005 });
+  await renderApp({ position: area });
+
+  fireEvent.press(await findPin('2 events and places'));
+
+  expect(await findPin('Elm Park, Park')).toBeOnTheScreen();
+});
+
+it('changes a badge with the clock', async () => {
+  const area = createArea();
+  const event = await insertEvent(server, { ...area, startAt: Date.now() + HOUR_MS });
+  const { adapters } = await renderApp({ position: area });
+  await findPin(/Morning meetup/);
+
+  act(() => adapters.clock.setNow(event.startAt));
+
+  expect(await findPin('Morning meetup, Now')).toBeOnTheScreen();
+});
+
+it('hides the events of a blocked host', async () => {
+  const area = createArea();
+  const member = await insertMember(server);
+  await insertEvent(server, { ...area, hostId: 'blocked-host' });
+  await renderApp({ member, position: area });
+  await findPin(/Morning meetup/);
+
+  await getAccessRef(server.db, member.id).set({
+    hiddenUserIds: ['blocked-host'],
+    isSuspended: false,
+  });
+
+  expect(await screen.findByText('Nothing in this area')).toBeOnTheScreen();
+});
+
+it('shows the last view, marked as out of date, after a start without a connection', async () => {
+  await visitAreaWithPark();
+  const adapters = createFakeAdapters();
+  adapters.connectivity.setIsOnline(false);
+
+  await renderApp({ adapters });
+
+  await screen.findByText('This may be out of date.');
+  expect(await findPin('Elm Park, Park')).toBeOnTheScreen();
+});
+
+it('shows the last view while the position request never answers', async () => {
+  await visitAreaWithPark();
+  const adapters = createFakeAdapters();
+  adapters.location.setPermission('granted');
+
+  await renderApp({ adapters });
+
+  expect(await findPin('Elm Park, Park')).toBeOnTheScreen();
+});
+
+it('centres on the neighbourhood with a banner when location is denied', async () => {
+  const area = createArea();
+  const member = await insertMember(
+    server,
+    { homeCity: 'Tulsa' },
+    { homeLat: area.lat, homeLng: area.lng }
+  );
+  const adapters = createFakeAdapters();
+  adapters.location.setPermission('denied');
+
+  await renderApp({ member, adapters });
+
+  await screen.findByText('Location is off. Showing Tulsa.');
+  await waitFor(() => expect(adapters.map.getRegion()).toMatchObject(area));
+});
+
+it('asks for a city when there is no centre', async () => {
+  await renderApp();
+
+  expect(await screen.findByText('Where shall we explore?')).toBeOnTheScreen();
+});
