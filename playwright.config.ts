@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findProgram } from './dev/commands/processes';
-import { getBrowserPreviewUrl } from './dev/commands/start-bundlers';
-import { getCurrentStack } from './dev/stack';
+import { getBrowserPreviewUrl, getCurrentStack } from './dev/stack';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

@@ -65,3 +65,7 @@ export function getStackEnvironment(stack: Stack): Record<string, string> {
     METADATA_SERVER_DETECTION: 'none',
   };
 }
+
+export function getBrowserPreviewUrl(stack: Stack): string {
+  return `http://localhost:${getPort(stack, 'browserPreview')}`;
+}

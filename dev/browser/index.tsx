@@ -18,6 +18,7 @@ import { showToast } from '@/lib/toast';
 import { DEMO_POSITIONS } from '../demo-positions';
 import { connectToEmulators, DEV_CONFIG, getEmulatorOptions } from '../emulator-clients';
 import { createFakeAdapters } from '../fakes/adapters';
+import { createFakeCalendar } from '../fakes/calendar';
 import { createFakeLinks } from '../fakes/links';
 import { DevMenu } from '../menu/DevMenu';
 import type { DeviceControls } from '../menu/DevMenuContent';
@@ -45,6 +46,9 @@ const adapters = {
   ...createFakeAdapters(),
   map: browserMap,
   links: createFakeLinks(request => showToast(`A phone would open ${request}`)),
+  calendar: createFakeCalendar(({ title }) =>
+    showToast(`A phone would open its calendar for ${title}`)
+  ),
   datePicker: createBrowserDatePicker(),
   imagePicker: createBrowserImagePicker(),
   mediaStore: createNativeMediaStore(firebase),
@@ -53,6 +57,7 @@ const { position = DEMO_POSITIONS['Lincoln Park'], permission = 'granted' } =
   globalThis.deviceSetup ?? {};
 adapters.location.setPosition(position);
 adapters.location.setPermission(permission);
+adapters.notifications.setShowListener(({ title, body }) => showToast(`${title}: ${body}`));
 syncClockWithServer(firebase, adapters.clock);
 
 const controls: DeviceControls = {

@@ -8,10 +8,10 @@ import { runJobsContract } from '../contracts';
 import { createNodeClients } from '../node-clients';
 import { seedDemoData } from '../seed';
 import { createDevContext } from '../server-context';
-import { getOrigin, getStack, type Stack } from '../stack';
+import { getBrowserPreviewUrl, getOrigin, getStack, type Stack } from '../stack';
 import { getTestEmail, TEST_LOGINS, TEST_PASSWORD } from '../test-logins';
 import { runCommand, waitForInterrupt } from './processes';
-import { getBrowserPreviewUrl, startBrowserPreview, startPhoneBundler } from './start-bundlers';
+import { startBrowserPreview, startPhoneBundler } from './start-bundlers';
 import { getBuildDirectory, startEmulators } from './start-emulators';
 
 function findLanAddress(): string {

@@ -1,11 +1,9 @@
-import { cpSync } from 'node:fs';
 import path from 'node:path';
 
 import { getPort, getStackEnvironment, LOOPBACK_HOST, type PortName, type Stack } from '../stack';
 import { assertPortIsFree, startServer } from './processes';
 import { getBuildDirectory } from './start-emulators';
-
-const MAP_DIRECTORY = 'dev/browser/public/map';
+import { writeMapFiles } from './write-map-files';
 
 async function startExpo(stack: Stack, portName: PortName, args: string[]): Promise<void> {
   const port = getPort(stack, portName);
@@ -35,15 +33,6 @@ export function startPhoneBundler(stack: Stack): Promise<void> {
 }
 
 export function startBrowserPreview(stack: Stack): Promise<void> {
-  cpSync('node_modules/@mapbox/mvt-fixtures/real-world/chicago', MAP_DIRECTORY, {
-    recursive: true,
-  });
-  for (const fileName of ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs']) {
-    cpSync(`node_modules/maplibre-gl/dist/${fileName}`, path.join(MAP_DIRECTORY, fileName));
-  }
+  writeMapFiles();
   return startExpo(stack, 'browserPreview', ['dev/browser', '--web', '--localhost']);
-}
-
-export function getBrowserPreviewUrl(stack: Stack): string {
-  return `http://localhost:${getPort(stack, 'browserPreview')}`;
 }
