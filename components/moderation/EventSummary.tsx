@@ -7,6 +7,7 @@ import { ChipGroup } from '@/components/ui/ChipRow';
 import { Tag } from '@/components/ui/Tag';
 import type { PetEvent } from '@/domain/events/schemas';
 import { hasEventEnded } from '@/domain/events/time-filter';
+import { listChanges } from '@/domain/hosting/changes';
 import { DAY_MS } from '@/domain/time/durations';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { joinFacts } from '@/lib/format/text';
@@ -28,7 +29,9 @@ export function EventSummary({ event }: { event: PetEvent }): ReactNode {
   const context = useFormatContext();
   const { approvedContent, capacity, description, goingCount, meetingPoint, rejectionReason } =
     event;
+  const changes = approvedContent ? listChanges(approvedContent, event) : [];
   const details = joinFacts(
+    formatVenue(event),
     meetingPoint && t('eventQueue.meetingPoint', { meetingPoint }),
     capacity !== null && t('eventQueue.capacity', { count: capacity }),
     goingCount > 0 && t('attendance.going', { count: goingCount })
@@ -49,16 +52,16 @@ export function EventSummary({ event }: { event: PetEvent }): ReactNode {
       </ChipGroup>
       <View style={styles.heading}>
         <AppText variant="heading">{event.title}</AppText>
-        <AppText variant="secondary" tone="secondary">
-          {joinFacts(formatSchedule(event, context), formatVenue(event))}
-        </AppText>
-        {details ? (
+        {!changes.includes('time') && (
           <AppText variant="secondary" tone="secondary">
-            {details}
+            {formatSchedule(event, context)}
           </AppText>
-        ) : null}
+        )}
+        <AppText variant="secondary" tone="secondary">
+          {details}
+        </AppText>
       </View>
-      {description && (approvedContent?.description ?? description) === description ? (
+      {description && !changes.includes('description') ? (
         <AppText variant="secondary">{description}</AppText>
       ) : null}
       {approvedContent && <EventChanges before={approvedContent} after={event} />}
@@ -71,4 +74,4 @@ export function EventSummary({ event }: { event: PetEvent }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACE.xs } });
+const styles = StyleSheet.create({ heading: { gap: 2, marginTop: SPACE.xs } });

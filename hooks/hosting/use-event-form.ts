@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -47,6 +47,7 @@ export function useEventForm(
   editedEvent: PetEvent | null
 ): EventFormState {
   const firebase = useFirebase();
+  const navigation = useNavigation();
   const { clock } = useAdapters();
   const [eventId] = useState(() => editedEvent?.id ?? createId());
   const form = useZodForm(createEventFormSchema(editedEvent, clock.getNow), initialValues);
@@ -63,6 +64,8 @@ export function useEventForm(
     onSuccess(status) {
       showToast(t(status === 'pending' ? 'hostForm.submitted' : 'hostForm.saved'));
       markSaved();
+      // The member can leave while the request runs.
+      if (!navigation.isFocused()) return;
       if (editedEvent) goBack();
       else router.replace(`/event/${eventId}`);
     },

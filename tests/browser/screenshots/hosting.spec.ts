@@ -95,6 +95,15 @@ test('events queue', async ({ page }) => {
   await captureScreen(page, 'moderation-events-edited');
 });
 
+test('no neighbours yet', async ({ page }) => {
+  await openApp(page, { userId: (await insertMember(server)).id });
+  await navigateTo(page, '/profile');
+  await page
+    .getByText('Find an event nearby')
+    .evaluate(node => node.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'neighbors-empty');
+});
+
 test('neighbours', async ({ page }) => {
   await openApp(page, { userId: 'priya' });
   await navigateTo(page, '/profile');
