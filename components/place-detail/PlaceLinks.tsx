@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -19,10 +19,19 @@ interface LinkTileProps {
   onPress: () => void;
 }
 
+/** Below this width, at the default text size, four labels do not fit in one row. */
+const MIN_SINGLE_ROW_WIDTH = 350;
+
 function LinkTile({ icon, label, onPress }: LinkTileProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, isNarrow && styles.halfTile]}
+    >
       <Icon name={icon} size={24} />
       <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
         {label}
@@ -67,12 +76,13 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '19%',
+    flexBasis: 0,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
     paddingVertical: SPACE.sm + 2,
-    paddingHorizontal: SPACE.xs,
     borderRadius: RADII.input,
     backgroundColor: colors.fill,
   },
+  halfTile: { flexBasis: '40%', flexDirection: 'row', gap: SPACE.sm },
 }));

@@ -11,6 +11,8 @@ import { RemovedPlaceScreen } from './RemovedPlaceScreen';
 interface PlaceLoaderProps {
   placeId: string;
   skeleton?: ReactNode;
+  /** Shown as stale when the place cannot be read. */
+  fallback?: Place | null;
   children: (place: Place, isStale: boolean) => ReactNode;
 }
 
@@ -18,10 +20,14 @@ interface PlaceLoaderProps {
 export function PlaceLoader({
   placeId,
   skeleton = <LoadingScreen />,
+  fallback,
   children,
 }: PlaceLoaderProps): ReactNode {
   const query = usePlace(placeId, { isLive: true });
 
+  // A retry clears the error of a query without data, and must not replace the fallback.
+  if (fallback && query.data === undefined && query.errorUpdateCount > 0)
+    return children(fallback, true);
   if (query.isPending) return skeleton;
   if (query.isLoadingError) return <ErrorScreen error={query.error} onRetry={query.refetch} />;
   if (!query.data) {

@@ -9,11 +9,15 @@ import type { SearchCenter } from '@/hooks/location/use-search-center';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
+function describeArea({ source, name }: SearchCenter): string {
+  if (source !== 'device') return t('places.inCity', { name });
+  const hasCity = name !== t('location.thisArea');
+  return hasCity ? t('places.nearYouInCity', { name }) : t('places.nearYou');
+}
+
 export function SearchAreaButton({ center }: { center: SearchCenter }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const area = t(center.source === 'device' ? 'places.nearYou' : 'places.inCity', {
-    name: center.name,
-  });
+  const area = describeArea(center);
 
   return (
     <>

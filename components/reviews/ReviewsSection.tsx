@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import type { Place } from '@/domain/places/schemas';
+import { REVIEW_PREVIEW_COUNT } from '@/domain/reviews/schemas';
 import { useOwnReview, usePlaceReviews } from '@/hooks/reviews/use-reviews';
 import { useMemberAction } from '@/hooks/session/use-member-action';
 import { t } from '@/lib/i18n';
@@ -17,8 +18,6 @@ import { createStylesHook } from '@/theme/use-theme';
 import { RatingSummary } from './RatingSummary';
 import { ReviewRow } from './ReviewRow';
 import { StarPicker } from './StarPicker';
-
-const PREVIEW_COUNT = 3;
 
 export function ReviewsSection({ place }: { place: Place }): ReactNode {
   const styles = useStyles();
@@ -52,11 +51,11 @@ export function ReviewsSection({ place }: { place: Place }): ReactNode {
         skeletonSize={SIZES.touchTarget}
         emptyState={!isOwnRemoved && !reviews.hasNextPage && invitation}
       >
-        {reviews.items.slice(0, PREVIEW_COUNT).map(review => (
+        {reviews.items.slice(0, REVIEW_PREVIEW_COUNT).map(review => (
           <ReviewRow key={review.authorId} review={review} />
         ))}
       </SectionListBody>
-      {(reviews.items.length > PREVIEW_COUNT || reviews.hasNextPage) && (
+      {(reviews.items.length > REVIEW_PREVIEW_COUNT || reviews.hasNextPage) && (
         <Button
           variant="outline"
           isCompact

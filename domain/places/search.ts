@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../core/text';
 import { type Coordinates, getDistanceM, METERS_PER_MILE } from '../geo/coordinates';
-import { getOpenStatus } from './opening-hours';
+import { createOpenChecker } from './opening-hours';
 import type { PlaceCategory, PlaceFeature, PlaceSummary } from './schemas';
 
 export interface PlaceFilters {
@@ -38,7 +38,7 @@ function toSearchWords(name: string): string[] {
 
 function matchesWords(placeName: string, words: string[]): boolean {
   if (words.length === 0) return true;
-  const normalizedName = normalizeSearchText(placeName);
+  const normalizedName = normalizeSearchText(placeName).replaceAll(' ', '');
   return words.every(word => normalizedName.includes(word));
 }
 
@@ -49,12 +49,13 @@ export function searchPlaces(
   now: number
 ): PlaceMatch[] {
   const words = toSearchWords(name);
+  const isOpen = createOpenChecker(now);
   return places
     .filter(place => !category || place.category === category)
     .filter(place => features.every(feature => place.knownFor.includes(feature)))
     .map(place => ({ place, distanceM: getDistanceM(center, place) }))
     .filter(({ distanceM }) => distanceM <= radiusM)
-    .filter(({ place }) => !isOpenNow || getOpenStatus(place, now).state === 'open')
+    .filter(({ place }) => !isOpenNow || isOpen(place))
     .filter(({ place }) => matchesWords(place.name, words))
     .sort((a, b) => a.distanceM - b.distanceM);
 }

@@ -5,6 +5,9 @@ import { createTextSchema, describeIssue, idSchema, instantSchema } from '../cor
 export const MAX_REVIEW_LENGTH = 1000;
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 
+/** How many reviews the place detail shows before "See all reviews". */
+export const REVIEW_PREVIEW_COUNT = 3;
+
 /** `places/{placeId}/reviews/{authorId}`. */
 export const reviewSchema = z.object({
   placeId: idSchema,

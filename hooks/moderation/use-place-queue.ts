@@ -15,9 +15,10 @@ import {
 import { type Action, useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useDocument } from '../core/use-document';
-import { type List, useCountLabel, useList } from '../core/use-list';
+import { type List, useList } from '../core/use-list';
 import { expireTileAt } from '../places/tile-store';
 import { useIsModerator } from '../session/session-store';
+import { useQueueCount } from './use-queue-count';
 
 export function usePlaceQueue(): List<PlaceSuggestion> {
   const firebase = useFirebase();
@@ -26,7 +27,7 @@ export function usePlaceQueue(): List<PlaceSuggestion> {
 
 export function usePlaceQueueCount(): string | null {
   const firebase = useFirebase();
-  return useCountLabel(useIsModerator() ? getPendingSuggestionsSource(firebase) : null);
+  return useQueueCount(useIsModerator() ? getPendingSuggestionsSource(firebase) : null);
 }
 
 export function useSuggestion(suggestionId: string): UseQueryResult<PlaceSuggestion | null> {

@@ -1,0 +1,182 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildPlace } from '@/dev/builders';
+import { insertReview } from '@/dev/insert-review';
+import { insertMember, insertPlace, insertPlaces } from '@/dev/inserts';
+import { getPlaces } from '@/functions/src/core/collections';
+import { getCheckIns } from '@/functions/src/places/collections';
+import { suggestCorrection } from '@/services/place-suggestions';
+import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
+
+const DAYTIME_HOURS = Array(7).fill('09:00-17:00');
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function readPlace(placeId) {
+  return (await getPlaces(server.db).doc(placeId).get()).data();
+}
+
+describe('the Places tab', () => {
+  it('shows an open vet at 11 pm after two taps', async () => {
+    const position = createArea();
+    const allDay = Array(7).fill('00:00-24:00');
+    await insertPlaces(server, [
+      buildPlace({ ...position, name: 'Night Vet', category: 'vet', hours: allDay }),
+      buildPlace({ ...position, name: 'Day Vet', category: 'vet', hours: DAYTIME_HOURS }),
+      buildPlace({ ...position, name: 'Night Park', hours: allDay }),
+    ]);
+    const { adapters } = await renderApp({ url: '/places', position });
+    act(() => adapters.clock.setNow(Date.parse('2027-01-11T23:00:00-06:00')));
+    await screen.findByText('Day Vet');
+
+    await pressButton('Open now');
+    await pressButton('Vets');
+
+    expect(await screen.findByText(/^1 place within/)).toBeOnTheScreen();
+    expect(screen.getByText('Night Vet')).toBeOnTheScreen();
+  });
+
+  it('opens a listed place from the cache while offline', async () => {
+    const position = createArea();
+    await insertPlace(server, { ...position, name: 'Night Vet' });
+    const { adapters } = await renderApp({ url: '/places', position });
+    await screen.findByText('Night Vet');
+
+    act(() => adapters.connectivity.setIsOnline(false));
+    await pressButton(/^Night Vet/);
+
+    expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+    expect(screen.getByText('This may be out of date.')).toBeOnTheScreen();
+  });
+
+  it('finds a distant place after widening the radius', async () => {
+    const position = createArea();
+    await insertPlace(server, { ...position, lat: position.lat + 0.1, name: 'Distant Meadow' });
+    await renderApp({ url: '/places', position });
+
+    await pressButton(/^Search (10 miles|15 km)$/);
+
+    expect(await screen.findByText('Distant Meadow')).toBeOnTheScreen();
+  });
+});
+
+describe('the place detail', () => {
+  it('offers no Website button for a javascript: address', async () => {
+    const place = await insertPlace(server, { ...createArea(), website: 'javascript:alert(1)' });
+    await renderApp({ url: `/place/${place.id}` });
+
+    await screen.findByRole('button', { name: 'Directions' });
+
+    expect(screen.queryByRole('button', { name: 'Website' })).toBeNull();
+  });
+
+  it('shows a posted review in the rating and in the member’s list', async () => {
+    const [member, place] = await Promise.all([
+      insertMember(server),
+      insertPlace(server, createArea()),
+    ]);
+    await renderApp({ url: `/place/${place.id}`, member });
+
+    fireEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+    fireEvent.changeText(await screen.findByLabelText('Your review (optional)'), 'Plenty of shade');
+    await pressButton('Post review');
+
+    expect(await screen.findByText('4.0')).toBeOnTheScreen();
+    act(() => router.push('/profile/reviews'));
+    expect(await screen.findByText('Plenty of shade')).toBeOnTheScreen();
+  });
+
+  it('shows a hidden review to its author with a notice, and deletes it', async () => {
+    const [member, place] = await Promise.all([
+      insertMember(server),
+      insertPlace(server, createArea()),
+    ]);
+    await insertReview(server, { placeId: place.id, authorId: member.id, isHidden: true });
+    await renderApp({ url: `/place/${place.id}`, member });
+    await screen.findByText(/^Hidden after reports/);
+
+    await pressButton('More options for your review');
+    await pressButton('Delete your review');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();
+  });
+
+  it('lists a saved place on the profile', async () => {
+    const [member, place] = await Promise.all([
+      insertMember(server),
+      insertPlace(server, { ...createArea(), name: 'Willow Green' }),
+    ]);
+    await renderApp({ url: `/place/${place.id}`, member });
+
+    await pressButton('Save Willow Green');
+    await screen.findByText('Saved to your places');
+    act(() => router.replace('/profile/saved'));
+
+    await screen.findByRole('heading', { name: 'Saved places' });
+    expect(await screen.findByRole('button', { name: /^Willow Green/ })).toBeOnTheScreen();
+  });
+});
+
+it('marks a removed place in the member’s check-ins', async () => {
+  const member = await insertMember(server);
+  const place = await insertPlace(server, { ...createArea(), isRemoved: true });
+  await getCheckIns(server.db, member.id).add({
+    placeId: place.id,
+    userId: member.id,
+    createdAt: Date.now(),
+  });
+
+  await renderApp({ url: '/profile/check-ins', member });
+
+  expect(await screen.findByText(/No longer listed$/)).toBeOnTheScreen();
+});
+
+describe('a moderator', () => {
+  it('sets hours that pass midnight', async () => {
+    const [member, place] = await Promise.all([
+      insertMember(server, { role: 'moderator' }),
+      insertPlace(server, { ...createArea(), hours: DAYTIME_HOURS }),
+    ]);
+    const { adapters } = await renderApp({ url: `/place/${place.id}/edit`, member });
+
+    await pressButton(/^Sunday: /);
+    adapters.datePicker.setNextValue({ minuteOfDay: 120 });
+    await pressButton(/^Closes: /);
+    await screen.findByRole('button', { name: /^Closes next day: / });
+    await pressButton('Use these hours');
+    await pressButton('Save');
+    await screen.findByText('Place updated');
+
+    expect(await readPlace(place.id)).toMatchObject({
+      hours: [...DAYTIME_HOURS.slice(0, 6), '09:00-02:00'],
+      editedFields: ['hours'],
+    });
+  });
+
+  it('approves a member’s correction from the queue', async () => {
+    const [author, member, place] = await Promise.all([
+      insertMember(server),
+      insertMember(server, { role: 'moderator' }),
+      insertPlace(server, { ...createArea(), name: `Park ${Date.now()}` }),
+    ]);
+    await suggestCorrection(await connectAs(author), {
+      suggestionId: place.id,
+      placeId: place.id,
+      changes: { address: '2 Elm Street' },
+      note: '',
+    });
+    await renderApp({ url: '/moderation', member });
+
+    fireEvent.press(await screen.findByRole('tab', { name: /^Places/ }));
+    await screen.findByText('2 Elm Street');
+    await pressButton(`Approve: ${place.name}`);
+
+    await screen.findByText('Suggestion approved');
+    await waitFor(() => expect(screen.queryByText('2 Elm Street')).toBeNull());
+    expect(await readPlace(place.id)).toMatchObject({ address: '2 Elm Street' });
+  });
+});
