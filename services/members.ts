@@ -55,19 +55,21 @@ export function saveProfile(
 ): Promise<OwnDocuments> {
   const profileRef = doc(firebase.db, 'users', userId);
   const settingsRef = getSettingsRef(firebase, userId);
+  const { name: homeCity, lat: homeLat, lng: homeLng } = roundHome(home);
 
   return commitWrites(firebase, `Saving the profile of user ${userId}`, async transaction => {
     const [storedProfile, storedSettings] = await Promise.all([
       transaction.get(profileRef),
       transaction.get(settingsRef),
     ]);
-    const profile = { createdAt: now, ...storedProfile.data(), displayName, homeCity: home.name };
+    const profile = { createdAt: now, ...storedProfile.data(), displayName, homeCity };
     const settings = {
       reminderMinutes: DEFAULT_REMINDER_MINUTES,
       isVisibleToNeighbors: true,
       termsAcceptedAt: now,
       ...storedSettings.data(),
-      ...roundHome(home),
+      homeLat,
+      homeLng,
     };
     transaction.set(profileRef, profile).set(settingsRef, settings);
     return { profile: memberSchema.parse({ ...profile, id: userId }), settings };

@@ -5,7 +5,7 @@ import { OnboardingSteps } from '@/components/auth/OnboardingSteps';
 import { SigningInScreen } from '@/components/auth/SigningInScreen';
 import { ErrorScreen } from '@/components/ui/MessageScreen';
 import { useOwnProfile } from '@/hooks/members/use-member';
-import { isOnboardingOpen } from '@/hooks/session/onboarding-store';
+import { isOnboardingOpen, useIsOnboardingRestored } from '@/hooks/session/onboarding-store';
 import { useUserId } from '@/hooks/session/session-store';
 import { goBack } from '@/lib/navigation';
 
@@ -14,12 +14,14 @@ export default function OnboardingScreen(): ReactNode {
   const userId = useUserId();
   const profileQuery = useOwnProfile();
   const isFocused = useIsFocused();
+  const isRestored = useIsOnboardingRestored();
 
   // Stays true once set, because the steps continue after the first one creates the profile.
-  const [isOnboarding, setIsOnboarding] = useState(() => isOnboardingOpen(userId));
-  if (profileQuery.data === null && !isOnboarding) setIsOnboarding(true);
+  const [isOnboarding, setIsOnboarding] = useState(false);
+  const needsOnboarding = profileQuery.data === null || isOnboardingOpen(userId);
+  if (isRestored && needsOnboarding && !isOnboarding) setIsOnboarding(true);
 
-  const shouldClose = isFocused && !isOnboarding && Boolean(profileQuery.data);
+  const shouldClose = isFocused && isRestored && !isOnboarding && Boolean(profileQuery.data);
   useEffect(() => {
     if (shouldClose) goBack();
   }, [shouldClose]);

@@ -1,7 +1,7 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EditProfileForm } from '@/components/profile/EditProfileForm';
+import { SignInRequired } from '@/components/safety/SignInRequired';
 import { ErrorScreen } from '@/components/ui/MessageScreen';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -16,7 +16,13 @@ export default function EditProfileScreen(): ReactNode {
   const settingsQuery = useOwnSettings();
   const failedQuery = [profileQuery, settingsQuery].find(query => query.isLoadingError);
 
-  if (!isMember) return <Redirect href="/profile" />;
+  if (!isMember) {
+    return (
+      <Screen isDismissible title={t('profileForm.title')}>
+        <SignInRequired title={t('profileForm.guestTitle')} prompt={t('profileForm.guestPrompt')} />
+      </Screen>
+    );
+  }
   if (failedQuery) return <ErrorScreen error={failedQuery.error} onRetry={failedQuery.refetch} />;
   if (profileQuery.data && settingsQuery.data !== undefined) {
     return <EditProfileForm member={profileQuery.data} settings={settingsQuery.data} />;

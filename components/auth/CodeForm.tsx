@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -105,7 +105,7 @@ export function CodeForm({
           name="code"
           label={t('phoneSignIn.code')}
           inputMode="numeric"
-          autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+          autoComplete="one-time-code"
         />
         <ResendButton sentCode={sentCode} onResent={onResent} />
       </ScrollBody>

@@ -3,13 +3,15 @@ import { type ReactNode, useEffect } from 'react';
 
 import { hasLocationAccess, usePositionStore } from '@/hooks/location/position-store';
 import {
-  setOnboardingOpen,
+  closeOnboarding,
+  openOnboarding,
   setOnboardingStep,
   useOnboardingStore,
 } from '@/hooks/session/onboarding-store';
 import { goBack } from '@/lib/navigation';
 
 import { LocationStep } from './LocationStep';
+import { PetStep } from './PetStep';
 import { ProfileStep } from './ProfileStep';
 
 export function OnboardingSteps({ userId }: { userId: string }): ReactNode {
@@ -19,8 +21,8 @@ export function OnboardingSteps({ userId }: { userId: string }): ReactNode {
 
   // Leaving by a button, a swipe or Android back closes onboarding. Closing the app does not.
   useEffect(() => {
-    setOnboardingOpen(userId, true);
-    return navigation.addListener('beforeRemove', () => setOnboardingOpen(userId, false));
+    openOnboarding(userId);
+    return navigation.addListener('beforeRemove', () => closeOnboarding(userId));
   }, [navigation, userId]);
 
   if (step === 'profile') {
@@ -31,5 +33,6 @@ export function OnboardingSteps({ userId }: { userId: string }): ReactNode {
       />
     );
   }
-  return <LocationStep onDone={goBack} />;
+  if (step === 'location') return <LocationStep onDone={() => setOnboardingStep('pet')} />;
+  return <PetStep onDone={goBack} />;
 }

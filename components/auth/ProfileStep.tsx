@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { AppText } from '@/components/ui/AppText';
@@ -49,14 +49,11 @@ export function ProfileStep({ userId, onDone }: { userId: string; onDone: () => 
       }
     >
       <ProfileFields control={control} />
-      <View style={styles.links}>
-        <LegalLinks />
-      </View>
+      <LegalLinks />
     </OnboardingLayout>
   );
 }
 
 const styles = StyleSheet.create({
   consent: { textAlign: 'center' },
-  links: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -15,4 +15,4 @@ export function StepHeading({ title, message }: { title: string; message: string
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ heading: { gap: SPACE.sm, paddingBottom: SPACE.xs } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AvatarField } from '@/components/photos/AvatarField';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -52,6 +53,7 @@ export function EditProfileForm({ member, settings }: EditProfileFormProps): Rea
     >
       <ScrollBody>
         <RestrictionBanner />
+        <AvatarField />
         <ProfileFields control={form.control} />
       </ScrollBody>
     </Screen>

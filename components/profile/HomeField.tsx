@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { findNearestCity } from '@/domain/cities/nearest';
-import type { Home } from '@/domain/members/profile';
+import { type Home, roundHome } from '@/domain/members/profile';
 import { useDevicePosition } from '@/hooks/location/position-store';
 import { t } from '@/lib/i18n';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
@@ -41,8 +41,9 @@ export function HomeField({ value, error, onChange }: HomeFieldProps): ReactNode
   const [isOpen, setIsOpen] = useState(false);
   const label = value?.name ?? t('profileForm.homePlaceholder');
 
-  function selectHome({ name, lat, lng }: Home): void {
-    onChange({ name, lat, lng });
+  function selectHome(home: Home): void {
+    // Onboarding stores its draft on the device, so the exact position stays out of the form too.
+    onChange(roundHome(home));
     setIsOpen(false);
   }
 

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { HostedEventsSection } from '@/components/events/HostedEventsSection';
+import { PetsSection } from '@/components/pets/PetsSection';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -36,6 +37,7 @@ export function MemberProfile({ member }: { member: Member }): ReactNode {
         {member.isHidden && (
           <Tag icon="eye-off-outline" tone="caution" label={t('memberProfile.hidden')} />
         )}
+        <PetsSection ownerId={member.id} />
         <HostedEventsSection hostId={member.id} />
       </ScrollBody>
     </Screen>

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ComingUpSection } from '@/components/events/ComingUpSection';
+import { NeighborsSection } from '@/components/neighbors/NeighborsSection';
+import { PetsSection } from '@/components/pets/PetsSection';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -45,7 +47,9 @@ export function OwnProfile({ member }: { member: Member }): ReactNode {
             onPress={() => router.push('/moderation')}
           />
         )}
+        <PetsSection ownerId={member.id} />
         <ComingUpSection />
+        <NeighborsSection />
         <ListRow
           icon="bookmark-outline"
           title={t('ownProfile.savedPlaces')}

@@ -31,7 +31,7 @@ export function getDefaultCountryCode(regionCode: string | null): CountryCode {
 export function searchCountries(query: string): Country[] {
   const needle = ` ${normalizeSearchText(query)}`;
   return Object.keys(countryNames)
-    .filter(isSupportedCountry)
+    .filter(code => isSupportedCountry(code))
     .map(getCountry)
     .filter(({ code, name, callingCode }) => {
       const words = normalizeSearchText(`${name} ${ALIASES[code] ?? ''} ${code} ${callingCode}`);

@@ -2,7 +2,7 @@ import { round } from 'es-toolkit';
 import { z } from 'zod';
 
 import { describeIssue } from '../core/schemas';
-import { type Coordinates, coordinatesSchema } from '../geo/coordinates';
+import { coordinatesSchema } from '../geo/coordinates';
 import { displayNameSchema, type MemberSettings } from './schemas';
 
 /** 0.01°, or about a kilometre. */
@@ -23,6 +23,6 @@ export const profileFormSchema = z.object({
 export type ProfileDraft = z.input<typeof profileFormSchema>;
 export type ProfileInput = z.output<typeof profileFormSchema>;
 
-export function roundHome({ lat, lng }: Coordinates): Pick<MemberSettings, 'homeLat' | 'homeLng'> {
-  return { homeLat: round(lat, HOME_DECIMAL_COUNT), homeLng: round(lng, HOME_DECIMAL_COUNT) };
+export function roundHome({ name, lat, lng }: Home): Home {
+  return { name, lat: round(lat, HOME_DECIMAL_COUNT), lng: round(lng, HOME_DECIMAL_COUNT) };
 }

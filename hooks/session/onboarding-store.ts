@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
 
 import { idSchema } from '@/domain/core/schemas';
@@ -26,13 +27,25 @@ export const useOnboardingStore = createPersistedStore({
   },
 });
 
+/** `useOnboardingResume` restores the store when the app starts. */
+export function useIsOnboardingRestored(): boolean {
+  const { onFinishHydration, hasHydrated } = useOnboardingStore.persist;
+  return useSyncExternalStore(onFinishHydration, hasHydrated);
+}
+
 export function isOnboardingOpen(userId: string | null): boolean {
   const state = useOnboardingStore.getState();
   return state.isOpen && state.userId === userId;
 }
 
-export function setOnboardingOpen(userId: string, isOpen: boolean): void {
-  useOnboardingStore.setState({ userId, isOpen });
+/** Keeps the step of an onboarding that is already open. */
+export function openOnboarding(userId: string): void {
+  if (isOnboardingOpen(userId)) return;
+  useOnboardingStore.setState({ userId, isOpen: true, step: 'profile' });
+}
+
+export function closeOnboarding(userId: string): void {
+  useOnboardingStore.setState({ userId, isOpen: false });
 }
 
 export function setOnboardingStep(step: OnboardingStep): void {

@@ -1,8 +1,14 @@
 import { router, useSegments } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useOwnProfile } from '../members/use-member';
-import { isOnboardingOpen, setOnboardingOpen, useOnboardingStore } from './onboarding-store';
+import {
+  closeOnboarding,
+  isOnboardingOpen,
+  openOnboarding,
+  useIsOnboardingRestored,
+  useOnboardingStore,
+} from './onboarding-store';
 import { useUserId } from './session-store';
 
 /**
@@ -13,14 +19,16 @@ export function useOnboardingResume(): void {
   const userId = useUserId();
   const profile = useOwnProfile().data;
   const isInSignInFlow = useSegments()[0] === 'auth';
-  const [isRestored, setIsRestored] = useState(false);
+  const isRestored = useIsOnboardingRestored();
   useEffect(() => {
-    void Promise.resolve(useOnboardingStore.persist.rehydrate()).then(() => setIsRestored(true));
+    void useOnboardingStore.persist.rehydrate();
   }, []);
 
   const resumeOnboarding = useEffectEvent((accountId: string) => {
-    const isKnownAccount = useOnboardingStore.getState().userId === accountId;
-    if (!isKnownAccount) setOnboardingOpen(accountId, profile === null);
+    if (useOnboardingStore.getState().userId !== accountId) {
+      if (profile) closeOnboarding(accountId);
+      else openOnboarding(accountId);
+    }
     if (isOnboardingOpen(accountId) && !isInSignInFlow) router.push('/auth/onboarding');
   });
   const isReady = isRestored && profile !== undefined;
