@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { joinFacts } from '@/lib/format/text';
 import { SPACE } from '@/theme/tokens';
 
 import { formatBreed } from './format-pet';
+import { openPet } from './open-pet';
 import { PetPicture } from './PetPicture';
 
 export const PET_CARD_WIDTH = 148;
@@ -26,7 +26,7 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
   return (
     <Touchable
       aria-label={joinFacts(pet.name, breed, privatePhoto && formatPhotoStatus(privatePhoto))}
-      onPress={() => router.push({ pathname: '/pet/[id]', params: { id: pet.id } })}
+      onPress={() => openPet(pet.id)}
     >
       <Card style={styles.card}>
         <View style={styles.picture}>

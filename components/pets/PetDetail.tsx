@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,6 +28,7 @@ import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
 import { formatBreed } from './format-pet';
+import { OtherPetsSection } from './OtherPetsSection';
 import { PetHeader } from './PetHeader';
 
 interface PetDetailProps {
@@ -96,7 +96,7 @@ export function PetDetail({ pet, owner, isStale, onRefresh }: PetDetailProps): R
         </ChipGroup>
       )}
       {(bio !== '' || isOwn) && (
-        <Section title={t('pets.about', { name })}>
+        <Section title={t('pets.about')}>
           <AppText tone={bio ? 'text' : 'secondary'}>{bio || t('pets.noBio', { name })}</AppText>
         </Section>
       )}
@@ -118,12 +118,10 @@ export function PetDetail({ pet, owner, isStale, onRefresh }: PetDetailProps): R
       <ListRow
         leading={<Avatar name={owner.displayName} url={owner.avatarUrl} />}
         title={isOwn ? t('pets.livesWithYou') : t('pets.livesWith', { name: owner.displayName })}
-        subtitle={joinFacts(
-          owner.homeCity,
-          t('pets.joined', { month: format(pet.createdAt, 'MMM yyyy') })
-        )}
+        subtitle={owner.homeCity}
         onPress={isOwn ? undefined : openOwner}
       />
+      <OtherPetsSection pet={pet} />
     </DetailScreen>
   );
 }

@@ -19,6 +19,7 @@ const ILLUSTRATION_HEIGHT_RATIO = 0.17;
 export function PetHeader({ pet, photos }: { pet: Pet; photos: Photo[] }): ReactNode {
   const { width, height } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
+  const [pageHeight, setPageHeight] = useState(0);
   const currentPhoto = photos[pageIndex] ?? photos.at(-1);
   if (!currentPhoto) {
     return (
@@ -35,6 +36,7 @@ export function PetHeader({ pet, photos }: { pet: Pet; photos: Photo[] }): React
         initialNumToRender={1}
         windowSize={3}
         data={photos}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
         getItemLayout={(_photos, index) => ({ index, length: width, offset: index * width })}
         onScroll={({ nativeEvent }) =>
           setPageIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
@@ -43,7 +45,7 @@ export function PetHeader({ pet, photos }: { pet: Pet; photos: Photo[] }): React
           <Touchable
             aria-label={t('pets.photoOf', { name: pet.name, number: index + 1 })}
             onPress={() => openPhoto(item.id)}
-            style={[styles.page, { width }]}
+            style={{ width, height: pageHeight }}
           >
             <Image
               source={item.url}
@@ -72,7 +74,6 @@ export function PetHeader({ pet, photos }: { pet: Pet; photos: Photo[] }): React
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
   overlay: {
     position: 'absolute',
     left: SPACE.edge,

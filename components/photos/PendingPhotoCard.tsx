@@ -14,6 +14,7 @@ import { useNow } from '@/hooks/core/use-format-context';
 import { useMember } from '@/hooks/members/use-member';
 import { useReviewPhoto } from '@/hooks/moderation/use-photo-queue';
 import { usePhotoSubjectName } from '@/hooks/photos/use-photo-subject';
+import { useMemberName } from '@/hooks/safety/use-member-name';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
@@ -29,7 +30,7 @@ export function PendingPhotoCard({ photo }: { photo: Photo }): ReactNode {
   const owner = useMember(photo.ownerId).data;
   const subjectName = usePhotoSubjectName(photo);
   const review = useReviewPhoto();
-  const name = owner === null ? t('common.formerMember') : (owner?.displayName ?? '');
+  const name = useMemberName(photo.ownerId);
   const runningDecision = review.isPending ? review.input?.decision : undefined;
 
   async function rejectPhoto(): Promise<void> {

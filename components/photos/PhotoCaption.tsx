@@ -7,9 +7,9 @@ import type { Photo } from '@/domain/photos/schemas';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useMember } from '@/hooks/members/use-member';
 import { usePhotoSubjectName } from '@/hooks/photos/use-photo-subject';
+import { useMemberName } from '@/hooks/safety/use-member-name';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
 import { FIXED_COLORS } from '@/theme/themes';
 import { SPACE } from '@/theme/tokens';
 
@@ -17,13 +17,14 @@ import { SPACE } from '@/theme/tokens';
 export function PhotoCaption({ photo }: { photo: Photo }): ReactNode {
   const now = useNow();
   const owner = useMember(photo.ownerId).data;
+  const name = useMemberName(photo.ownerId);
   const subjectName = usePhotoSubjectName(photo);
   return (
     <View style={styles.caption}>
-      <Avatar name={owner?.displayName ?? ''} url={owner?.avatarUrl ?? null} size={40} />
+      <Avatar name={name} url={owner?.avatarUrl ?? null} size={40} />
       <View style={styles.lines}>
         <AppText variant="secondaryStrong" numberOfLines={1} style={styles.text}>
-          {owner === null ? t('common.formerMember') : owner?.displayName}
+          {name}
         </AppText>
         <AppText variant="caption" numberOfLines={2} style={styles.text}>
           {joinFacts(subjectName, formatTimeAgo(photo.createdAt, now))}

@@ -25,31 +25,37 @@ export function PhotoField({ label, ...options }: PhotoFieldProps): ReactNode {
     uploadingCount > 0
       ? t('photos.uploadingCount', { count: uploadingCount })
       : t('photos.screeningNote');
+  const isEmpty = field.remainingCount === maxCount;
+  const addTile = (
+    <AddTile
+      label={t(maxCount > 1 ? 'photos.add' : 'photos.addOne')}
+      icon="camera-plus-outline"
+      onPress={() => setIsChoosingSource(true)}
+      style={isEmpty ? styles.onlyTile : styles.gridTile}
+    />
+  );
 
   return (
     <Field label={label} hint={hint} error={field.errorMessage}>
-      <PhotoGrid>
-        {photoIds.map((photoId, index) => (
-          <PhotoFieldTile
-            key={photoId}
-            photoId={photoId}
-            index={index}
-            isMain={index === 0 && maxCount > 1}
-            field={field}
-          />
-        ))}
-        {field.unfinishedUploads.map(upload => (
-          <UploadTile key={upload.photoId} upload={upload} uploads={field.uploads} />
-        ))}
-        {field.remainingCount > 0 && (
-          <AddTile
-            label={t(maxCount > 1 ? 'photos.add' : 'photos.addOne')}
-            icon="camera-plus-outline"
-            onPress={() => setIsChoosingSource(true)}
-            style={styles.addTile}
-          />
-        )}
-      </PhotoGrid>
+      {isEmpty ? (
+        addTile
+      ) : (
+        <PhotoGrid isWide={maxCount === 1}>
+          {photoIds.map((photoId, index) => (
+            <PhotoFieldTile
+              key={photoId}
+              photoId={photoId}
+              index={index}
+              isMain={index === 0 && maxCount > 1}
+              field={field}
+            />
+          ))}
+          {field.unfinishedUploads.map(upload => (
+            <UploadTile key={upload.photoId} upload={upload} uploads={field.uploads} />
+          ))}
+          {field.remainingCount > 0 && addTile}
+        </PhotoGrid>
+      )}
       {isChoosingSource && (
         <PhotoSourceSheet
           maxCount={field.remainingCount}
@@ -61,4 +67,4 @@ export function PhotoField({ label, ...options }: PhotoFieldProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ addTile: { flex: 1 } });
+const styles = StyleSheet.create({ onlyTile: { minHeight: 96 }, gridTile: { flex: 1 } });

@@ -6,8 +6,9 @@ import { getPendingPhotosSource, reviewPhoto } from '@/services/photos';
 
 import { type Action, useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
-import { type List, useCountLabel, useList } from '../core/use-list';
+import { type List, useList } from '../core/use-list';
 import { useIsModerator } from '../session/session-store';
+import { useQueueCount } from './use-queue-count';
 
 /** The pending photos, oldest first. It stays pending for anyone but a moderator. */
 export function usePhotoQueue(): List<Photo> {
@@ -15,13 +16,8 @@ export function usePhotoQueue(): List<Photo> {
   return useList(useIsModerator() ? getPendingPhotosSource(firebase) : null, { isLive: true });
 }
 
-/** Null until it has loaded. */
 export function usePhotoQueueCount(): string | null {
-  const firebase = useFirebase();
-  const { items, isPending, error, hasNextPage } = usePhotoQueue();
-  const serverCount = useCountLabel(hasNextPage ? getPendingPhotosSource(firebase) : null);
-  if (isPending || (error && items.length === 0)) return null;
-  return hasNextPage ? serverCount : String(items.length);
+  return useQueueCount(getPendingPhotosSource(useFirebase()));
 }
 
 export function useReviewPhoto(): Action<PhotoReview, void> {

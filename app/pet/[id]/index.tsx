@@ -7,21 +7,25 @@ import { DetailSkeleton } from '@/components/ui/DetailScreen';
 import { ErrorScreen } from '@/components/ui/MessageScreen';
 import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { useMember } from '@/hooks/members/use-member';
-import { usePet } from '@/hooks/pets/use-pets';
+import { usePet, usePets } from '@/hooks/pets/use-pets';
+import { useUserId } from '@/hooks/session/session-store';
 import { useIsMember } from '@/hooks/session/use-member-action';
 
 export default function PetScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isMember = useIsMember();
   const petQuery = usePet(id);
-  const pet = petQuery.data;
+  // The member's own pets are stored, so they open at once and without a connection.
+  const ownPet = usePets(useUserId()).items.find(pet => pet.id === id);
+  const pet = ownPet ?? petQuery.data;
   const ownerQuery = useMember(pet?.ownerId ?? null);
   const owner = ownerQuery.data;
   const isOwnerBlocked = useIsHiddenUser(pet?.ownerId);
-  const failedQuery = [petQuery, ownerQuery].find(query => query.isLoadingError);
+  const lastQuery = pet ? ownerQuery : petQuery;
 
   if (!isMember) return <PetSignInScreen />;
-  if (failedQuery) return <ErrorScreen error={failedQuery.error} onRetry={failedQuery.refetch} />;
+  if (lastQuery.isLoadingError)
+    return <ErrorScreen error={lastQuery.error} onRetry={lastQuery.refetch} />;
   if (pet === null || owner === null || isOwnerBlocked) return <PetNotFoundScreen />;
   if (!pet || !owner) return <DetailSkeleton />;
   return (

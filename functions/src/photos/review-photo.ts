@@ -39,7 +39,7 @@ function applyReview(context: CallContext<'moderator'>, review: PhotoReview): Pr
       targetType: 'photo',
       targetId: photoId,
       targetOwnerId: photo.ownerId,
-      summary: `${photo.context} photo`,
+      summary: '',
     });
     return { ...photo, status };
   });
