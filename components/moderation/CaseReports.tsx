@@ -8,27 +8,27 @@ import { Icon } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { ReportCase } from '@/domain/moderation/report-cases';
 import type { Report } from '@/domain/safety/reports';
-import { useMemberName } from '@/hooks/safety/use-member-name';
+import { useNow } from '@/hooks/core/use-format-context';
 import { useCaseReports } from '@/hooks/moderation/use-report-queue';
+import { useMemberName } from '@/hooks/safety/use-member-name';
 import { getErrorMessage } from '@/lib/error-message';
 import { joinFacts } from '@/lib/format/text';
+import { formatTimeAgo } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
 function ReportLine({ report }: { report: Report }): ReactNode {
   const reporterName = useMemberName(report.reporterId);
+  const age = formatTimeAgo(report.createdAt, useNow());
   return (
     <View style={styles.line}>
       <Icon name={REASON_ICONS[report.reason]} size={20} tone="secondary" />
       <View style={styles.text}>
-        <AppText variant="secondaryStrong">
-          {joinFacts(t(`report.reasons.${report.reason}`), reporterName)}
+        <AppText variant="secondaryStrong">{t(`report.reasons.${report.reason}`)}</AppText>
+        {report.note !== '' && <AppText variant="secondary">{report.note}</AppText>}
+        <AppText variant="caption" tone="secondary">
+          {joinFacts(reporterName, age)}
         </AppText>
-        {report.note !== '' && (
-          <AppText variant="secondary" tone="secondary">
-            {report.note}
-          </AppText>
-        )}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useEventQueueCount } from '@/hooks/moderation/use-event-queue';
@@ -17,6 +17,9 @@ import { ReportQueue } from './ReportQueue';
 export const MODERATION_TABS = ['events', 'photos', 'reports', 'places'] as const;
 export type ModerationTab = (typeof MODERATION_TABS)[number];
 
+/** Below this window width, four labels with counts need the screen's margins too. */
+const MIN_WIDTH_FOR_MARGINS = 360;
+
 interface ModerationTabsProps {
   tab: ModerationTab;
   onChange: (tab: ModerationTab) => void;
@@ -28,6 +31,7 @@ function formatTabLabel(tab: ModerationTab, size: string | null): string {
 }
 
 export function ModerationTabs({ tab, onChange }: ModerationTabsProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_MARGINS;
   const counts: Record<ModerationTab, string | null> = {
     events: useEventQueueCount(),
     photos: usePhotoQueueCount(),
@@ -41,7 +45,7 @@ export function ModerationTabs({ tab, onChange }: ModerationTabsProps): ReactNod
 
   return (
     <>
-      <View style={styles.tabs}>
+      <View style={[styles.tabs, isNarrow && styles.narrowTabs]}>
         <SegmentedControl options={options} value={tab} onChange={onChange} />
       </View>
       {tab === 'events' && <EventQueue />}
@@ -54,4 +58,5 @@ export function ModerationTabs({ tab, onChange }: ModerationTabsProps): ReactNod
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: SPACE.edge, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  narrowTabs: { paddingHorizontal: SPACE.sm },
 });

@@ -7,10 +7,7 @@ import { ChipGroup } from '@/components/ui/ChipRow';
 import { Divider } from '@/components/ui/Divider';
 import { Tag } from '@/components/ui/Tag';
 import { isHiddenByReports, type ReportCase } from '@/domain/moderation/report-cases';
-import { useNow } from '@/hooks/core/use-format-context';
 import { useReportDecision } from '@/hooks/moderation/use-report-queue';
-import { joinFacts } from '@/lib/format/text';
-import { formatTimeAgo } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
@@ -19,18 +16,15 @@ import { ReportedContent } from './ReportedContent';
 import { ReportedOwnerRow } from './ReportedOwnerRow';
 
 export function ReportCard({ reportCase }: { reportCase: ReportCase }): ReactNode {
-  const { target, ownerId, openReportCount, openedAt } = reportCase;
+  const { target, ownerId, openReportCount } = reportCase;
   const { dismiss, remove, pendingDecision } = useReportDecision(reportCase);
-  const age = formatTimeAgo(openedAt, useNow());
 
   return (
     <Card testID={`report-case-${target.id}`} style={styles.card}>
       <ChipGroup>
-        {isHiddenByReports(reportCase) && (
-          <Tag tone="negative" icon="eye-off-outline" label={t('reportQueue.hidden')} />
-        )}
+        <Tag label={t(`moderation.targetTypes.${target.type}`)} />
         <Tag tone="caution" label={t('reportQueue.reportCount', { count: openReportCount })} />
-        <Tag label={joinFacts(t(`moderation.targetTypes.${target.type}`), age)} />
+        {isHiddenByReports(reportCase) && <Tag tone="negative" label={t('reportQueue.hidden')} />}
       </ChipGroup>
       <View style={styles.content}>
         {ownerId !== null && <ReportedOwnerRow userId={ownerId} />}

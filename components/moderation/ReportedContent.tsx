@@ -24,7 +24,7 @@ import { createStylesHook } from '@/theme/use-theme';
 
 import { ReportedText } from './ReportedText';
 
-const PHOTO_HEIGHT = 220;
+const PHOTO_SKELETON_HEIGHT = 220;
 
 interface TargetProps {
   id: string;
@@ -95,16 +95,16 @@ function ReportedPhoto({ id }: Pick<TargetProps, 'id'>): ReactNode {
   if (photo === null) return <ReportedText excerpt="" currentText={null} />;
   if (photo === undefined) {
     if (error) return <ErrorView error={error} onRetry={refetch} />;
-    return <Skeleton height={PHOTO_HEIGHT} radius={RADII.input} />;
+    return <Skeleton height={PHOTO_SKELETON_HEIGHT} radius={RADII.input} />;
   }
   return (
     <>
       <Image
-        source={photo.url}
+        source={photo.thumbnailUrl}
         recyclingKey={photo.id}
         contentFit="contain"
         accessibilityLabel={t('reportQueue.photoLabel')}
-        style={styles.photo}
+        style={[styles.photo, { aspectRatio: Math.max(1, photo.width / photo.height) }]}
       />
       <AppText variant="caption" tone="secondary">
         {t(`reportQueue.photoContexts.${photo.context}`)}
@@ -138,5 +138,5 @@ export function ReportedContent({ reportCase }: { reportCase: ReportCase }): Rea
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  photo: { height: PHOTO_HEIGHT, borderRadius: RADII.input, backgroundColor: colors.fill },
+  photo: { width: '100%', borderRadius: RADII.input, backgroundColor: colors.fill },
 }));

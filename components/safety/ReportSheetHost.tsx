@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -12,13 +14,21 @@ import { ReportReasonField } from './ReportReasonField';
 
 function ReportSheet({ target }: { target: ReportTarget }): ReactNode {
   const { control, isSubmitting, submit, close } = useReportForm(target);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+
+  function handleSubmit(): void {
+    Keyboard.dismiss();
+    void submit();
+  }
+
   return (
     <Sheet
       title={t(`report.titles.${target.type}`)}
       onClose={close}
-      footer={<Button label={t('report.submit')} isBusy={isSubmitting} onPress={submit} />}
+      footer={<Button label={t('report.submit')} isBusy={isSubmitting} onPress={handleSubmit} />}
     >
-      <ReportReasonField control={control} />
+      {/* Above the keyboard there is room for the note only. The form keeps the reason. */}
+      {!isKeyboardVisible && <ReportReasonField control={control} />}
       <FormTextField
         control={control}
         name="note"

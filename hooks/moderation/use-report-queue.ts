@@ -11,19 +11,15 @@ import {
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
-import { type List, useCountLabel, useList } from '../core/use-list';
+import { type List, useList } from '../core/use-list';
+import { useQueueCount } from './use-queue-count';
 
 export function useReportQueue(): List<ReportCase> {
   return useList(getReportQueueSource(useFirebase()), { isLive: true });
 }
 
-/** Follows the live first page, and counts on the server only when that page is full. */
 export function useReportQueueCount(): string | null {
-  const firebase = useFirebase();
-  const { items, isPending, hasNextPage } = useReportQueue();
-  const serverCount = useCountLabel(hasNextPage ? getReportQueueSource(firebase) : null);
-  if (isPending) return null;
-  return hasNextPage ? serverCount : String(items.length);
+  return useQueueCount(getReportQueueSource(useFirebase()));
 }
 
 export function useCaseReports(reportCase: ReportCase): List<Report> {
