@@ -43,6 +43,8 @@ module.exports = defineConfig([
     ignores: ['lib/log.ts'],
     rules: { 'no-console': 'error' },
   },
+  // A jest.mock factory cannot use an import.
+  { files: ['**/*.test.*'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['index.tsx', 'scripts/**']),
   restrictImports(
     ['app/**', 'components/**'],

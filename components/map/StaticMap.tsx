@@ -15,12 +15,20 @@ interface StaticMapProps {
   route?: { points: Coordinates[]; color: string };
   /** The least distance shown around the pins. */
   minRadiusM?: number;
+  /** The height covered at the bottom, which the provider's logo must stay above. */
+  bottomInset?: number;
   /** Sets the size and the corner radius. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A map that cannot be moved, fitted to its pins and route. */
-export function StaticMap({ pins, route, minRadiusM = 300, style }: StaticMapProps): ReactNode {
+export function StaticMap({
+  pins,
+  route,
+  minRadiusM = 300,
+  bottomInset,
+  style,
+}: StaticMapProps): ReactNode {
   const { map } = useAdapters();
   const [firstPoint, ...otherPoints] = [...pins.map(pin => pin.position), ...(route?.points ?? [])];
   if (!firstPoint) return null;
@@ -28,7 +36,12 @@ export function StaticMap({ pins, route, minRadiusM = 300, style }: StaticMapPro
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <map.View key={JSON.stringify(region)} initialRegion={region} isInteractive={false}>
+      <map.View
+        key={JSON.stringify(region)}
+        initialRegion={region}
+        isInteractive={false}
+        bottomInset={bottomInset}
+      >
         {route && <map.Route {...route} />}
         {pins.map(({ position, content }, index) => (
           <map.Marker key={index} position={position}>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import type { List } from '@/hooks/core/use-list';
@@ -34,6 +34,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(list.refetch);
   const paddingBottom = useBottomInset() + SPACE.xl;
+  const emptyHeight = useWindowDimensions().height / 2;
   const hasItems = list.items.length > 0;
 
   function renderWithoutItems(): ReactNode {
@@ -53,7 +54,9 @@ export function PagedList<Item>({
           {list.error && hasItems && <StaleBanner onRetry={list.refetch} />}
         </View>
       }
-      ListEmptyComponent={<>{renderWithoutItems()}</>}
+      ListEmptyComponent={
+        <View style={!list.isPending && { minHeight: emptyHeight }}>{renderWithoutItems()}</View>
+      }
       ListFooterComponent={<>{list.isFetchingNextPage ? <RowSkeletons count={1} /> : footer}</>}
       onEndReached={list.fetchNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
