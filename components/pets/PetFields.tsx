@@ -36,6 +36,7 @@ export function PetFields({ petForm, isBrief = false }: PetFieldsProps): ReactNo
         onChange={photoIds.onChange}
         maxCount={MAX_PET_PHOTO_COUNT}
         onBusyChange={petForm.setIsUploading}
+        onFailureChange={petForm.setHasFailedUpload}
       />
       <FormTextField
         control={control}

@@ -40,7 +40,7 @@ export function PendingPhotoCard({ photo }: { photo: Photo }): ReactNode {
       confirmLabel: t('photoQueue.rejectConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await review.run({ photoId: photo.id, decision: 'reject' });
+    if (isConfirmed) await review.run({ photoId: photo.id, url: photo.url, decision: 'reject' });
   }
 
   return (
@@ -69,7 +69,7 @@ export function PendingPhotoCard({ photo }: { photo: Photo }): ReactNode {
             label={t('photoQueue.approve')}
             accessibilityLabel={t('photoQueue.approveFrom', { name })}
             isBusy={runningDecision === 'approve'}
-            onPress={() => review.run({ photoId: photo.id, decision: 'approve' })}
+            onPress={() => review.run({ photoId: photo.id, url: photo.url, decision: 'approve' })}
             style={styles.action}
           />
         </View>

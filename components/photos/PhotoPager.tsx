@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -45,6 +46,7 @@ function FullPhoto({ photo }: { photo: Photo }): ReactNode {
 /** Photos on black: swipe sideways to move, pinch or double tap to zoom, swipe down to close. */
 export function PhotoPager({ initialPhoto, album }: PhotoPagerProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentId, setCurrentId] = useState(initialPhoto.id);
   const albumPhotos = album?.items ?? [];
@@ -65,7 +67,7 @@ export function PhotoPager({ initialPhoto, album }: PhotoPagerProps): ReactNode 
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Gallery
         // The gallery tracks an index, which a change to the list would point at another photo.
         key={photoIds.join()}

@@ -6,7 +6,7 @@ import { SECOND_MS } from '../time/durations';
 import { MAX_PHOTO_BASE64_LENGTH, MAX_PHOTO_KILOBYTES } from './limits';
 import { photoSchema } from './schemas';
 
-const MAX_URL_LENGTH = 500;
+const urlSchema = z.string().max(500);
 
 export const uploadPhotoContract = defineContract({
   name: 'uploadPhoto',
@@ -26,13 +26,18 @@ export const uploadPhotoContract = defineContract({
 
 export const deletePhotoContract = defineContract({
   name: 'deletePhoto',
-  input: z.object({ url: z.string().max(MAX_URL_LENGTH) }),
+  input: z.object({ url: urlSchema }),
   output: emptySchema,
 });
 
 export const reviewPhotoContract = defineContract({
   name: 'reviewPhoto',
-  input: z.object({ photoId: idSchema, decision: z.enum(['approve', 'reject']) }),
+  input: z.object({
+    photoId: idSchema,
+    /** The image that the moderator saw. An owner can delete a photo and reuse its id. */
+    url: urlSchema,
+    decision: z.enum(['approve', 'reject']),
+  }),
   output: emptySchema,
 });
 export type PhotoReview = z.infer<typeof reviewPhotoContract.input>;

@@ -10,6 +10,7 @@ import { getPetSource, savePet } from '@/services/pets';
 import { useAction } from '../core/use-action';
 import { useAdapters, useFirebase } from '../core/use-dependencies';
 import { useZodForm } from '../core/use-zod-form';
+import { confirmDroppingUploads } from '../photos/confirm-dropping-uploads';
 import { useReleasePhotos } from '../photos/use-delete-photos';
 import { usePetPhotos } from '../photos/use-photos';
 import { useUserId } from '../session/session-store';
@@ -27,6 +28,7 @@ export interface PetForm {
   /** Saving or uploading. Pass it to the submit button. */
   isBusy: boolean;
   setIsUploading: (isUploading: boolean) => void;
+  setHasFailedUpload: (hasFailedUpload: boolean) => void;
   submit: () => void;
 }
 
@@ -49,6 +51,7 @@ export function usePetForm({ pet, onSaved }: PetFormOptions): PetForm {
   const releasePhotos = useReleasePhotos();
   const [petId] = useState(() => pet?.id ?? createId());
   const [isUploading, setIsUploading] = useState(false);
+  const [hasFailedUpload, setHasFailedUpload] = useState(false);
   const form = useZodForm(petFormSchema, pet ? petFormSchema.parse(pet) : EMPTY_VALUES);
   const { isDirty } = useFormState({ control: form.control });
 
@@ -68,12 +71,18 @@ export function usePetForm({ pet, onSaved }: PetFormOptions): PetForm {
     onSuccess: savedPet => onSaved(savedPet),
   });
 
+  async function saveValues(values: PetFormValues): Promise<void> {
+    if (hasFailedUpload && !(await confirmDroppingUploads())) return;
+    await saving.run(values);
+  }
+
   return {
     petId,
     form,
-    hasChanges: isDirty || isUploading,
+    hasChanges: isDirty || isUploading || hasFailedUpload,
     isBusy: saving.isPending || isUploading,
     setIsUploading,
-    submit: () => void form.handleSubmit(values => saving.run(values))(),
+    setHasFailedUpload,
+    submit: () => void form.handleSubmit(saveValues)(),
   };
 }

@@ -14,6 +14,8 @@ export interface PhotoFieldOptions extends PhotoTarget {
   maxCount: number;
   /** Reports whether an upload is running, so that the form can hold its submit. */
   onBusyChange?: (isBusy: boolean) => void;
+  /** Reports whether a failed upload awaits a retry, so that the form can ask before dropping it. */
+  onFailureChange?: (hasFailedUpload: boolean) => void;
 }
 
 export interface PhotoFieldState {
@@ -27,6 +29,16 @@ export interface PhotoFieldState {
   moveToFront: (photoId: string) => void;
 }
 
+/** Calls `onChange` when `isSet` changes, and with false on unmount. */
+function useReportedFlag(isSet: boolean, onChange?: (isSet: boolean) => void): void {
+  const reportFlag = useEffectEvent((value: boolean) => onChange?.(value));
+  useEffect(() => {
+    if (!isSet) return;
+    reportFlag(true);
+    return () => reportFlag(false);
+  }, [isSet]);
+}
+
 export function usePhotoField({
   context,
   contextId,
@@ -34,6 +46,7 @@ export function usePhotoField({
   onChange,
   maxCount,
   onBusyChange,
+  onFailureChange,
 }: PhotoFieldOptions): PhotoFieldState {
   const releasePhotos = useReleasePhotos();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -57,13 +70,8 @@ export function usePhotoField({
   const unfinishedUploads = uploads.items.filter(upload => upload.status !== 'stored');
   const remainingCount = maxCount - photoIds.length - unfinishedUploads.length;
 
-  const isBusy = uploads.uploadingCount > 0;
-  const reportBusy = useEffectEvent((value: boolean) => onBusyChange?.(value));
-  useEffect(() => {
-    if (!isBusy) return;
-    reportBusy(true);
-    return () => reportBusy(false);
-  }, [isBusy]);
+  useReportedFlag(uploads.uploadingCount > 0, onBusyChange);
+  useReportedFlag(unfinishedUploads.length > uploads.uploadingCount, onFailureChange);
 
   return {
     uploads: {

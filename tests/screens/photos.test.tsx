@@ -48,6 +48,18 @@ describe('the pet form', () => {
     expect(await screen.findByLabelText('Photo 1 · Main · Pending review')).toBeOnTheScreen();
   });
 
+  it('asks before saving without a failed upload', async () => {
+    const { adapters } = await renderApp({ url: '/pet/new', member: await insertMember(server) });
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Miso');
+    adapters.mediaStore.failNextUpload();
+    await pickFromLibrary(adapters, [await createJpegFile()]);
+    await screen.findByLabelText('Upload failed');
+
+    await pressButton('Save pet');
+
+    expect(await screen.findByText('A photo didn’t upload')).toBeOnTheScreen();
+  });
+
   it('saves the chosen main photo first', async () => {
     const member = await insertMember(server);
     const pet = await insertPet(server, { ownerId: member.id, photoIds: ['first', 'second'] });
@@ -112,6 +124,7 @@ it.each([
 describe('an uploaded avatar', () => {
   let owner;
   let photoId;
+  let url;
   let moderatorClients;
 
   beforeEach(async () => {
@@ -119,7 +132,7 @@ describe('an uploaded avatar', () => {
     photoId = `avatar-of-${owner.id}`;
     moderatorClients = await connectAs(await insertMember(server, { role: 'moderator' }));
     const { mediaStore } = await createUploadingAdapters(owner);
-    await mediaStore.upload(await createJpegFile(), {
+    url = await mediaStore.upload(await createJpegFile(), {
       photoId,
       context: 'avatar',
       contextId: owner.id,
@@ -144,7 +157,7 @@ describe('an uploaded avatar', () => {
   });
 
   it('is served to a third member after approval', async () => {
-    await reviewPhoto(moderatorClients, { photoId, decision: 'approve' });
+    await reviewPhoto(moderatorClients, { photoId, url, decision: 'approve' });
 
     const { avatarUrl } = await readAsThirdMember();
 

@@ -22,11 +22,12 @@ async function isRepeatedReview(
 }
 
 function applyReview(context: CallContext<'moderator'>, review: PhotoReview): Promise<Photo> {
-  const { photoId, decision } = review;
+  const { photoId, url, decision } = review;
   const ref = getPhotos(context.db).doc(photoId);
   return context.db.runTransaction(async transaction => {
     const photo = (await transaction.get(ref)).data();
-    if (!photo) throw new AppError('not_found', `Photo ${photoId} does not exist`);
+    if (photo?.url !== url)
+      throw new AppError('not_found', `Photo ${photoId} is missing or has another url`);
     if (photo.status !== 'pending') {
       if (await isRepeatedReview(context, review)) return photo;
       throw new AppError('already_decided', `Photo ${photoId} has status ${photo.status}`);

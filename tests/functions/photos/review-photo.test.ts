@@ -20,7 +20,7 @@ function insertPendingPhoto(context = 'pet', contextId = 'draft') {
 }
 
 function reviewAs(member, photo, decision) {
-  return callAs(member, reviewPhoto, { photoId: photo.id, decision });
+  return callAs(member, reviewPhoto, { photoId: photo.id, url: photo.url, decision });
 }
 
 async function readAvatarUrl() {
@@ -52,6 +52,15 @@ describe('a decision', () => {
     const request = reviewAs(await insertMember(server, { role: 'moderator' }), photo, 'approve');
 
     await expect(request).rejects.toMatchObject({ reason: 'already_decided' });
+  });
+
+  it('is refused when the image has changed since the moderator saw it', async () => {
+    const photo = await insertPendingPhoto();
+    await insertPhoto(server, { ...photo, url: 'https://media.invalid/other' });
+
+    const request = reviewAs(moderator, photo, 'approve');
+
+    await expect(request).rejects.toMatchObject({ reason: 'not_found' });
   });
 
   it('is logged once when it is repeated', async () => {
