@@ -15,6 +15,7 @@ import { hasAttended, isOpenForRsvps } from '@/domain/rsvps/rules';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { usePhoto } from '@/hooks/photos/use-photos';
+import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';
 
 import { EventFacts } from './EventFacts';
@@ -30,6 +31,8 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
   const { shareEvent } = useEventLinks(event);
   const ownCover = usePhoto(isHost ? event.coverPhotoId : null).data;
   const coverUrl = ownCover?.status === 'pending' ? ownCover.url : event.coverUrl;
+  const isModerator = useIsModerator();
+  const isContentWithheld = event.status === 'removed' && !isHost && !isModerator;
   const hasEnded = hasEventEnded(event, now);
 
   function renderFooter(): ReactNode {
@@ -44,7 +47,14 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
   return (
     <DetailScreen
       title={event.title}
-      picture={<EventCover type={event.type} url={coverUrl} illustrationSize={104} isWide />}
+      picture={
+        <EventCover
+          type={event.type}
+          url={isContentWithheld ? null : coverUrl}
+          illustrationSize={104}
+          isWide
+        />
+      }
       headerActions={<EventHeaderActions event={event} />}
       footer={renderFooter()}
       onRefresh={refetch}
@@ -63,7 +73,7 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
           signInPrompt={t('eventDetail.photosSignInPrompt')}
         />
       )}
-      {event.description !== '' && (
+      {event.description !== '' && !isContentWithheld && (
         <Section title={t('eventDetail.about')}>
           <AppText selectable>{event.description}</AppText>
         </Section>

@@ -5,6 +5,7 @@ import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import type { PetEvent } from '@/domain/events/schemas';
 import type { Rsvp } from '@/domain/rsvps/schemas';
 import { useEvent } from '@/hooks/events/use-event';
+import { useUpcomingHostedEvents } from '@/hooks/events/use-own-events';
 import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { useOwnRsvp } from '@/hooks/rsvps/use-rsvp';
 import { useUserId } from '@/hooks/session/session-store';
@@ -30,11 +31,14 @@ export function EventLoader({ skeleton, children }: EventLoaderProps): ReactNode
   const userId = useUserId();
   const rsvp = useOwnRsvp(id);
   const query = useEvent(id, { isLive: true, isPersisted: Boolean(rsvp) });
-  const isHostBlocked = useIsHiddenUser(query.data?.hostId);
+  const storedEvent = useUpcomingHostedEvents().items.find(item => item.id === id);
+  const event = query.data === undefined ? storedEvent : query.data;
+  const isHostBlocked = useIsHiddenUser(event?.hostId);
 
-  if (query.isPending) return skeleton;
-  if (query.isLoadingError) return <ErrorScreen error={query.error} onRetry={query.refetch} />;
-  if (!query.data || isHostBlocked) {
+  if (event === undefined) {
+    return query.isError ? <ErrorScreen error={query.error} onRetry={query.refetch} /> : skeleton;
+  }
+  if (event === null || isHostBlocked) {
     return (
       <NotFoundScreen
         title={t('eventDetail.notFoundTitle')}
@@ -43,10 +47,10 @@ export function EventLoader({ skeleton, children }: EventLoaderProps): ReactNode
     );
   }
   return children({
-    event: query.data,
+    event,
     rsvp,
-    isHost: userId !== null && userId === query.data.hostId,
-    isStale: query.isRefetchError,
+    isHost: userId !== null && userId === event.hostId,
+    isStale: query.isError,
     refetch: query.refetch,
   });
 }

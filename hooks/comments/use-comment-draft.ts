@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
+import { showToast } from '@/lib/toast';
 import { postComment } from '@/services/comments';
 
 import { useAction } from '../core/use-action';
@@ -24,6 +26,7 @@ export function useCommentDraft(eventId: string): CommentDraft {
       postComment(firebase, { eventId, commentId, text: postedText }),
     invalidates: [['comments', eventId]],
     onSuccess(_output, postedText) {
+      showToast(t('comments.posted'));
       setCommentId(createId());
       // Keeps whatever the member typed during the request.
       setText(current =>

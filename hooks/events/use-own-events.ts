@@ -11,6 +11,7 @@ import {
 } from '@/services/events';
 import { getPastRsvpsSource, getUpcomingRsvpsSource } from '@/services/rsvps';
 
+import type { SourceOptions } from '../core/query-options';
 import { useFirebase } from '../core/use-dependencies';
 import { useDocuments } from '../core/use-document';
 import { useNow } from '../core/use-format-context';
@@ -58,15 +59,18 @@ export function useUpcomingRsvps(): List<Rsvp> {
   return useList(source, { isPersisted: true });
 }
 
-/** Events that the member hosts or has an RSVP to, soonest first. They are stored on the device. */
-export function useUpcomingOwnEvents(): List<OwnEvent> {
+export function useUpcomingHostedEvents(options?: Pick<SourceOptions, 'isLive'>): List<PetEvent> {
   const firebase = useFirebase();
   const userId = useUserId();
   const now = useNow();
-  const hosted = useList(userId ? getOwnUpcomingEventsSource(firebase, userId, now) : null, {
-    isLive: true,
-    isPersisted: true,
-  });
+  const source = userId ? getOwnUpcomingEventsSource(firebase, userId, now) : null;
+  return useList(source, { ...options, isPersisted: true });
+}
+
+/** Events that the member hosts or has an RSVP to, soonest first. They are stored on the device. */
+export function useUpcomingOwnEvents(): List<OwnEvent> {
+  const now = useNow();
+  const hosted = useUpcomingHostedEvents({ isLive: true });
   const joined = useRsvpEvents(useUpcomingRsvps(), true);
   const list = mergeLists([toHostedList(hosted), joined], ({ event }) => event.startAt);
   return { ...list, items: list.items.filter(({ event }) => !hasEventEnded(event, now)) };

@@ -2,13 +2,17 @@ import type { Pet } from '@/domain/pets/schemas';
 
 import { t } from '../i18n';
 
-/** "with Koda" or "with Koda, Miso and Pip". Undefined without pets. */
-export function formatCompanions(pets: Pick<Pet, 'name'>[]): string | undefined {
+type NamedPet = Pick<Pet, 'name'>;
+
+/** "Koda" or "Koda, Miso and Pip". */
+export function formatPetNames(pets: NamedPet[]): string {
   const leadingNames = pets.map(pet => pet.name);
-  const last = leadingNames.pop();
-  if (last === undefined) return undefined;
+  const last = leadingNames.pop() ?? '';
   const first = leadingNames.join(', ');
-  return t('eventDetail.withPets', {
-    names: first ? t('eventDetail.namePair', { first, last }) : last,
-  });
+  return first ? t('eventDetail.namePair', { first, last }) : last;
+}
+
+/** "with Koda". Undefined without pets. */
+export function formatCompanions(pets: NamedPet[]): string | undefined {
+  return pets.length > 0 ? t('eventDetail.withPets', { names: formatPetNames(pets) }) : undefined;
 }
