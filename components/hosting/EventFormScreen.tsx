@@ -83,7 +83,10 @@ export function EventFormScreen({
   initialValues,
   editedEvent = null,
 }: EventFormScreenProps): ReactNode {
-  const { form, eventId, isSubmitting, submitValues } = useEventForm(initialValues, editedEvent);
+  const { form, eventId, isSubmitting, setHasFailedUpload, submitValues } = useEventForm(
+    initialValues,
+    editedEvent
+  );
   const { control } = form;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [scheduleOffset, setScheduleOffset] = useState(0);
@@ -182,6 +185,7 @@ export function EventFormScreen({
               photoIds={field.value ? [field.value] : []}
               onChange={([photoId = null]) => field.onChange(photoId)}
               onBusyChange={setIsUploading}
+              onFailureChange={setHasFailedUpload}
             />
           )}
         />

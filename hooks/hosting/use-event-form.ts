@@ -17,6 +17,7 @@ import { useAction } from '../core/use-action';
 import { useAdapters, useFirebase } from '../core/use-dependencies';
 import { useDiscardGuard } from '../core/use-discard-guard';
 import { useZodForm } from '../core/use-zod-form';
+import { confirmDroppingUploads } from '../photos/confirm-dropping-uploads';
 
 export type EventForm = UseFormReturn<EventFormValues, unknown, EventFormValues>;
 
@@ -25,6 +26,7 @@ interface EventFormState {
   /** Made once for a new event, so that a retry cannot create a second one. */
   eventId: string;
   isSubmitting: boolean;
+  setHasFailedUpload: (hasFailedUpload: boolean) => void;
   submitValues: (values: EventFormValues) => Promise<void>;
 }
 
@@ -50,6 +52,7 @@ export function useEventForm(
   const navigation = useNavigation();
   const { clock } = useAdapters();
   const [eventId] = useState(() => editedEvent?.id ?? createId());
+  const [hasFailedUpload, setHasFailedUpload] = useState(false);
   const form = useZodForm(createEventFormSchema(editedEvent, clock.getNow), initialValues);
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
@@ -73,9 +76,10 @@ export function useEventForm(
 
   async function submitValues(values: EventFormValues): Promise<void> {
     Keyboard.dismiss();
+    if (hasFailedUpload && !(await confirmDroppingUploads())) return;
     if (needsRescreening(editedEvent, values) && !(await confirmRescreening())) return;
     await submission.run(values);
   }
 
-  return { form, eventId, isSubmitting: submission.isPending, submitValues };
+  return { form, eventId, isSubmitting: submission.isPending, setHasFailedUpload, submitValues };
 }
