@@ -27,7 +27,7 @@ test('the inbox as a guest, empty, and with every kind of entry', async ({ page 
   await captureScreen(page, 'inbox-guest');
 
   await signIn(page, member.id);
-  await page.getByText('Nothing new yet').waitFor();
+  await page.getByText('Nothing here yet').waitFor();
   await captureScreen(page, 'inbox-empty');
 
   await page.getByRole('button', { name: 'Turn on' }).click();
