@@ -9,7 +9,8 @@ import { type CheckInStatus, useCheckIn } from '@/hooks/check-ins/use-check-in';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
 import { formatDistance } from '@/lib/format/distance';
-import { type FormatContext, formatTime } from '@/lib/format/time';
+import { joinFacts } from '@/lib/format/text';
+import { type FormatContext, formatTime, formatZoneLabel } from '@/lib/format/time';
 import { t, type TranslationKey } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
@@ -23,7 +24,8 @@ const LOCATION_ACTION_KEYS: Partial<Record<CheckInStatus['kind'], TranslationKey
 function formatHint(status: CheckInStatus, place: Place, context: FormatContext): string {
   if (status.kind === 'wait') {
     const time = formatTime(status.nextCheckInAt, place.timeZone, context);
-    return t('checkIns.waitHint', { time });
+    const zone = formatZoneLabel(status.nextCheckInAt, place.timeZone, context);
+    return joinFacts(t('checkIns.waitHint', { time }), zone);
   }
   const distanceM = status.kind === 'tooFar' ? status.distanceM : CHECK_IN_RADIUS_M;
   return t(`checkIns.${status.kind}Hint`, { distance: formatDistance(distanceM, context) });

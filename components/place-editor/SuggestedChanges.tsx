@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { PlaceMap } from '@/components/places/PlaceMap';
 import { WeekHours } from '@/components/places/WeekHours';
@@ -11,7 +10,6 @@ import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDistance } from '@/lib/format/distance';
 import { formatKnownFor } from '@/lib/format/place';
 import { t } from '@/lib/i18n';
-import { SPACE } from '@/theme/tokens';
 
 interface SuggestedChangesProps {
   changes: PlaceChanges;
@@ -48,26 +46,22 @@ export function SuggestedChanges({ changes, before, after }: SuggestedChangesPro
   return (
     <>
       {textFields.map(field => (
-        <View key={field} accessible style={styles.row}>
-          <AppText variant="secondary" tone="secondary" style={styles.label}>
-            {t(`placeQueue.fields.${field}`)}
-          </AppText>
-          <View style={styles.value}>
-            <AppText variant="secondaryStrong">{formatField(after, field) || none}</AppText>
-            {before && (
-              <AppText variant="caption" tone="secondary">
-                {t('placeQueue.was', { value: formatField(before, field) || none })}
-              </AppText>
-            )}
-          </View>
-        </View>
+        <Field
+          key={field}
+          label={t(`placeQueue.fields.${field}`)}
+          hint={
+            before ? t('placeQueue.was', { value: formatField(before, field) || none }) : undefined
+          }
+        >
+          <AppText variant="secondary">{formatField(after, field) || none}</AppText>
+        </Field>
       ))}
       {hasHours && (
         <Field label={t('placeEditor.hours')}>
           {after.hours.length > 0 ? (
             <WeekHours hours={after.hours} />
           ) : (
-            <AppText variant="secondaryStrong">{t('hours.unknown')}</AppText>
+            <AppText variant="secondary">{t('hours.unknown')}</AppText>
           )}
         </Field>
       )}
@@ -75,7 +69,7 @@ export function SuggestedChanges({ changes, before, after }: SuggestedChangesPro
         <PlaceMap position={after} category={after.category} />
       )}
       {before && getDistanceM(before, after) > 0 && (
-        <AppText variant="secondaryStrong">
+        <AppText variant="secondary">
           {t('placeQueue.pinMoved', {
             distance: formatDistance(getDistanceM(before, after), context),
           })}
@@ -84,9 +78,3 @@ export function SuggestedChanges({ changes, before, after }: SuggestedChangesPro
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.md },
-  label: { width: '28%' },
-  value: { flex: 1 },
-});

@@ -20,7 +20,7 @@ export function MemberGate({ title, prompt, children }: MemberGateProps): ReactN
     <Screen>
       <ScrollBody>
         <EmptyState
-          illustration="paw-prints"
+          illustration="dog-face"
           title={title}
           message={prompt}
           action={{ label: t('common.signIn'), onPress: () => openSignIn(prompt) }}

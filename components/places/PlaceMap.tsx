@@ -20,6 +20,7 @@ export function PlaceMap({ position, category, isHeader }: PlaceMapProps): React
       // Android keeps a marker's bitmap, so a new category needs a new marker.
       key={category}
       pins={[{ position, content: <PlacePin category={category} size={isHeader ? 48 : 40} /> }]}
+      bottomInset={isHeader ? RADII.sheet : 0}
       style={isHeader ? StyleSheet.absoluteFill : styles.card}
     />
   );

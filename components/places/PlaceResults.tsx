@@ -75,9 +75,11 @@ export function PlaceResults({
 
   const footer = (
     <View style={styles.footer}>
-      <AppText variant="secondary" tone="secondary">
-        {t('places.resultCount', { count: results.totalCount, radius })}
-      </AppText>
+      {!results.error && (
+        <AppText variant="secondary" tone="secondary">
+          {t('places.resultCount', { count: results.totalCount, radius })}
+        </AppText>
+      )}
       {widenAction ? <Button variant="outline" {...widenAction} /> : null}
       <Button variant="link" {...suggestAction} />
       <AttributionNote places={results.items} />

@@ -163,20 +163,21 @@ describe('a moderator', () => {
       insertMember(server, { role: 'moderator' }),
       insertPlace(server, { ...createArea(), name: `Park ${Date.now()}` }),
     ]);
+    const address = `${Date.now()} Elm Street`;
     await suggestCorrection(await connectAs(author), {
       suggestionId: place.id,
       placeId: place.id,
-      changes: { address: '2 Elm Street' },
+      changes: { address },
       note: '',
     });
     await renderApp({ url: '/moderation', member });
 
     fireEvent.press(await screen.findByRole('tab', { name: /^Places/ }));
-    await screen.findByText('2 Elm Street');
+    await screen.findByText(address);
     await pressButton(`Approve: ${place.name}`);
 
     await screen.findByText('Suggestion approved');
-    await waitFor(() => expect(screen.queryByText('2 Elm Street')).toBeNull());
-    expect(await readPlace(place.id)).toMatchObject({ address: '2 Elm Street' });
+    await waitFor(() => expect(screen.queryByText(address)).toBeNull());
+    expect(await readPlace(place.id)).toMatchObject({ address });
   });
 });

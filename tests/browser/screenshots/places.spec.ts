@@ -165,3 +165,44 @@ test('suggestion and moderation', async ({ page }) => {
   await page.getByText('This place was removed').waitFor();
   await captureScreen(page, 'place-removed');
 });
+
+test('without location access', async ({ page }) => {
+  await openApp(page, { url: '/place/night-owl-animal-er', userId: 'sam', permission: 'denied' });
+  await page.getByText('Location is off', { exact: true }).waitFor();
+  await captureScreen(page, 'place-location-off');
+  await navigateTo(page, '/places');
+  await page.getByText(/^In Chicago/).waitFor();
+  await captureScreen(page, 'places-location-off');
+});
+
+test('new place and a rejected correction', async ({ page }) => {
+  const member = await insertMember(server);
+  const name = `Barn Door Café ${Date.now() % 10_000}`;
+  await openApp(page, { url: '/places', userId: 'morgan', position: REMOTE_POSITION });
+  await tap(page, 'Add a place');
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await tap(page, 'Café');
+  await tap(page, 'Drop a pin');
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await tap(page, 'Add place');
+  await page.getByText('No reviews yet').waitFor();
+  await captureScreen(page, 'place-added');
+
+  await page.evaluate(id => globalThis.device.signIn(id), member.id);
+  await tap(page, /^Suggest an edit/);
+  await tap(page, 'Send suggestion');
+  await page.getByText(/^Change something above/).waitFor();
+  await page.getByLabel('Note for the moderators (optional)').fill('Closed for the winter');
+  await tap(page, 'Send suggestion');
+  await page.getByText(/^Thanks!/).waitFor();
+
+  await page.evaluate(() => globalThis.device.signIn('morgan'));
+  await navigateTo(page, '/moderation');
+  await page
+    .getByRole('tab', { name: /^Places/ })
+    .last()
+    .click();
+  await tap(page, `Reject: ${name}`);
+  await tap(page, 'Reject');
+  await expect(page.getByText('Suggestion rejected')).toBeVisible();
+});
