@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ComingUpSection } from '@/components/events/ComingUpSection';
 import { NeighborsSection } from '@/components/neighbors/NeighborsSection';
 import { PetsSection } from '@/components/pets/PetsSection';
+import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -50,6 +51,7 @@ export function OwnProfile({ member }: { member: Member }): ReactNode {
         <PetsSection ownerId={member.id} />
         <ComingUpSection />
         <NeighborsSection />
+        <Divider />
         <ListRow
           icon="bookmark-outline"
           title={t('ownProfile.savedPlaces')}
