@@ -1,8 +1,30 @@
+import type { SampleListener, WalkTrackerAdapter } from '@/adapters/walk-tracker/types';
+
 import type { FakeLocation } from './location';
-import type { WalkTrackerAdapter } from '@/adapters/walk-tracker/types';
 
-export type FakeWalkTracker = WalkTrackerAdapter;
+export interface FakeWalkTracker extends WalkTrackerAdapter {
+  getIsStarted: () => boolean;
+  /** Delivers a batch as the system would, and resolves once the app has handled it. */
+  deliverSamples: SampleListener;
+}
 
-export function createFakeWalkTracker(_location: FakeLocation): FakeWalkTracker {
-  return {};
+/** While started, it delivers each position of `location`. */
+export function createFakeWalkTracker(location: FakeLocation): FakeWalkTracker {
+  let listener: SampleListener | null = null;
+  let stopWatching: (() => void) | null = null;
+
+  return {
+    setListener(newListener) {
+      listener = newListener;
+    },
+    async start() {
+      stopWatching ??= await location.watchPosition(position => void listener?.([position]));
+    },
+    async stop() {
+      stopWatching?.();
+      stopWatching = null;
+    },
+    getIsStarted: () => stopWatching !== null,
+    deliverSamples: async samples => listener?.(samples),
+  };
 }

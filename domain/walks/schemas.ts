@@ -17,3 +17,10 @@ export const walkSchema = z.object({
   localDate: localDateSchema,
 });
 export type Walk = z.infer<typeof walkSchema>;
+
+/** `users/{userId}/private/walkSummary`. */
+export const walkSummarySchema = z.object({
+  /** One entry for each qualifying walk, so that removing a walk needs no query for the others. */
+  qualifyingDates: z.array(localDateSchema),
+});
+export type WalkSummary = z.infer<typeof walkSummarySchema>;

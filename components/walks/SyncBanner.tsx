@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import type { WalkChange } from '@/domain/walks/queue';
+import { useIsOnline } from '@/hooks/core/use-connection';
+import { setRefusalReason } from '@/hooks/walks/queue-store';
+import { useLocalAction } from '@/hooks/walks/use-local-action';
+import { formatSyncStatus } from '@/lib/format/walk';
+import { t } from '@/lib/i18n';
+
+/** Online, a change waits only for a moment, and a banner would make the screen jump. */
+export function SyncBanner({ change }: { change: WalkChange }): ReactNode {
+  const isOnline = useIsOnline();
+  const retry = useLocalAction(() => setRefusalReason(change.walk.userId, change, null));
+
+  if (change.refusalReason) {
+    return (
+      <Banner
+        icon="cloud-alert-outline"
+        tone="negative"
+        message={formatSyncStatus(change)}
+        action={{ label: t('common.tryAgain'), onPress: retry.run }}
+      />
+    );
+  }
+  return !isOnline && <Banner icon="cloud-upload-outline" message={t('walks.waitingDetail')} />;
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useFormatContext } from '@/hooks/core/use-format-context';
+import { formatPace, formatStopwatch, formatWalkDistance, getUnitName } from '@/lib/format/walk';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/use-theme';
+
+interface WalkFiguresProps {
+  durationSec: number;
+  /** Null for a walk that has time only. */
+  distanceM: number | null;
+}
+
+export function WalkFigures({ durationSec, distanceM }: WalkFiguresProps): ReactNode {
+  const styles = useStyles();
+  const context = useFormatContext();
+  const figures = [
+    { label: t('walks.time'), value: formatStopwatch(durationSec) },
+    {
+      label: t('walks.distance'),
+      value: distanceM === null ? t('walks.noFigure') : formatWalkDistance(distanceM, context, 2),
+    },
+    {
+      label: t(`walks.pace.${getUnitName(context)}`),
+      value: formatPace(durationSec, distanceM ?? 0, context),
+    },
+  ];
+
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          aria-label={t('walks.figure', { label, value })}
+          style={[styles.figure, index > 0 && styles.divided]}
+        >
+          <AppText variant="heading" role="none" style={styles.value}>
+            {value}
+          </AppText>
+          <AppText variant="caption" tone="secondary" style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  figure: { flex: 1, paddingVertical: SPACE.xs },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+  value: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  label: { textAlign: 'center' },
+}));

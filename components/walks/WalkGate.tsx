@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { MemberGate } from '@/components/places/MemberGate';
+import { useUserId } from '@/hooks/session/session-store';
+import { t } from '@/lib/i18n';
+
+export function WalkGate({ children }: { children: (userId: string) => ReactNode }): ReactNode {
+  const userId = useUserId();
+  return (
+    <MemberGate title={t('walks.guestTitle')} prompt={t('walks.guestPrompt')}>
+      {userId && children(userId)}
+    </MemberGate>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { DetailSkeleton } from '@/components/ui/DetailScreen';
+import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
+import type { JournalWalk } from '@/domain/walks/queue';
+import { useWalk } from '@/hooks/walks/use-journal';
+import { useLastPresent } from '@/hooks/walks/use-last-present';
+import { t } from '@/lib/i18n';
+
+interface WalkLoaderProps {
+  walkId: string;
+  children: (walk: JournalWalk) => ReactNode;
+}
+
+export function WalkLoader({ walkId, children }: WalkLoaderProps): ReactNode {
+  const { walk: currentWalk, error, refetch } = useWalk(walkId);
+  const walk = useLastPresent(currentWalk);
+
+  if (walk) return children(walk);
+  if (walk === null) {
+    return (
+      <NotFoundScreen
+        title={t('walkDetail.notFoundTitle')}
+        message={t('walkDetail.notFoundMessage')}
+      />
+    );
+  }
+  return error ? <ErrorScreen error={error} onRetry={refetch} /> : <DetailSkeleton />;
+}
