@@ -14,6 +14,14 @@ import { useFirebase } from '../core/use-dependencies';
 import { type List, useList } from '../core/use-list';
 import { useQueueCount } from './use-queue-count';
 
+const QUERY_KEYS_BY_TYPE: Record<Report['targetType'], string[][]> = {
+  event: [['events']],
+  comment: [['comments']],
+  photo: [['photos']],
+  review: [['reviews'], ['places']],
+  user: [['users'], ['suspensions']],
+};
+
 export function useReportQueue(): List<ReportCase> {
   return useList(getReportQueueSource(useFirebase()), { isLive: true });
 }
@@ -36,7 +44,7 @@ export function useReportDecision({ id, target }: ReportCase): ReportDecisionAct
   const firebase = useFirebase();
   const action = useAction({
     perform: (decision: ReportDecision) => decideReportCase(firebase, id, decision),
-    invalidates: [['reportCases'], ['moderationLog'], ['suspensions']],
+    invalidates: [['reportCases'], ['moderationLog'], ...QUERY_KEYS_BY_TYPE[target.type]],
     onSuccess: (_output, decision) =>
       showToast(t(decision === 'dismiss' ? 'reportQueue.dismissed' : 'reportQueue.removed')),
   });

@@ -48,7 +48,7 @@ export function useRestoreMember(userId: string, name: string): ConfirmedAction 
       confirmLabel: t('suspension.restore'),
     },
     perform: () => restoreMember(firebase, userId),
-    invalidates: SUSPENSION_QUERY_KEYS,
+    invalidates: [...SUSPENSION_QUERY_KEYS, ['users', userId]],
     successMessage: t('suspension.restored', { name }),
   });
 }

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 
 import { t } from '@/lib/i18n';
+import { logError } from '@/lib/log';
 import { showToast } from '@/lib/toast';
 import { deleteAccount } from '@/services/safety';
 
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
+import { useUserId } from '../session/session-store';
 import { useSignOut } from '../session/use-sign-out';
+import { eraseLocalWalks } from '../walks/erase-local-walks';
 
 export interface AccountDeletion {
   start: () => Promise<void>;
@@ -17,10 +20,14 @@ export interface AccountDeletion {
 
 export function useDeleteAccount(): AccountDeletion {
   const firebase = useFirebase();
+  const userId = useUserId();
   const signOut = useSignOut();
   const action = useAction({
     async perform() {
       await deleteAccount(firebase);
+      if (userId) {
+        await eraseLocalWalks(userId).catch(error => logError('Erasing local walks failed', error));
+      }
       await signOut();
     },
     onSuccess() {

@@ -24,7 +24,7 @@ export const FIELD_CASES = [
     role: { refused: ['moderator'] },
   }],
   ['a walk summary', WALK_SUMMARY, {
-    qualifyingDates: { accepted: [[]], refused: ['2027-01-10', ['today'], [20270110], undefined] },
+    qualifyingDates: { accepted: [[], Array(3650).fill('2027-01-10')], refused: ['2027-01-10', ['today'], [20270110], undefined] },
     bestDayCount: { refused: [100] },
   }],
   ['a walk', WALK, {

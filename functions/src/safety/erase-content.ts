@@ -17,14 +17,12 @@ import type { ServerContext } from '../core/context';
 import { iteratePages } from '../core/paging';
 import { getRateLimits } from '../core/rate-limit';
 import { cancelEventById } from '../events/end-event';
-import { getMediaFiles } from '../media/media-files';
 import { erasePhoto } from '../photos/delete-photo';
 import { applyReviewChange } from '../places/apply-review';
 import { getPlaceSuggestions } from '../places/collections';
 import { getBlockRef } from './collections';
 
 async function deleteResults(query: Query): Promise<void> {
-  // `select` leaves out the fields, which for a media file are the image.
   for await (const page of iteratePages(query.select())) {
     const batch = query.firestore.batch();
     for (const { ref } of page) batch.delete(ref);
@@ -81,7 +79,6 @@ export async function eraseIndependentDocuments(
     db.collectionGroup('comments').where('authorId', '==', userId),
     db.collectionGroup('notifications').where('actorId', '==', userId),
     getPets(db).where('ownerId', '==', userId),
-    getMediaFiles(db).where('ownerId', '==', userId),
     getPlaceSuggestions(db).where('authorId', '==', userId),
     getRateLimits(db).where('subject', '==', userId),
   ];

@@ -58,8 +58,9 @@ async function addPhotos({ member, moderator }) {
   await insertPet(server, { id: 'pet', ownerId: member.id, photoIds: ['pet-photo'] });
   for (const [context, contextId] of Object.entries(contextIds)) {
     const photoId = `${context}-photo`;
-    await callByName(member, 'uploadPhoto', { photoId, context, contextId, base64: JPEG_BASE64 });
-    await callByName(moderator, 'reviewPhoto', { photoId, decision: 'approve' });
+    const upload = { photoId, context, contextId, base64: JPEG_BASE64 };
+    const { url } = await callByName(member, 'uploadPhoto', upload);
+    await callByName(moderator, 'reviewPhoto', { photoId, url, decision: 'approve' });
   }
 }
 

@@ -40,8 +40,25 @@ async function editEvent({ eventId, moderator, amount }, changeDraft) {
   await callByName(moderator, 'approveEvent', { eventId, revision: event.revision + 1 });
 }
 
-function getReviewTarget({ member, placeId }) {
-  return { type: 'review', id: member.id, placeId };
+async function cancelEvent({ eventId, member }) {
+  const id = (await readEvent(eventId))?.hostId ?? member.id;
+  await callByName({ id }, 'cancelEvent', { eventId, includesFollowing: false });
+}
+
+/** Has up to `amount + 1` members report one of the place's reviews. */
+async function reportReview({ placeId, members, memberIndex, amount }) {
+  const reviews = sortBy(await readCollection(`places/${placeId}/reviews`), ['stars', 'text']);
+  const id = reviews[memberIndex % reviews.length]?.authorId ?? 'nobody';
+  const reporters = members.filter(member => member.id !== id).slice(0, amount + 1);
+  await reportAs(reporters, { type: 'review', id, placeId });
+}
+
+async function decideOpenCase({ placeIds, moderator }, decision) {
+  const cases = sortBy(await readCollection('reportCases'), ['excerpt']);
+  const openCase = cases.find(
+    ({ status, target }) => status === 'open' && placeIds.includes(target.placeId)
+  );
+  await decideAs(moderator, openCase?.target ?? { type: 'user', id: 'nobody' }, decision);
 }
 
 // Each operation has a weight, so that RSVPs and reviews exist for the rarer ones to act on.
@@ -52,14 +69,14 @@ const OPERATIONS = {
   withdraw: [2, ({ member, eventId }) => callByName(member, 'deleteRsvp', { eventId })],
   editCapacity: [2, step => editEvent(step, (draft, capacity) => ({ ...draft, capacity }))],
   movePin: [1, step => editEvent(step, draft => ({ ...draft, pin: { ...draft.pin, lat: draft.pin.lat + 0.01 } }))],
-  cancel: [1, ({ member, eventId }) => callByName(member, 'cancelEvent', { eventId, includesFollowing: false })],
+  cancel: [1, cancelEvent],
   block: [2, ({ member, others }) => callByName(member, 'blockMember', { userId: others[0].id })],
   unblock: [2, ({ member, others }) => callByName(member, 'unblockMember', { userId: others[0].id })],
-  review: [9, ({ member, placeId, amount }) => callByName(member, 'saveReview', { placeId, stars: amount, text: '' })],
+  review: [9, ({ member, placeId, amount, index }) => callByName(member, 'saveReview', { placeId, stars: amount, text: `Step ${index}` })],
   deleteReview: [2, ({ member, placeId }) => callByName(member, 'deleteReview', { placeId })],
-  report: [6, step => reportAs(step.others.slice(0, step.amount), getReviewTarget(step))],
-  dismiss: [3, step => decideAs(step.moderator, getReviewTarget(step), 'dismiss')],
-  remove: [2, step => decideAs(step.moderator, getReviewTarget(step), 'remove')],
+  report: [6, reportReview],
+  dismiss: [3, step => decideOpenCase(step, 'dismiss')],
+  remove: [2, step => decideOpenCase(step, 'remove')],
   deleteAccount: [2, async ({ member, members, memberIndex }) => {
     await callByName(member, 'deleteAccount', { isConfirmed: true });
     members[memberIndex] = await insertMember(server);
@@ -89,20 +106,24 @@ async function createScene() {
   return { members, eventIds, placeIds, moderator: await insertModerator() };
 }
 
-/** A refusal is a valid outcome of a random step; any other error is a failure. */
+/** Resolves with false for a refusal, which is a valid outcome of a random step. */
 async function runStep(scene, step) {
   const member = scene.members[step.memberIndex];
   const [, runOperation] = OPERATIONS[step.name];
-  await runOperation({
-    ...scene,
-    ...step,
-    member,
-    others: scene.members.filter(other => other !== member),
-    eventId: scene.eventIds[step.itemIndex],
-    placeId: scene.placeIds[step.itemIndex],
-  }).catch(error => {
-    if (!(error instanceof AppError) || error.reason === 'invalid_input') throw error;
-  });
+  try {
+    await runOperation({
+      ...scene,
+      ...step,
+      member,
+      others: scene.members.filter(other => other !== member),
+      eventId: scene.eventIds[step.itemIndex],
+      placeId: scene.placeIds[step.itemIndex],
+    });
+    return true;
+  } catch (error) {
+    if (error instanceof AppError) return false;
+    throw error;
+  }
 }
 
 async function assertEventMatchesRsvps(eventId) {
@@ -142,10 +163,11 @@ it(
       minLength: STEP_COUNT,
       maxLength: STEP_COUNT,
     });
+    const succeededNames = new Set();
     const property = fc.asyncProperty(sequenceArbitrary, async steps => {
       const scene = await createScene();
-      for (const step of steps) {
-        await runStep(scene, step);
+      for (const [index, step] of steps.entries()) {
+        if (await runStep(scene, { ...step, index })) succeededNames.add(step.name);
         await Promise.all([
           ...scene.eventIds.map(assertEventMatchesRsvps),
           ...scene.placeIds.map(assertPlaceMatchesReviews),
@@ -160,6 +182,7 @@ it(
       unbiased: true,
       endOnFailure: true,
     });
+    expect(succeededNames).toEqual(new Set(Object.keys(OPERATIONS)));
   },
   SEQUENCE_COUNT * 60_000
 );
