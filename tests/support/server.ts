@@ -20,13 +20,16 @@ export function callAs(member, callable, input, overrides = {}) {
   return callable.handleRequest({ ...server, ...overrides }, identity, input);
 }
 
+async function deleteResource(portName, resourcePath) {
+  const url = `${getOrigin(stack, portName)}/emulator/v1/projects/${stack.projectId}/${resourcePath}`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`);
+}
+
 beforeEach(async () => {
-  const projectPath = `emulator/v1/projects/${stack.projectId}`;
   await Promise.all([
-    fetch(`${getOrigin(stack, 'firestore')}/${projectPath}/databases/(default)/documents`, {
-      method: 'DELETE',
-    }),
-    fetch(`${getOrigin(stack, 'auth')}/${projectPath}/accounts`, { method: 'DELETE' }),
+    deleteResource('firestore', 'databases/(default)/documents'),
+    deleteResource('auth', 'accounts'),
   ]);
   server.now = Date.now();
 });

@@ -1,3 +1,4 @@
+import { zip } from 'es-toolkit';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -39,23 +40,29 @@ export async function consumeRateLimits(
   transaction: Transaction,
   uses: RateLimitUse[]
 ): Promise<void> {
-  const updates = await Promise.all(
-    uses.map(async ({ name, subject, maxCount = RATE_LIMITS[name].maxCount }) => {
-      const { windowMs } = RATE_LIMITS[name];
-      const ref = getRateLimits(db).doc(`${name}:${subject}`);
-      const counter = (await transaction.get(ref)).data();
-      const usedAts = counter?.usedAts.filter(usedAt => usedAt > now - windowMs) ?? [];
-      if (usedAts.length >= maxCount) {
-        const retryAfterSec = Math.ceil(((usedAts[0] ?? now) + windowMs - now) / SECOND_MS);
-        throw new AppError(`limit_${name}`, `${name} has reached maxCount ${maxCount}`, {
-          maxCount,
-          retryAfterSec,
-        });
-      }
-      return { ref, counter: { subject, usedAts: [...usedAts, now], expiresAt: now + windowMs } };
-    })
-  );
-  for (const { ref, counter } of updates) transaction.set(ref, counter);
+  const refs = uses.map(({ name, subject }) => getRateLimits(db).doc(`${name}:${subject}`));
+  // One read for all: a refusal while other reads are in flight would leave their locks held.
+  const snapshots = await transaction.getAll(...refs);
+
+  for (const [{ name, subject, maxCount = RATE_LIMITS[name].maxCount }, snapshot] of zip(
+    uses,
+    snapshots
+  )) {
+    const { windowMs } = RATE_LIMITS[name];
+    const usedAts = snapshot.data()?.usedAts.filter(usedAt => usedAt > now - windowMs) ?? [];
+    if (usedAts.length >= maxCount) {
+      const retryAfterSec = Math.ceil(((usedAts[0] ?? now) + windowMs - now) / SECOND_MS);
+      throw new AppError(`limit_${name}`, `${name} has reached maxCount ${maxCount}`, {
+        maxCount,
+        retryAfterSec,
+      });
+    }
+    transaction.set(snapshot.ref, {
+      subject,
+      usedAts: [...usedAts, now],
+      expiresAt: now + windowMs,
+    });
+  }
 }
 
 export const deleteExpiredRateLimits = defineJob(
