@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { collection, documentId, getDocsFromServer, limit, query, where } from 'firebase/firestore';
 
+import { MAX_TILE_IDS_PER_QUERY } from '@/domain/geo/tiles';
 import type { PlaceSummary } from '@/domain/places/schemas';
 import { decodeTile, placeTileSchema } from '@/domain/places/tile';
 import { logError } from '@/lib/log';
@@ -9,15 +10,12 @@ import type { FirebaseClients } from './firebase';
 import { parseDocuments } from './parse';
 import { awaitRequest } from './request';
 
-/** Firestore's limit for an `in` filter. A query is billed only for the tiles that exist. */
-const MAX_IDS_PER_QUERY = 30;
-
 /** Returns the places of each tile that has any. */
 export async function fetchPlaceTiles(
   { db }: FirebaseClients,
   tileIds: string[]
 ): Promise<Map<string, PlaceSummary[]>> {
-  const requests = chunk(tileIds, MAX_IDS_PER_QUERY).map(ids =>
+  const requests = chunk(tileIds, MAX_TILE_IDS_PER_QUERY).map(ids =>
     getDocsFromServer(
       query(collection(db, 'placeTiles'), where(documentId(), 'in', ids), limit(ids.length))
     )

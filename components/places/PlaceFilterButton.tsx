@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { PlaceFeature } from '@/domain/places/schemas';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import type { SearchRadius } from '@/hooks/places/use-search-radius';
-import { formatRadius } from '@/lib/format/distance';
+import { formatRadius } from '@/domain/geo/radius';
 import { t } from '@/lib/i18n';
 
 import { FeatureChips } from './FeatureChips';

@@ -15,7 +15,7 @@ import type { PlaceSearchResults } from '@/hooks/places/use-place-search';
 import type { SearchRadius } from '@/hooks/places/use-search-radius';
 import { useIsModerator } from '@/hooks/session/session-store';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { formatRadius } from '@/lib/format/distance';
+import { formatRadius } from '@/domain/geo/radius';
 import { t } from '@/lib/i18n';
 import { CATEGORY_ICONS } from '@/theme/icons';
 import { SPACE } from '@/theme/tokens';

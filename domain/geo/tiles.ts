@@ -6,6 +6,9 @@ import type { Coordinates } from './coordinates';
 /** A tile is 0.05° on each side. */
 const TILES_PER_DEGREE = 20;
 
+/** Firestore's limit for an `in` filter. Such a query is billed only for the tiles that exist. */
+export const MAX_TILE_IDS_PER_QUERY = 30;
+
 function getRow(lat: number): number {
   return Math.floor((lat + 90) * TILES_PER_DEGREE);
 }

@@ -28,13 +28,3 @@ export function formatDistance(
     ? t('units.feet', { value: roundToTens(distanceM * FEET_PER_METER) })
     : t('units.miles', { value: formatLargeUnit(miles) });
 }
-
-/** A search radius in words: "3 miles" or "5 km". */
-export function formatRadius(
-  radiusM: number,
-  { usesMiles }: Pick<DevicePreferences, 'usesMiles'>
-): string {
-  const value = radiusM / (usesMiles ? METERS_PER_MILE : 1000);
-  const count = value < 2.95 ? Number(value.toFixed(1)) : Math.round(value);
-  return usesMiles ? t('units.mileCount', { count }) : t('units.kilometers', { value: count });
-}

@@ -1,3 +1,4 @@
 import type { Endpoint } from '../core/context';
+import { askGuide, clearGuideHistory } from './ask-guide';
 
-export const guideEndpoints: Endpoint[] = [];
+export const guideEndpoints: Endpoint[] = [askGuide, clearGuideHistory];

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { SearchAreaButton } from '@/components/places/SearchAreaButton';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { ErrorView } from '@/components/ui/ErrorView';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { RowSkeletons } from '@/components/ui/Skeleton';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { listFollowUps } from '@/domain/guide/follow-ups';
+import { useBottomInset } from '@/hooks/core/use-bottom-inset';
+import { useFormatContext } from '@/hooks/core/use-format-context';
+import { useGuideThread } from '@/hooks/guide/use-guide-thread';
+import type { SearchCenter } from '@/hooks/location/use-search-center';
+import { useUserId } from '@/hooks/session/session-store';
+import { t } from '@/lib/i18n';
+import { SPACE } from '@/theme/tokens';
+
+import { Composer } from './Composer';
+import { GuideWelcome } from './GuideWelcome';
+import { ThreadList } from './ThreadList';
+
+export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
+  const thread = useGuideThread(center);
+  const { messages, pendingQuestion, ask } = thread;
+  const { usesMiles } = useFormatContext();
+  const bottomInset = useBottomInset();
+  const isGuest = useUserId() === null;
+  const [latestReply] = messages.items;
+  const clearItem = {
+    title: t('guide.clearHistory'),
+    icon: 'delete-outline',
+    isDestructive: true,
+    onPress: thread.clearHistory,
+  } as const;
+
+  function renderThread(): ReactNode {
+    if (latestReply || pendingQuestion) return <ThreadList thread={thread} />;
+    if (isGuest || !(messages.isPending || messages.error)) return <GuideWelcome onAsk={ask} />;
+    return (
+      <View style={styles.status}>
+        {messages.error ? (
+          <ErrorView error={messages.error} onRetry={messages.refetch} />
+        ) : (
+          <RowSkeletons count={2} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.fill}
+    >
+      <TabScreen
+        title={t('tabs.guide')}
+        headerAction={<MenuButton title={t('tabs.guide')} items={latestReply ? [clearItem] : []} />}
+      >
+        <View style={styles.area}>
+          <SearchAreaButton center={center} />
+        </View>
+        <View style={styles.fill}>{renderThread()}</View>
+        <View style={{ paddingBottom: bottomInset }}>
+          {latestReply && !pendingQuestion && (
+            <ChipRow>
+              {listFollowUps(latestReply.search, usesMiles).map(question => (
+                <Chip key={question} label={question} onPress={() => ask(question)} />
+              ))}
+            </ChipRow>
+          )}
+          <Composer ask={ask} isAsking={thread.isAsking} />
+        </View>
+      </TabScreen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  area: { paddingHorizontal: SPACE.edge },
+  status: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACE.edge },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { parseGuideIntent } from '@/domain/guide/intent';
+import type { PendingQuestion } from '@/hooks/guide/use-guide-thread';
+import { getErrorMessage } from '@/lib/error-message';
+import { t } from '@/lib/i18n';
+
+import { GuideLine, UrgentAdvice } from './Bubbles';
+
+export function PendingReply({ text, error, retry }: PendingQuestion): ReactNode {
+  if (!error) return <GuideLine isMuted text={t('guide.searching')} />;
+  // The advice to phone a vet must not depend on the server.
+  return (
+    <>
+      {parseGuideIntent(text).isUrgent && <UrgentAdvice />}
+      <Banner
+        icon="alert-circle-outline"
+        message={getErrorMessage(error)}
+        action={{ label: t('common.tryAgain'), onPress: retry }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { sortBy } from 'es-toolkit';
+
+import { getOpenStatus } from '../places/opening-hours';
+import { getDisplayedRating } from '../places/rating';
+import type { PlaceSummary } from '../places/schemas';
+import { searchPlaces } from '../places/search';
+import type { GuideSearch } from './schemas';
+import { isOpenDuring } from './time-window';
+
+/** Open, or an emergency vet that is not known to be closed. */
+export function canHelpNow(place: PlaceSummary, now: number): boolean {
+  const { state } = getOpenStatus(place, now);
+  return state === 'open' || (state === 'unknown' && place.knownFor.includes('emergency_care'));
+}
+
+/** Every place that meets `search`, in the order in which the reply lists them. */
+export function rankPlaces(
+  places: PlaceSummary[],
+  search: GuideSearch,
+  now: number
+): PlaceSummary[] {
+  const { timeWindow } = search;
+  const nearestFirst = searchPlaces(places, search, now)
+    .map(match => match.place)
+    .filter(place => timeWindow === null || isOpenDuring(place, timeWindow, now));
+
+  if (search.isUrgent) {
+    return sortBy(nearestFirst, [
+      place => (canHelpNow(place, now) ? 0 : place.knownFor.includes('emergency_care') ? 1 : 2),
+    ]);
+  }
+  return search.isBestRated
+    ? sortBy(nearestFirst, [place => -(getDisplayedRating(place)?.average ?? 0)])
+    : nearestFirst;
+}

@@ -1,0 +1,72 @@
+import { t } from '../../locales/translate';
+import { formatRadius } from '../geo/radius';
+import { getWiderRadiusM } from './search-plan';
+import { type GuideSearch, MAX_RESULT_COUNT } from './schemas';
+
+export interface SearchOutcome {
+  matchCount: number;
+  /** False when the search stopped early, so more can match than `matchCount`. */
+  isExhaustive: boolean;
+  /** For places: the first result is open, or an emergency vet. */
+  isFirstOpen: boolean;
+}
+
+/** "2 groomers open now within 3 miles of Bristol" and the like, without a number for 0. */
+function describeSearch(search: GuideSearch, count: number, usesMiles: boolean): string {
+  const { target, category, eventType, features, timeWindow, locationName } = search;
+  const radius = formatRadius(search.radiusM, { usesMiles });
+  const time = timeWindow && t(`guide.timeWindows.${timeWindow}`);
+  const featureNames = features.map(feature => t(`features.${feature}`).toLowerCase());
+  return [
+    target === 'place'
+      ? t(`guide.placeNouns.${category ?? 'any'}`, { count })
+      : t(`guide.eventNouns.${eventType ?? 'any'}`, { count }),
+    featureNames.length > 0 && `(${featureNames.join(', ')})`,
+    time && (target === 'place' ? t('guide.replies.openAt', { time }) : time),
+    locationName
+      ? t('guide.replies.withinOf', { radius, locationName })
+      : t('guide.replies.within', { radius }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function describeOrder(
+  search: GuideSearch,
+  { matchCount, isExhaustive, isFirstOpen }: SearchOutcome
+): string | null {
+  if (search.isUrgent)
+    return t(isFirstOpen ? 'guide.replies.openFirst' : 'guide.replies.noneKnownOpen');
+  if (search.isBestRated && matchCount > 1) return t('guide.replies.bestFirst');
+  if (matchCount > MAX_RESULT_COUNT || !isExhaustive) {
+    return t(search.target === 'place' ? 'guide.replies.closest' : 'guide.replies.soonest');
+  }
+  return isFirstOpen && !search.isOpen
+    ? t('guide.replies.closestIsOpen', { count: matchCount })
+    : null;
+}
+
+/** Says what was searched and what was found. */
+export function composeReplyText(
+  search: GuideSearch,
+  outcome: SearchOutcome,
+  usesMiles: boolean
+): string {
+  const { matchCount, isExhaustive } = outcome;
+  const description = describeSearch(search, matchCount, usesMiles);
+  const canWiden = getWiderRadiusM(search.radiusM, usesMiles) !== null;
+  const sentences =
+    matchCount === 0
+      ? [
+          t('guide.replies.none', { description }),
+          t(canWiden ? 'guide.replies.widen' : 'guide.replies.widest'),
+        ]
+      : [
+          t(isExhaustive ? 'guide.replies.found' : 'guide.replies.foundAtLeast', {
+            matchCount,
+            description,
+          }),
+          describeOrder(search, outcome),
+        ];
+  return sentences.filter(Boolean).join(' ');
+}

@@ -1,0 +1,90 @@
+import { minBy, round } from 'es-toolkit';
+
+import { normalizeSearchText } from '@/domain/core/text';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import type { GuideQuestion } from '@/domain/guide/contracts';
+import { type GuideIntent, parseGuideIntent } from '@/domain/guide/intent';
+import { composeReplyText } from '@/domain/guide/reply-text';
+import { type GuideMessage, type GuideSearch, MAX_RESULT_COUNT } from '@/domain/guide/schemas';
+import { findNearbyCity, planSearch, type SearchLocation } from '@/domain/guide/search-plan';
+import { getSearchRadiiM, searchPlaces } from '@/domain/places/search';
+import { t } from '@/locales/translate';
+
+import type { CallContext } from '../core/callable';
+import { findEvents } from './find-events';
+import { findPlaces, readPlacesAround } from './find-places';
+
+type Reply = Pick<GuideMessage, 'text' | 'resultRefs' | 'search'>;
+
+/** About 100 m: the thread keeps where a search was centred, but not an exact position. */
+const STORED_DECIMAL_COUNT = 3;
+
+function toLocation({ lat, lng }: Coordinates, locationName: string | null): SearchLocation {
+  return {
+    center: { lat: round(lat, STORED_DECIMAL_COUNT), lng: round(lng, STORED_DECIMAL_COUNT) },
+    locationName,
+  };
+}
+
+/** A nearby city, else a nearby stored place, else the largest city of that name. */
+async function resolveLocation(
+  { db, now }: CallContext,
+  { locationName: name, cities }: GuideIntent,
+  { center, usesMiles }: GuideQuestion
+): Promise<SearchLocation | null> {
+  if (!name) return null;
+  const nearbyCity = findNearbyCity(cities, center);
+  if (nearbyCity) return toLocation(nearbyCity, nearbyCity.name);
+
+  const [largestCity] = cities;
+  const [defaultRadiusM, widerRadiusM] = getSearchRadiiM(usesMiles);
+  const radiusM = largestCity ? defaultRadiusM : widerRadiusM;
+  const places = searchPlaces(
+    await readPlacesAround(db, center, radiusM),
+    { center, radiusM, name },
+    now
+  )
+    .map(match => match.place)
+    // "Bristol" means the city, even beside a "Bristol Road Vets".
+    .filter(place => !largestCity || normalizeSearchText(place.name) === normalizeSearchText(name));
+  const match = minBy(places, place => place.name.length) ?? largestCity;
+  return match ? toLocation(match, match.name) : null;
+}
+
+export async function answerQuestion(
+  context: CallContext,
+  question: GuideQuestion,
+  previousSearch: GuideSearch | null
+): Promise<Reply> {
+  const { usesMiles } = question;
+  const intent = parseGuideIntent(question.text);
+  const isAnswerable = intent.target !== undefined || intent.isRefinement;
+  const namedLocation = isAnswerable ? await resolveLocation(context, intent, question) : null;
+  const ownLocation = toLocation(question.center, question.locationName);
+  const plannedSearch = planSearch({
+    intent,
+    previousSearch,
+    ownLocation,
+    namedLocation,
+    usesMiles,
+  });
+  if (!plannedSearch)
+    return { text: t('guide.replies.notUnderstood'), resultRefs: [], search: null };
+
+  const { search, ids, outcome } =
+    plannedSearch.target === 'place'
+      ? await findPlaces(context, plannedSearch, usesMiles)
+      : await findEvents(context, plannedSearch);
+  const sentences = [
+    intent.locationName &&
+      !namedLocation &&
+      !search.isUrgent &&
+      t('guide.replies.unknownLocation', { name: intent.locationName }),
+    composeReplyText(search, outcome, usesMiles),
+  ];
+  return {
+    text: sentences.filter(Boolean).join(' '),
+    resultRefs: ids.slice(0, MAX_RESULT_COUNT).map(id => ({ kind: search.target, id })),
+    search,
+  };
+}

@@ -1,0 +1,42 @@
+import type { ResultRef } from '@/domain/guide/schemas';
+import type { PetEvent } from '@/domain/events/schemas';
+import type { Place } from '@/domain/places/schemas';
+import type { DocumentSource } from '@/services/document-source';
+import { getEventSource } from '@/services/events';
+import { getPlaceSource } from '@/services/places';
+
+import { useFirebase } from '../core/use-dependencies';
+import { useDocuments } from '../core/use-document';
+import { useHiddenUserIds } from '../members/use-hidden-users';
+
+export interface GuideResult extends ResultRef {
+  /** Undefined until it has loaded, and null when it is no longer visible to this member. */
+  item: PetEvent | Place | null | undefined;
+  hasFailed: boolean;
+}
+
+/** The current documents of a reply, so that an old card shows a later cancellation. */
+export function useGuideResults(resultRefs: ResultRef[]): GuideResult[] {
+  const firebase = useFirebase();
+  const hiddenUserIds = useHiddenUserIds();
+  const queries = useDocuments(
+    resultRefs.map(({ kind, id }): DocumentSource<PetEvent | Place> =>
+      kind === 'event' ? getEventSource(firebase, id) : getPlaceSource(firebase, id)
+    )
+  );
+
+  function isGone(item: PetEvent | Place): boolean {
+    return 'isRemoved' in item
+      ? item.isRemoved
+      : item.isHidden || (item.hostId !== null && hiddenUserIds.includes(item.hostId));
+  }
+
+  return resultRefs.map((ref, index) => {
+    const item = queries[index]?.data;
+    return {
+      ...ref,
+      item: item && isGone(item) ? null : item,
+      hasFailed: queries[index]?.isError ?? false,
+    };
+  });
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+
+import { getReplyId, type GuideMessage } from '@/domain/guide/schemas';
+import { t } from '@/lib/i18n';
+import { createId } from '@/lib/ids';
+import { askGuide, clearGuideHistory, getGuideThreadSource } from '@/services/guide';
+
+import { confirmAction } from '../core/confirmation-store';
+import { useAction } from '../core/use-action';
+import { useFirebase } from '../core/use-dependencies';
+import { useFormatContext } from '../core/use-format-context';
+import { type List, useList } from '../core/use-list';
+import type { SearchCenter } from '../location/use-search-center';
+import { useUserId } from '../session/session-store';
+import { useMemberAction } from '../session/use-member-action';
+
+interface Question {
+  questionId: string;
+  userId: string | null;
+  text: string;
+}
+
+/** A question whose reply is not in the thread yet. */
+export interface PendingQuestion {
+  text: string;
+  error: Error | null;
+  retry: () => void;
+}
+
+export interface GuideThread {
+  messages: List<GuideMessage>;
+  pendingQuestion: PendingQuestion | null;
+  isAsking: boolean;
+  /** `onAccepted` runs when the question enters the thread, which for a guest is after sign-in. */
+  ask: (text: string, onAccepted?: () => void) => void;
+  clearHistory: () => void;
+}
+
+export function useGuideThread(center: SearchCenter): GuideThread {
+  const firebase = useFirebase();
+  const userId = useUserId();
+  const { usesMiles } = useFormatContext();
+  const source = userId ? getGuideThreadSource(firebase, userId) : null;
+  const messages = useList(source, { isLive: true, isPersisted: true });
+  const [lastQuestion, setLastQuestion] = useState<Question | null>(null);
+
+  const sendAction = useAction({
+    perform: ({ questionId, text }: Question) =>
+      askGuide(firebase, {
+        ...{ questionId, text, usesMiles },
+        center: { lat: center.lat, lng: center.lng },
+        locationName: center.source === 'device' ? null : center.name,
+      }),
+    // The thread shows the error beside the question.
+    onError: () => {},
+  });
+  const clearAction = useAction({
+    perform: () => clearGuideHistory(firebase),
+    invalidates: [['guideMessages']],
+  });
+
+  const ask = useMemberAction(t('guide.signInPrompt'), (text: string, onAccepted?: () => void) => {
+    if (sendAction.isPending) return;
+    const question = { questionId: createId(), userId, text };
+    setLastQuestion(question);
+    onAccepted?.();
+    void sendAction.run(question);
+  });
+
+  async function clearHistory(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('guide.clearTitle'),
+      message: t('guide.clearMessage'),
+      confirmLabel: t('guide.clearHistory'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await clearAction.run();
+  }
+
+  const isSettled =
+    lastQuestion &&
+    (lastQuestion.userId !== userId ||
+      messages.items.some(({ id }) => id === getReplyId(lastQuestion.questionId)));
+  if (isSettled) setLastQuestion(null);
+
+  return {
+    messages,
+    pendingQuestion:
+      lastQuestion && !isSettled
+        ? {
+            text: lastQuestion.text,
+            error: sendAction.isPending ? null : (sendAction.error ?? messages.error),
+            retry: () => void sendAction.run(lastQuestion).then(messages.refetch),
+          }
+        : null,
+    isAsking: sendAction.isPending,
+    ask,
+    clearHistory,
+  };
+}
