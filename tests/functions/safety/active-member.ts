@@ -82,7 +82,14 @@ async function addSafetyRecords({ member, friend, host, moderator }) {
 async function addPrivateRecords({ member }) {
   await server.auth.updateUser(member.id, { phoneNumber: PHONE_NUMBER });
   await callByName(null, 'requestCode', { phone: PHONE_NUMBER });
-  const paths = ['walks/id', 'savedPlaces/id', 'guideMessages/id', 'private/walkSummary'];
+  await callByName(member, 'askGuide', {
+    questionId: 'question',
+    text: 'groomer near me',
+    center: { lat: 41.92, lng: -87.65 },
+    locationName: null,
+    usesMiles: true,
+  });
+  const paths = ['walks/id', 'savedPlaces/id', 'private/walkSummary'];
   for (const path of paths) await server.db.doc(`users/${member.id}/${path}`).set({ createdAt: 1 });
   const device = { platform: 'ios', pushToken: 'token', localReminders: [], updatedAt: 1 };
   await server.db.doc(`users/${member.id}/devices/id`).set(device);

@@ -13,6 +13,7 @@ const SUSPENDED_NAMES = [
   ...GUEST_NAMES,
   'blockMember',
   'cancelEvent',
+  'clearGuideHistory',
   'deleteAccount',
   'deleteComment',
   'deletePhoto',
