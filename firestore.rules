@@ -185,7 +185,7 @@ service cloud.firestore {
       }
 
       function isRsvpHolder() {
-        return isSignedIn() && resource.data.isHidden == false
+        return isSignedIn() && resource.data.isHidden == false && resource.data.status != 'removed'
           && exists(/databases/$(database)/documents/events/$(eventId)/rsvps/$(request.auth.uid));
       }
 

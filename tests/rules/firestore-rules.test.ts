@@ -155,10 +155,11 @@ describe('ownership and roles', () => {
 
 describe('an RSVP holder', () => {
   it.each([
-    [false, true],
-    [true, false],
-  ])('with isHidden %s reading a pending event gets %s', async (isHidden, expected) => {
-    await adminDb.doc('events/edited').set({ hostId: 'host', status: 'pending', isHidden });
+    ['pending', false, true],
+    ['pending', true, false],
+    ['removed', false, false],
+  ])('reading a %s event with isHidden %s gets %s', async (status, isHidden, expected) => {
+    await adminDb.doc('events/edited').set({ hostId: 'host', status, isHidden });
     await adminDb.doc('events/edited/rsvps/holder').set({ userId: 'holder' });
 
     expect(await isAllowed(getDoc(doc(connectAs('holder'), 'events/edited')))).toBe(expected);
