@@ -26,8 +26,9 @@ function applyReview(context: CallContext<'moderator'>, review: PhotoReview): Pr
   const ref = getPhotos(context.db).doc(photoId);
   return context.db.runTransaction(async transaction => {
     const photo = (await transaction.get(ref)).data();
-    if (photo?.url !== url)
+    if (photo?.url !== url) {
       throw new AppError('not_found', `Photo ${photoId} is missing or has another url`);
+    }
     if (photo.status !== 'pending') {
       if (await isRepeatedReview(context, review)) return photo;
       throw new AppError('already_decided', `Photo ${photoId} has status ${photo.status}`);
@@ -51,7 +52,7 @@ export const reviewPhoto = defineCallable(
   { access: 'moderator' },
   async (context, review) => {
     const photo = await applyReview(context, review);
-    await refreshPhotoCopies(context, photo);
+    if (photo.status === 'approved') await refreshPhotoCopies(context, photo);
     if (photo.context === 'avatar') await eraseReplacedAvatars(context, photo);
     return {};
   }

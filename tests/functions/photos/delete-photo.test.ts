@@ -1,6 +1,6 @@
-import { insertEvent, insertMember, insertPet } from '@/dev/inserts';
+import { insertEvent, insertMember, insertPet, insertPhoto, insertPlace } from '@/dev/inserts';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
-import { getEvents, getPets, getPhotos } from '@/functions/src/core/collections';
+import { getEvents, getPets, getPhotos, getPlaces } from '@/functions/src/core/collections';
 import { cleanUpPhotos } from '@/functions/src/photos/clean-up-photos';
 import { deletePhoto } from '@/functions/src/photos/delete-photo';
 import { callAs, server } from '@/tests/support/server';
@@ -49,6 +49,18 @@ describe('deletePhoto', () => {
     await callAs(owner, deletePhoto, { url });
 
     expect((await getPets(server.db).doc('koda').get()).data().photoIds).toEqual([]);
+  });
+
+  it('gives a place the thumbnail of its previous photo', async () => {
+    const place = await insertPlace(server);
+    const fields = { ownerId: owner.id, context: 'place', contextId: place.id };
+    const previous = await insertPhoto(server, { ...fields, createdAt: 1 });
+    const newest = await insertPhoto(server, { ...fields, createdAt: 2 });
+
+    await callAs(owner, deletePhoto, { url: newest.url });
+
+    const { thumbnailUrl } = (await getPlaces(server.db).doc(place.id).get()).data();
+    expect(thumbnailUrl).toBe(previous.thumbnailUrl);
   });
 
   it('takes the cover off its event', async () => {

@@ -2,11 +2,12 @@ import { insertEvent, insertMember, insertPhoto, insertPlace } from '@/dev/inser
 import { getTileId } from '@/domain/geo/tiles';
 import { getEvents, getMembers, getPhotos, getPlaceTiles } from '@/functions/src/core/collections';
 import { getModerationLog } from '@/functions/src/core/moderation-log';
+import { erasePhoto } from '@/functions/src/photos/delete-photo';
 import { refreshPhotoCopies } from '@/functions/src/photos/photo-copies';
 import { reviewPhoto } from '@/functions/src/photos/review-photo';
 import { callAs, server } from '@/tests/support/server';
 
-import { readPhoto, uploadAs } from './support';
+import { countMediaFiles, readPhoto, readServedBytes, uploadAs } from './support';
 
 let owner;
 let moderator;
@@ -126,6 +127,46 @@ describe.each([
     await refreshPhotoCopies(server, photo);
 
     expect(await readCopy()).toBeNull();
+  });
+
+  it('is cleared when the photo is erased', async () => {
+    const { photo, readCopy } = await arrange();
+    await reviewAs(moderator, photo, 'approve');
+
+    await erasePhoto(server, photo);
+
+    expect(await readCopy()).toBeNull();
+  });
+});
+
+describe.each([
+  ['hidden after reports', { isHidden: true }],
+  ['removed by a moderator', { status: 'rejected' }],
+])('a public photo that is %s', (_description, changes) => {
+  let photo;
+  beforeEach(async () => {
+    photo = await uploadAs(owner);
+    await reviewAs(moderator, photo, 'approve');
+    await getPhotos(server.db).doc(photo.id).update(changes);
+    await refreshPhotoCopies(server, photo);
+  });
+
+  it('is no longer served under its public URLs', async () => {
+    expect(await readServedBytes(photo.url)).toBeNull();
+    expect(await readServedBytes(photo.thumbnailUrl)).toBeNull();
+  });
+
+  it('is served under the URLs in its document', async () => {
+    const { url, thumbnailUrl } = await readPhoto(photo.id);
+
+    expect(await readServedBytes(url)).not.toBeNull();
+    expect(await readServedBytes(thumbnailUrl)).not.toBeNull();
+  });
+
+  it('leaves no bytes when it is erased', async () => {
+    await erasePhoto(server, photo);
+
+    expect(await countMediaFiles()).toBe(0);
   });
 });
 

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { getPhotos } from '@/functions/src/core/collections';
-import { getMediaFiles } from '@/functions/src/media/media-files';
+import { getMediaFiles, readMediaFile } from '@/functions/src/media/media-files';
 import { uploadPhoto } from '@/functions/src/photos/upload-photo';
 import { createJpegFile } from '@/tests/support/images';
 import { callAs, server } from '@/tests/support/server';
 
 export async function readPhoto(photoId) {
   return (await getPhotos(server.db).doc(photoId).get()).data();
+}
+
+/** The bytes that `serveMedia` sends for `url`, or null for a 404. */
+export function readServedBytes(url) {
+  return readMediaFile(server.db, url.split('/').at(-1));
 }
 
 export async function countMediaFiles() {

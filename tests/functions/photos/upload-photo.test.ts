@@ -5,11 +5,10 @@ import { MAX_PHOTO_BYTES } from '@/domain/photos/limits';
 import { DAY_MS } from '@/domain/time/durations';
 import { getRsvps } from '@/functions/src/core/collections';
 import { getRateLimits } from '@/functions/src/core/rate-limit';
-import { readMediaFile } from '@/functions/src/media/media-files';
 import { createImage } from '@/tests/support/images';
 import { server } from '@/tests/support/server';
 
-import { countMediaFiles, uploadAs } from './support';
+import { countMediaFiles, readServedBytes, uploadAs } from './support';
 
 let member;
 beforeEach(async () => {
@@ -17,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function readStoredImage(url) {
-  return sharp(await readMediaFile(server.db, url.split('/').at(-1)));
+  return sharp(await readServedBytes(url));
 }
 
 function uploadBytes(bytes) {
