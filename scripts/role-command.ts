@@ -1,6 +1,6 @@
 import { type Role, roleSchema } from '@/domain/members/schemas';
 
-import type { FirestoreTarget } from './import/connect-firestore';
+import { type FirestoreTarget, getFirestoreTarget } from './connect-firestore';
 
 const USAGE = `Usage: npm run role:set -- EMAIL_OR_PHONE ${roleSchema.options.join('|')}`;
 
@@ -10,19 +10,17 @@ interface RoleCommand {
   target: FirestoreTarget;
 }
 
-/** Requires an explicit target, so that the Admin SDK never searches for default credentials. */
 function getTarget(environment: Partial<NodeJS.ProcessEnv>): FirestoreTarget {
-  const { GCLOUD_PROJECT: projectId, FIRESTORE_EMULATOR_HOST: emulatorHost } = environment;
-  if (Boolean(emulatorHost) !== Boolean(environment.FIREBASE_AUTH_EMULATOR_HOST)) {
+  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = environment;
+  if (Boolean(FIRESTORE_EMULATOR_HOST) !== Boolean(FIREBASE_AUTH_EMULATOR_HOST)) {
     throw new Error('Set both FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST, or neither');
   }
-  if (!projectId || !(emulatorHost || environment.GOOGLE_APPLICATION_CREDENTIALS)) {
-    throw new Error(
-      'Set GCLOUD_PROJECT, and either GOOGLE_APPLICATION_CREDENTIALS or the emulator hosts. ' +
-        'See docs/accounts.md.'
-    );
-  }
-  return { projectId, emulatorHost };
+  const target = getFirestoreTarget(environment);
+  if (target) return target;
+  throw new Error(
+    'Set GCLOUD_PROJECT, and either GOOGLE_APPLICATION_CREDENTIALS or the emulator hosts. ' +
+      'See docs/accounts.md.'
+  );
 }
 
 export function parseRoleCommand(

@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { setRole } from '@/functions/src/accounts/set-role';
 
-import { connectFirestore } from './import/connect-firestore';
+import { connectFirestore } from './connect-firestore';
 import { parseRoleCommand } from './role-command';
 
 async function main(): Promise<void> {

@@ -7,8 +7,8 @@ import { countSchema, instantSchema } from '@/domain/core/schemas';
 
 import type { ServerContext } from '../core/context';
 import { createConverter } from '../core/converter';
+import { deleteExpiredDocuments } from '../core/expiry';
 import { defineJob } from '../core/job';
-import { iteratePages } from '../core/paging';
 import { getRateLimits } from '../core/rate-limit';
 
 /** `phoneCodes/{hash of the number}`: the latest code that was sent to the number. */
@@ -54,12 +54,5 @@ export async function deletePhoneRecords(context: ServerContext, phone: string):
 export const deleteExpiredPhoneCodes = defineJob(
   'deleteExpiredPhoneCodes',
   'every 60 minutes',
-  async ({ db, now }) => {
-    for await (const page of iteratePages(getPhoneCodes(db).where('expiresAt', '<=', now))) {
-      const batch = db.batch();
-      // The precondition keeps a code that was requested since the query.
-      for (const { ref, updateTime } of page) batch.delete(ref, { lastUpdateTime: updateTime });
-      await batch.commit();
-    }
-  }
+  ({ db, now }) => deleteExpiredDocuments(getPhoneCodes(db), now)
 );

@@ -5,7 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import { requestCodeContract } from '@/domain/auth/contracts';
 import { CODE_LENGTH, CODE_LIFETIME_MS } from '@/domain/auth/phone-code';
 import { AppError } from '@/domain/core/errors';
-import { translations } from '@/locales/en';
+import { t } from '@/locales/translate';
 
 import { defineCallable } from '../core/callable';
 import { consumeRateLimits, getRateLimits } from '../core/rate-limit';
@@ -40,7 +40,7 @@ export const requestCode = defineCallable(
     });
 
     try {
-      await smsSender.send(phone, translations.phoneSignIn.smsText.replace('{{code}}', code));
+      await smsSender.send(phone, t('phoneSignIn.smsText', { code }));
     } catch (error) {
       logger.error('Sending a sign-in code failed', error);
       // "Try again" must work at once. The hourly limits still count this request.

@@ -9,8 +9,8 @@ import { SECOND_MS } from '@/domain/time/durations';
 
 import type { ServerContext } from './context';
 import { createConverter } from './converter';
+import { deleteExpiredDocuments } from './expiry';
 import { defineJob } from './job';
-import { iteratePages } from './paging';
 
 /** `rateLimits/{name}:{subject}`: the uses inside a sliding window. */
 const counterSchema = z.object({
@@ -68,12 +68,5 @@ export async function consumeRateLimits(
 export const deleteExpiredRateLimits = defineJob(
   'deleteExpiredRateLimits',
   'every 6 hours',
-  async ({ db, now }) => {
-    for await (const page of iteratePages(getRateLimits(db).where('expiresAt', '<=', now))) {
-      const batch = db.batch();
-      // The precondition keeps a counter that was used again since the query.
-      for (const { ref, updateTime } of page) batch.delete(ref, { lastUpdateTime: updateTime });
-      await batch.commit();
-    }
-  }
+  ({ db, now }) => deleteExpiredDocuments(getRateLimits(db), now)
 );
