@@ -28,7 +28,7 @@ export function EndTimeSheet({ walk, route, finish, onClose }: EndTimeSheetProps
   const { now, timeZone } = useFormatContext();
   const [pickedEnd, setPickedEnd] = useState<LocalTime | null>(null);
   const [errorReason, setErrorReason] = useState<ErrorReason | null>(null);
-  const finalStop = findFinalStop(route, now);
+  const finalStop = findFinalStop(walk, route, now);
   const suggestedEnd = finalStop ?? now;
 
   function finishAt(endedAt: number | null): void {
@@ -50,11 +50,13 @@ export function EndTimeSheet({ walk, route, finish, onClose }: EndTimeSheetProps
             label={t('liveWalk.save')}
             onPress={() => finishAt(pickedEnd ? toInstant(pickedEnd, timeZone) : suggestedEnd)}
           />
-          <Button
-            variant="outline"
-            label={t('liveWalk.endNow')}
-            onPress={() => finishAt(clock.getNow())}
-          />
+          {(finalStop !== null || pickedEnd) && (
+            <Button
+              variant="outline"
+              label={t('liveWalk.endNow')}
+              onPress={() => finishAt(clock.getNow())}
+            />
+          )}
         </>
       }
     >

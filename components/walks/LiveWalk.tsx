@@ -19,8 +19,8 @@ import { createStylesHook } from '@/theme/use-theme';
 
 import { EndTimeSheet } from './EndTimeSheet';
 import { LiveFigures } from './LiveFigures';
-import { LiveMap } from './LiveMap';
 import { LiveNotices } from './LiveNotices';
+import { RouteMap } from './RouteMap';
 import { WalkCover } from './WalkScene';
 
 export function LiveWalk({ walk }: { walk: ActiveWalk }): ReactNode {
@@ -45,7 +45,7 @@ export function LiveWalk({ walk }: { walk: ActiveWalk }): ReactNode {
     <View style={styles.screen}>
       <View style={styles.picture}>
         {position ? (
-          <LiveMap position={position} route={route} />
+          <RouteMap route={route} end={position} />
         ) : (
           <WalkCover>
             {walk.isTracked && isRecording && (

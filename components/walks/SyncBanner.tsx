@@ -23,5 +23,9 @@ export function SyncBanner({ change }: { change: WalkChange }): ReactNode {
       />
     );
   }
-  return !isOnline && <Banner icon="cloud-upload-outline" message={t('walks.waitingDetail')} />;
+  return (
+    !isOnline && (
+      <Banner icon="cloud-upload-outline" tone="text" message={t('walks.waitingDetail')} />
+    )
+  );
 }

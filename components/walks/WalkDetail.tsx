@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { StaticMap } from '@/components/map/StaticMap';
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -22,29 +21,17 @@ import { useWalkPets } from '@/hooks/walks/use-walk-pets';
 import { formatWalkStart, formatWalkTitle } from '@/lib/format/walk';
 import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { RADII, SIZES } from '@/theme/tokens';
+import { SIZES } from '@/theme/tokens';
 
-import { FinishPin, ROUTE_COLOR, StartPin } from './RoutePins';
+import { RouteMap } from './RouteMap';
 import { StreakCelebration } from './StreakCelebration';
 import { SyncBanner } from './SyncBanner';
 import { WalkFigures } from './WalkFigures';
 import { WalkCover } from './WalkScene';
 
 function RoutePicture({ route }: { route: Coordinates[] }): ReactNode {
-  const [start, end] = [route[0], route.at(-1)];
-  if (!start || !end) return <WalkCover />;
-  return (
-    <StaticMap
-      pins={[
-        { position: start, content: <StartPin /> },
-        { position: end, content: <FinishPin /> },
-      ]}
-      route={{ points: route, color: ROUTE_COLOR }}
-      minRadiusM={150}
-      bottomInset={RADII.sheet}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  const end = route.at(-1);
+  return end ? <RouteMap route={route} end={end} isFinished /> : <WalkCover />;
 }
 
 interface WalkDetailProps {

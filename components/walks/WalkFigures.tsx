@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatContext } from '@/hooks/core/use-format-context';
-import { formatPace, formatStopwatch, formatWalkDistance, getUnitName } from '@/lib/format/walk';
+import { formatPace, formatStopwatch, getUnitName, toDeviceUnit } from '@/lib/format/walk';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
@@ -20,8 +20,8 @@ export function WalkFigures({ durationSec, distanceM }: WalkFiguresProps): React
   const figures = [
     { label: t('walks.time'), value: formatStopwatch(durationSec) },
     {
-      label: t('walks.distance'),
-      value: distanceM === null ? t('walks.noFigure') : formatWalkDistance(distanceM, context, 2),
+      label: t(`walks.distance.${getUnitName(context)}`),
+      value: distanceM === null ? t('walks.noFigure') : toDeviceUnit(distanceM, context).toFixed(2),
     },
     {
       label: t(`walks.pace.${getUnitName(context)}`),

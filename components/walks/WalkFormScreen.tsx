@@ -43,7 +43,6 @@ export function WalkFormScreen({ userId, original }: WalkFormScreenProps): React
               control={control}
               name="minutes"
               label={t('walkForm.minutes')}
-              placeholder={t('walkForm.minutesPlaceholder')}
               inputMode="numeric"
             />
           </View>

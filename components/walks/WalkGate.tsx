@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MemberGate } from '@/components/places/MemberGate';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { useUserId } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';
 

@@ -50,7 +50,7 @@ function WalkPanel({ userId, walks }: { userId: string; walks: JournalWalk[] }):
 }
 
 export function WalkJournal({ userId }: { userId: string }): ReactNode {
-  const journal = useJournal();
+  const journal = useJournal({ isLive: true });
   const { walks, currentWeekStart, hasRecentWeeks } = journal;
   const { firstWeekdayIndex } = useFormatContext();
   const pets = usePets(userId).items;

@@ -61,7 +61,7 @@ export function WalkRow({ walk, pets, hasDivider }: WalkRowProps): ReactNode {
           )}
         </View>
         {walk.distanceM > 0 && (
-          <AppText variant="bodyStrong">{formatWalkDistance(walk.distanceM, context, 1)}</AppText>
+          <AppText variant="bodyStrong">{formatWalkDistance(walk.distanceM, context)}</AppText>
         )}
       </View>
     </Touchable>

@@ -23,7 +23,7 @@ export function WeekHeading({ week, currentWeekStart, isComplete }: WeekHeadingP
       {isComplete && (
         <AppText variant="secondary" tone="secondary">
           {joinFacts(
-            week.distanceM > 0 && formatWalkDistance(week.distanceM, context, 1),
+            week.distanceM > 0 && formatWalkDistance(week.distanceM, context),
             formatWalkDuration(week.durationSec)
           )}
         </AppText>

@@ -67,7 +67,13 @@ describe('a walk left running', () => {
   const forgotten = addSamples(walk, [...buildStraightWalk(0, 800), ...errand], 5 * HOUR_MS);
 
   it('suggests the start of the first long stop as its end', () => {
-    expect(findFinalStop(forgotten.routeTail, 5 * HOUR_MS)).toBe(10 * MINUTE_MS);
+    expect(findFinalStop(forgotten, forgotten.routeTail, 5 * HOUR_MS)).toBe(10 * MINUTE_MS);
+  });
+
+  it('does not take a pause for the end', () => {
+    const paused = resumeWalk(pauseWalk(forgotten, 11 * MINUTE_MS), 4 * HOUR_MS);
+
+    expect(findFinalStop(paused, paused.routeTail, 4 * HOUR_MS + 6 * MINUTE_MS)).toBeNull();
   });
 
   it('drops the time and distance after the chosen end', () => {

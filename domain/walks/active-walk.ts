@@ -113,11 +113,12 @@ export function isOverdue(walk: ActiveWalk, now: number): boolean {
   return getElapsedMs(walk, now) >= OVERDUE_AFTER_MS;
 }
 
-/** The start of the first long stop, or null when `route` shows none. */
-export function findFinalStop(route: RoutePoint[], now: number): number | null {
-  const stop = route.find(
-    (point, index) => (route[index + 1]?.timestamp ?? now) - point.timestamp >= FINAL_STOP_MS
-  );
+/** The start of the first long stop outside a pause, or null when `route` shows none. */
+export function findFinalStop(walk: ActiveWalk, route: RoutePoint[], now: number): number | null {
+  const stop = route.find((point, index) => {
+    const movedAt = route[index + 1]?.timestamp ?? now;
+    return getElapsedMs(walk, movedAt) - getElapsedMs(walk, point.timestamp) >= FINAL_STOP_MS;
+  });
   return stop?.timestamp ?? null;
 }
 

@@ -17,8 +17,6 @@ import { useUserId } from '../session/session-store';
 import { useWalkChanges } from './queue-store';
 import { readRoute } from './route-storage';
 
-const SOURCE_OPTIONS = { isLive: true, isPersisted: true };
-
 export interface Journal {
   /** Synced and queued walks together, newest first. */
   walks: List<JournalWalk>;
@@ -31,15 +29,17 @@ export interface Journal {
   hasRecentWeeks: boolean;
 }
 
-export function useJournal(): Journal {
+/** Only the tab passes `isLive`, since each new listener reads the loaded pages again. */
+export function useJournal({ isLive = false } = {}): Journal {
   const firebase = useFirebase();
   const userId = useUserId();
   const { now, timeZone, firstWeekdayIndex } = useFormatContext();
   const changes = useWalkChanges(userId);
-  const list = useList(userId ? getWalksSource(firebase, userId) : null, SOURCE_OPTIONS);
+  const options = { isLive, isPersisted: true };
+  const list = useList(userId ? getWalksSource(firebase, userId) : null, options);
   const { data: summary, refetch: refetchSummary } = useDocument(
     userId ? getWalkSummarySource(firebase, userId) : null,
-    SOURCE_OPTIONS
+    options
   );
 
   const todayEpochDay = toLocalTime(now, timeZone).epochDay;

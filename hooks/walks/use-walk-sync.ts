@@ -4,9 +4,11 @@ import { AppState } from 'react-native';
 
 import { SECOND_MS } from '@/domain/time/durations';
 import { logError } from '@/lib/log';
+import { getWalkSummarySource } from '@/services/walks';
 
 import { useIsOnline } from '../core/use-connection';
 import { useAdapters, useFirebase } from '../core/use-dependencies';
+import { useDocument } from '../core/use-document';
 import { usePositionStore } from '../location/position-store';
 import { useUserId } from '../session/session-store';
 import { loadActiveWalk, useActiveWalkStore } from './active-walk-store';
@@ -55,7 +57,10 @@ function useTrackerSync(userId: string | null): void {
 
 /** Drains the queue on start, sign-in, reconnect and save, and runs the tracker during a walk. */
 export function useWalkSync(): void {
+  const firebase = useFirebase();
   const userId = useUserId();
+  // The streak is then known when the Walks tab first opens without a connection.
+  useDocument(userId ? getWalkSummarySource(firebase, userId) : null, { isPersisted: true });
   useQueueSync(userId);
   useTrackerSync(userId);
 }

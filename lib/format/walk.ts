@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from '@/domain/time/durations';
-import { toEpochDay, toLocalDate, toLocalTime } from '@/domain/time/local-time';
+import { toEpochDay, toLocalTime } from '@/domain/time/local-time';
 import { getUnitLengthM } from '@/domain/walks/form';
 import type { WalkChange } from '@/domain/walks/queue';
 import type { Walk } from '@/domain/walks/schemas';
@@ -10,6 +10,7 @@ import { type FormatContext, formatDay, formatDuration, formatTime } from './tim
 /** Below this distance a pace is mostly measurement error. */
 const MIN_PACE_DISTANCE_M = 50;
 const MAX_PACE_SEC = 100 * 60;
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 export function getUnitName({ usesMiles }: FormatContext): 'miles' | 'kilometers' {
   return usesMiles ? 'miles' : 'kilometers';
@@ -37,19 +38,19 @@ export function formatWalkDuration(durationSec: number): string {
     : formatDuration(durationSec);
 }
 
-/** "0.80 km" or "1.4 mi": a walk keeps one unit, so that figures can be compared. */
-export function formatWalkDistance(
-  distanceM: number,
-  context: FormatContext,
-  decimalCount: 1 | 2
-): string {
-  const value = (distanceM / getUnitLengthM(context.usesMiles)).toFixed(decimalCount);
-  return t(`units.${getUnitName(context)}`, { value });
+/** In kilometres or miles. */
+export function toDeviceUnit(distanceM: number, { usesMiles }: FormatContext): number {
+  return distanceM / getUnitLengthM(usesMiles);
+}
+
+/** "0.8 km" or "12.4 mi": walks keep one unit, so that their figures can be compared. */
+export function formatWalkDistance(distanceM: number, context: FormatContext): string {
+  return t(`units.${getUnitName(context)}`, { value: toDeviceUnit(distanceM, context).toFixed(1) });
 }
 
 /** Minutes and seconds per kilometre or mile. */
 export function formatPace(durationSec: number, distanceM: number, context: FormatContext): string {
-  const paceSec = Math.round((durationSec * getUnitLengthM(context.usesMiles)) / distanceM);
+  const paceSec = Math.round(durationSec / toDeviceUnit(distanceM, context));
   const isMeaningful = distanceM >= MIN_PACE_DISTANCE_M && paceSec < MAX_PACE_SEC;
   return isMeaningful ? formatMinutesAndSeconds(paceSec) : t('walks.noFigure');
 }
@@ -59,11 +60,7 @@ function formatPastDay(epochDay: number, todayEpochDay: number): string {
   if (dayCount === 0) return t('time.today');
   if (dayCount === 1) return t('time.yesterday');
   if (dayCount > 0 && dayCount < DAYS_PER_WEEK) return formatDay(epochDay, 'EEEE');
-  return formatDay(epochDay, isSameYear(epochDay, todayEpochDay) ? 'EEE d MMM' : 'd MMM yyyy');
-}
-
-function isSameYear(firstEpochDay: number, secondEpochDay: number): boolean {
-  return toLocalDate(firstEpochDay).slice(0, 4) === toLocalDate(secondEpochDay).slice(0, 4);
+  return formatDay(epochDay, dayCount <= MAX_DAYS_WITHOUT_YEAR ? 'EEE d MMM' : 'd MMM yyyy');
 }
 
 /** "Today, 7:40am". The time is left out where the device's zone would put it on another day. */
