@@ -9,6 +9,7 @@ import { seedPendingPhotos } from './pending-photos';
 import { seedPlaceActivity } from './place-activity';
 import { seedPlaces } from './places';
 import { seedReports } from './reports';
+import { seedWalks } from './walks';
 
 /** Fills an empty database with a lived-in Chicago, dated from `context.now`. */
 export async function seedDemoData(context: ServerContext): Promise<void> {
@@ -21,4 +22,5 @@ export async function seedDemoData(context: ServerContext): Promise<void> {
   await seedPendingPhotos(context);
   await seedNotifications(context);
   await seedReports(context);
+  await seedWalks(context);
 }

@@ -65,16 +65,19 @@ export function closeApp() {
 
 /**
  * Starts the app at `url`, signed in as `member` and located at `position` when they are given.
- * `adapters` is a device from `createFakeAdapters`, for a test that prepares one.
+ * `adapters` is a device from `createFakeAdapters`, for a test that prepares one. `reroute` can
+ * point the Firebase clients at a proxy before their first request.
  */
 export async function renderApp({
   url = '/',
   member,
   position,
   adapters = createFakeAdapters(),
+  reroute,
 } = {}) {
   closeApp();
   const firebase = await connectAs(member);
+  reroute?.(firebase);
   if (member) useSessionStore.setState({ userId: member.id, role: member.role });
   if (position) {
     adapters.location.setPermission('granted');
