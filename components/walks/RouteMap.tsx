@@ -40,8 +40,8 @@ export function RouteMap({ route, end, isFinished = false }: RouteMapProps): Rea
 
   const region = useMemo(() => {
     const centered = getRegionContaining([end, ...route], MIN_RADIUS_M, MARGIN_FACTORS);
-    const coveredFraction = height > 0 ? topInset / height : 0;
-    return { ...centered, lat: centered.lat + (centered.latDelta * coveredFraction) / 2 };
+    const offsetFraction = height > 0 ? (topInset - RADII.sheet) / 2 / height : 0;
+    return { ...centered, lat: centered.lat + centered.latDelta * offsetFraction };
   }, [end, route, topInset, height]);
   useEffect(() => {
     mapRef.current?.animateToRegion(region);

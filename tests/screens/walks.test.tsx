@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { getCalendars } from 'expo-localization';
 
 import { insertMember } from '@/dev/inserts';
@@ -159,6 +160,22 @@ it('shows a refused walk with the reason and syncs the others', async () => {
 
   expect(await screen.findByText(/^Not synced\. You can’t do that/)).toBeOnTheScreen();
   await waitForServerWalks(member, [{ id: 'accepted' }]);
+});
+
+it('charts a week that lies beyond the first page', async () => {
+  const member = await insertMember(server);
+  // Two walks a day from 3 January backwards put the week of 30 November on the second page.
+  const walks = range(120).map(index =>
+    buildWalk({ userId: member.id, startedAt: NOW - (7 + Math.floor(index / 2)) * DAY_MS })
+  );
+  await insertWalks(server, member.id, [
+    ...walks,
+    buildWalk({ userId: member.id, startedAt: NOW }),
+  ]);
+
+  await openWalks(member);
+
+  expect(await screen.findByLabelText('Week of 30 Nov: 2 h 20 min')).toBeOnTheScreen();
 });
 
 describe('a synced walk', () => {
