@@ -130,15 +130,21 @@ service cloud.firestore {
       match /devices/{deviceId} {
         function isValidDevice() {
           let device = request.resource.data;
-          return hasFields(['platform', 'pushToken', 'localReminders', 'updatedAt'])
+          return hasFields(['platform', 'pushToken', 'timeZone', 'uses24HourClock', 'localReminders', 'updatedAt'])
             && device.platform in ['ios', 'android']
             && isText(device.pushToken, 1, 4096)
+            && isText(device.timeZone, 1, 100)
+            && device.uses24HourClock is bool
             && isIdList(device.localReminders, 64)
             && device.updatedAt is int;
         }
 
         allow get, delete: if isUser(userId);
         allow create, update: if isActiveUser(userId) && isValidDevice();
+      }
+
+      match /eventRejections/{eventId} {
+        allow get: if isUser(userId) || isModerator();
       }
 
       match /savedPlaces/{placeId} {

@@ -1,29 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { InboxList } from '@/components/notifications/InboxList';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { openSignIn, useIsMember } from '@/hooks/session/use-member-action';
 import { t } from '@/lib/i18n';
 
 export default function InboxScreen(): ReactNode {
-  const isMember = useIsMember();
-  const prompt = t('inbox.signInPrompt');
   return (
-    <Screen title={t('inbox.title')}>
-      {isMember ? (
+    <MemberGate title={t('inbox.guestTitle')} prompt={t('inbox.signInPrompt')}>
+      <Screen title={t('inbox.title')}>
         <InboxList />
-      ) : (
-        <ScrollBody>
-          <EmptyState
-            icon="bell-outline"
-            title={t('inbox.guestTitle')}
-            message={prompt}
-            action={{ label: t('common.signIn'), onPress: () => openSignIn(prompt) }}
-          />
-        </ScrollBody>
-      )}
-    </Screen>
+      </Screen>
+    </MemberGate>
   );
 }

@@ -36,10 +36,12 @@ export function buildComment(
 
 /** Leaves the event's counts as they are. */
 export async function insertRsvp(
-  { db }: ServerContext,
-  ...args: Parameters<typeof buildRsvp>
+  { db, now }: ServerContext,
+  event: PetEvent,
+  userId: string,
+  overrides: Partial<Rsvp> = {}
 ): Promise<Rsvp> {
-  const rsvp = buildRsvp(...args);
+  const rsvp = buildRsvp(event, userId, { updatedAt: now, ...overrides });
   await getRsvps(db, rsvp.eventId).doc(rsvp.userId).set(rsvp);
   return rsvp;
 }

@@ -104,7 +104,6 @@ export function buildEvent(overrides: Partial<PetEvent> = {}): PetEvent {
     isAwaitingReview: overrides.status === 'pending',
     reviewGroupId: null,
     approvedContent: null,
-    rejectionReason: null,
     unsentNotices: [],
     isHidden: false,
     goingCount: 0,

@@ -1,7 +1,13 @@
 import { collection, where } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import { eventSchema, type EventStatus, type PetEvent } from '@/domain/events/schemas';
+import {
+  type EventRejection,
+  eventRejectionSchema,
+  eventSchema,
+  type EventStatus,
+  type PetEvent,
+} from '@/domain/events/schemas';
 import {
   approveEventContract,
   cancelEventContract,
@@ -11,6 +17,7 @@ import {
   updateEventContract,
 } from '@/domain/hosting/contracts';
 
+import { createDocumentSource, type DocumentSource } from './document-source';
 import type { FirebaseClients } from './firebase';
 import { createListSource, type ListSource } from './list-source';
 import { callFunction } from './request';
@@ -57,6 +64,16 @@ export async function rejectEvent(
 
 export async function removeEvent(firebase: FirebaseClients, eventId: string): Promise<void> {
   await callFunction(firebase, removeEventContract, { eventId });
+}
+
+/** For the host and moderators. */
+export function getRejectionSource(
+  firebase: FirebaseClients,
+  hostId: string,
+  eventId: string
+): DocumentSource<EventRejection> {
+  const pathSegments = ['users', hostId, 'eventRejections', eventId];
+  return createDocumentSource(firebase, pathSegments, eventRejectionSchema);
 }
 
 /** For moderators. */

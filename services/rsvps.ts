@@ -1,6 +1,6 @@
-import { collection, collectionGroup, type QueryConstraint, where } from 'firebase/firestore';
+import { collection, collectionGroup, where } from 'firebase/firestore';
 
-import { EVENT_STATUSES, MAX_EVENT_DURATION_MS } from '@/domain/events/schemas';
+import { MAX_EVENT_DURATION_MS } from '@/domain/events/schemas';
 import { deleteRsvpContract, setRsvpContract, type SetRsvpInput } from '@/domain/rsvps/contracts';
 import { type Rsvp, rsvpSchema, type RsvpState } from '@/domain/rsvps/schemas';
 
@@ -51,12 +51,11 @@ export function getUpcomingRsvpsSource(
   });
 }
 
-/** The member's Going RSVPs to events that have ended, latest first. */
+/** The member's Going RSVPs to live events that have ended, latest first. */
 export function getPastRsvpsSource(
   { db }: FirebaseClients,
   userId: string,
-  now: number,
-  extraFilters: QueryConstraint[] = []
+  now: number
 ): ListSource<Rsvp> {
   return createListSource({
     key: ['rsvps', userId, 'past'],
@@ -64,8 +63,8 @@ export function getPastRsvpsSource(
     filters: [
       where('userId', '==', userId),
       where('state', '==', 'going'),
+      where('eventStatus', '==', 'live'),
       where('eventEndAt', '<=', now),
-      ...extraFilters,
     ],
     sortBy: ['eventEndAt', 'desc'],
     schema: rsvpSchema,
@@ -78,14 +77,11 @@ export async function countAttendedEvents(
   userId: string,
   now: number
 ): Promise<number> {
-  const nonLiveStatuses = EVENT_STATUSES.filter(status => status !== 'live');
-  const nonLiveFilter = where('eventStatus', 'in', nonLiveStatuses);
-  const [hostedCount, goingCount, nonLiveCount] = await Promise.all([
+  const [hostedCount, goingCount] = await Promise.all([
     getPastHostEventsSource(firebase, userId, now).fetchCount(),
     getPastRsvpsSource(firebase, userId, now).fetchCount(),
-    getPastRsvpsSource(firebase, userId, now, [nonLiveFilter]).fetchCount(),
   ]);
-  return goingCount === MAX_COUNT ? MAX_COUNT : hostedCount + goingCount - nonLiveCount;
+  return Math.min(hostedCount + goingCount, MAX_COUNT);
 }
 
 export async function setRsvp(firebase: FirebaseClients, input: SetRsvpInput): Promise<void> {

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { PetEvent } from '@/domain/events/schemas';
 import { hasEventEnded } from '@/domain/events/time-filter';
@@ -12,37 +11,18 @@ import type { RsvpState } from '@/domain/rsvps/schemas';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { useAttendees } from '@/hooks/rsvps/use-rsvp';
-import { useUserId } from '@/hooks/session/session-store';
-import { openSignIn } from '@/hooks/session/use-member-action';
 import { t } from '@/lib/i18n';
 
 import { AttendeeRow } from './AttendeeRow';
 
 export function AttendeeList({ event }: { event: PetEvent }): ReactNode {
   const now = useNow();
-  const isGuest = useUserId() === null;
   const [state, setState] = useState<RsvpState>('going');
   const list = useAttendees(event.id, state);
   const { shareEvent } = useEventLinks(event);
   const isOpen = isOpenForRsvps(event, now);
   const hasTakenPlace = event.status === 'live' && hasEventEnded(event, now);
   const title = t(hasTakenPlace ? 'attendees.pastTitle' : 'attendees.title');
-
-  if (isGuest) {
-    const prompt = t('attendees.signInPrompt', { title: event.title });
-    return (
-      <Screen title={title}>
-        <ScrollBody>
-          <EmptyState
-            illustration="dog-face"
-            title={t('attendees.guestTitle')}
-            message={t('attendees.guestMessage')}
-            action={{ label: t('common.signIn'), onPress: () => openSignIn(prompt) }}
-          />
-        </ScrollBody>
-      </Screen>
-    );
-  }
 
   const goingKey = hasTakenPlace ? 'attendees.wentTab' : 'attendees.goingTab';
   const tabs: { value: RsvpState; label: string }[] = [

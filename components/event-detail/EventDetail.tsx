@@ -15,7 +15,6 @@ import { hasAttended, isOpenForRsvps } from '@/domain/rsvps/rules';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { usePhoto } from '@/hooks/photos/use-photos';
-import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';
 
 import { EventFacts } from './EventFacts';
@@ -30,9 +29,7 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
   const now = useNow();
   const { shareEvent } = useEventLinks(event);
   const ownCover = usePhoto(isHost ? event.coverPhotoId : null).data;
-  const coverUrl = ownCover?.status === 'pending' ? ownCover.url : event.coverUrl;
-  const isModerator = useIsModerator();
-  const isContentWithheld = event.status === 'removed' && !isHost && !isModerator;
+  const isCoverPending = ownCover?.status === 'pending';
   const hasEnded = hasEventEnded(event, now);
 
   function renderFooter(): ReactNode {
@@ -50,7 +47,7 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
       picture={
         <EventCover
           type={event.type}
-          url={isContentWithheld ? null : coverUrl}
+          url={isCoverPending ? ownCover.url : event.coverUrl}
           illustrationSize={104}
           isWide
         />
@@ -62,7 +59,7 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
       {isStale && <StaleBanner onRetry={refetch} />}
       <EventHeading event={event} />
       <EventNotice event={event} isHost={isHost} hasRsvp={Boolean(rsvp)} />
-      <HostPanel event={event} />
+      {isHost && <HostPanel event={event} isCoverPending={isCoverPending} />}
       <EventFacts event={event} isHost={isHost} />
       {hasEnded && event.status === 'live' && (
         <PhotoGallery
@@ -73,7 +70,7 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
           signInPrompt={t('eventDetail.photosSignInPrompt')}
         />
       )}
-      {event.description !== '' && !isContentWithheld && (
+      {event.description !== '' && (
         <Section title={t('eventDetail.about')}>
           <AppText selectable>{event.description}</AppText>
         </Section>

@@ -38,6 +38,15 @@ export function EventLoader({ skeleton, children }: EventLoaderProps): ReactNode
   if (event === undefined) {
     return query.isError ? <ErrorScreen error={query.error} onRetry={query.refetch} /> : skeleton;
   }
+  // An RSVP holder cannot read a removed event, but the RSVP has a copy of its status.
+  if (event === null && rsvp?.eventStatus === 'removed') {
+    return (
+      <NotFoundScreen
+        title={t('eventDetail.removedTitle')}
+        message={t('eventDetail.removedMessage')}
+      />
+    );
+  }
   if (event === null || isHostBlocked) {
     return (
       <NotFoundScreen

@@ -21,7 +21,9 @@ import {
   MAX_TITLE_LENGTH,
 } from '@/domain/hosting/draft';
 import type { EventFormValues } from '@/domain/hosting/form';
+import { isRejectedWithSeries } from '@/domain/hosting/resubmission';
 import { type EventForm, useEventForm } from '@/hooks/hosting/use-event-form';
+import { useRejectionReason } from '@/hooks/hosting/use-rejection-reason';
 import { t } from '@/lib/i18n';
 import { EVENT_TYPE_ICONS } from '@/theme/icons';
 import { SPACE } from '@/theme/tokens';
@@ -88,6 +90,7 @@ export function EventFormScreen({
     editedEvent
   );
   const { control } = form;
+  const rejectionReason = useRejectionReason(editedEvent);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [scheduleOffset, setScheduleOffset] = useState(0);
   const [isUploading, setIsUploading] = useState(false);
@@ -120,15 +123,23 @@ export function EventFormScreen({
       }
     >
       <ScrollBody ref={scrollRef}>
-        {editedEvent?.status === 'rejected' && (
+        {editedEvent?.status === 'rejected' && rejectionReason !== null && (
           <Banner
             icon="alert-circle-outline"
             tone="negative"
-            message={t('hostForm.rejectionNote', { reason: editedEvent.rejectionReason ?? '' })}
+            message={t('hostForm.rejectionNote', { reason: rejectionReason })}
           />
         )}
         {editedEvent?.seriesId && (
-          <Banner icon="repeat" tone="text" message={t('hostForm.seriesNote')} />
+          <Banner
+            icon="repeat"
+            tone="text"
+            message={t(
+              isRejectedWithSeries(editedEvent)
+                ? 'hostForm.seriesResubmitNote'
+                : 'hostForm.seriesNote'
+            )}
+          />
         )}
         <PinField form={form} />
         <FormTextField

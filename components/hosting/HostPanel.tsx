@@ -10,7 +10,7 @@ import { hasEventEnded } from '@/domain/events/time-filter';
 import { canApplyAction } from '@/domain/hosting/transitions';
 import { useNow } from '@/hooks/core/use-format-context';
 import { openEditEvent, openHostAgain } from '@/hooks/hosting/navigation';
-import { useUserId } from '@/hooks/session/session-store';
+import { useRejectionReason } from '@/hooks/hosting/use-rejection-reason';
 import { t } from '@/lib/i18n';
 import type { IconName } from '@/theme/icons';
 import { RADII, SPACE } from '@/theme/tokens';
@@ -37,14 +37,18 @@ function getPanelState(event: PetEvent, now: number): keyof typeof APPEARANCES {
   return hasEventEnded(event, now) ? 'ended' : 'live';
 }
 
-/** The event's state and next step, for its host. It renders nothing for anyone else. */
-export function HostPanel({ event }: { event: PetEvent }): ReactNode {
+interface HostPanelProps {
+  event: PetEvent;
+  isCoverPending: boolean;
+}
+
+/** The event's state and next step, for its host. */
+export function HostPanel({ event, isCoverPending }: HostPanelProps): ReactNode {
   const now = useNow();
-  const userId = useUserId();
+  const reason = useRejectionReason(event);
   const state = getPanelState(event, now);
   const { icon, tone } = APPEARANCES[state];
   const backgroundColor = useStatusFill(tone);
-  if (userId === null || userId !== event.hostId) return null;
 
   const action = canApplyAction(event, 'edit', now)
     ? {
@@ -61,9 +65,14 @@ export function HostPanel({ event }: { event: PetEvent }): ReactNode {
           {t(`hostPanel.${state}Title`)}
         </AppText>
       </View>
-      <AppText variant="secondary">
-        {t(`hostPanel.${state}Message`, { reason: event.rejectionReason ?? '' })}
-      </AppText>
+      {(state !== 'rejected' || reason !== null) && (
+        <AppText variant="secondary">
+          {t(`hostPanel.${state}Message`, { reason: reason ?? '' })}
+        </AppText>
+      )}
+      {isCoverPending && state === 'live' && (
+        <AppText variant="secondary">{t('hostPanel.coverPending')}</AppText>
+      )}
       {state !== 'removed' && (
         <Button
           isCompact

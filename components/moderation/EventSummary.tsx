@@ -10,6 +10,7 @@ import { hasEventEnded } from '@/domain/events/time-filter';
 import { listChanges } from '@/domain/hosting/changes';
 import { DAY_MS } from '@/domain/time/durations';
 import { useFormatContext } from '@/hooks/core/use-format-context';
+import { useRejectionReason } from '@/hooks/hosting/use-rejection-reason';
 import { joinFacts } from '@/lib/format/text';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
@@ -27,8 +28,8 @@ function formatUrgency(event: PetEvent, now: number): string {
 /** All the text that a decision covers, in full, with what changed since the last approval. */
 export function EventSummary({ event }: { event: PetEvent }): ReactNode {
   const context = useFormatContext();
-  const { approvedContent, capacity, description, goingCount, meetingPoint, rejectionReason } =
-    event;
+  const { approvedContent, capacity, description, goingCount, meetingPoint } = event;
+  const rejectionReason = useRejectionReason(event);
   const changes = approvedContent ? listChanges(approvedContent, event) : [];
   const details = joinFacts(
     formatVenue(event),

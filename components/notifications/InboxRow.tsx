@@ -25,6 +25,8 @@ const BADGES: Record<NotificationKind, { icon: IconName; tone: StatusTone }> = {
   rescheduled: { icon: 'clock', tone: 'caution' },
   approved: { icon: 'check-bold', tone: 'positive' },
   rejected: { icon: 'exclamation-thick', tone: 'negative' },
+  on_hold: { icon: 'pause', tone: 'caution' },
+  removed: { icon: 'shield-remove', tone: 'negative' },
   capacity_available: { icon: 'account-plus', tone: 'positive' },
   comment: { icon: 'comment', tone: 'text' },
 };

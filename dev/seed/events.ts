@@ -78,6 +78,7 @@ async function seedEvent(
       petIds: isGoing ? getSeedPetIds(userId).slice(0, 1) : [],
       eventStartAt: event.startAt,
       eventEndAt: event.endAt,
+      eventStatus: event.status,
       updatedAt: context.now - (userIds.length - index) * HOUR_MS,
     });
   });

@@ -2,6 +2,7 @@ import { eventContentSchema, type PetEvent } from '@/domain/events/schemas';
 import { DAYS_PER_WEEK, HOUR_MS } from '@/domain/time/durations';
 import { toInstant, toLocalTime } from '@/domain/time/local-time';
 import type { ServerContext } from '@/functions/src/core/context';
+import { getRejectionRef } from '@/functions/src/events/rejections';
 
 import { buildEvent } from '../builders';
 import { insertEvent } from '../inserts';
@@ -98,6 +99,8 @@ export async function seedHosting(context: ServerContext): Promise<void> {
     type: 'other',
     description: 'Come and have a look.',
     status: 'rejected',
-    rejectionReason: 'Is this for pet gear? Please say what people can bring.',
+  });
+  await getRejectionRef(context.db, 'priya', 'yard-sale').set({
+    reason: 'Is this for pet gear? Please say what people can bring.',
   });
 }

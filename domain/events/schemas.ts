@@ -37,18 +37,11 @@ export const eventContentSchema = coordinatesSchema.extend({
 });
 export type EventContent = z.infer<typeof eventContentSchema>;
 
-/** A change that must reach the RSVPs and inboxes. `status_changed` notifies nobody. */
+/** A change that must reach the RSVPs and inboxes. */
 export const eventNoticeSchema = z.object({
-  kind: z.enum([
-    'approved',
-    'rejected',
-    'rescheduled',
-    'capacity_raised',
-    'cancelled',
-    'removed',
-    'status_changed',
-  ]),
+  kind: z.enum(['approved', 'rejected', 'rescheduled', 'spot_opened', 'cancelled', 'removed']),
   revision: z.number().int().positive(),
+  createdAt: instantSchema,
 });
 export type EventNotice = z.infer<typeof eventNoticeSchema>;
 
@@ -71,12 +64,12 @@ export const eventSchema = eventContentSchema.extend({
   revision: z.number().int().positive(),
   /** True while it is pending, or live with an edit that no moderator has seen. */
   isAwaitingReview: z.boolean().default(false),
-  /** Shared by the occurrences that one decision covers. An edit or a decision clears it. */
+  /** Shared by the occurrences that one decision covers, and kept while they are rejected. */
   reviewGroupId: idSchema.nullable().default(null),
   /** The last approved content, kept while a later edit is not approved. */
   approvedContent: eventContentSchema.nullable().default(null),
-  /** Kept through a resubmission, until the event is approved. */
-  rejectionReason: z.string().nullable().default(null),
+  /** Whether it was full when an edit last took it off the map. */
+  wasFullBeforeScreening: z.boolean().optional(),
   /** Written with the change and removed after the fan-out, so an interrupted one can resume. */
   unsentNotices: z.array(eventNoticeSchema).default([]),
   isHidden: z.boolean(),
@@ -86,5 +79,12 @@ export const eventSchema = eventContentSchema.extend({
   createdAt: instantSchema,
 });
 export type PetEvent = z.infer<typeof eventSchema>;
+
+/**
+ * `users/{hostId}/eventRejections/{eventId}`, kept until the event is approved. It is apart from
+ * the event, which RSVP holders can read.
+ */
+export const eventRejectionSchema = z.object({ reason: z.string() });
+export type EventRejection = z.infer<typeof eventRejectionSchema>;
 
 export type EventTiming = Pick<PetEvent, 'startAt' | 'endAt' | 'timeZone'>;

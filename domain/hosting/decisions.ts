@@ -2,9 +2,9 @@
 import { uniqBy } from 'es-toolkit';
 
 import { isEventFull } from '../events/capacity';
+import { queueNotice } from '../events/notices';
 import type { PetEvent } from '../events/schemas';
 import { hasEventEnded } from '../events/time-filter';
-import { queueNotice } from './edit';
 import { type EventAction, getNextStatus } from './transitions';
 
 function closeReview(event: PetEvent, action: EventAction, now: number): PetEvent {
@@ -13,30 +13,28 @@ function closeReview(event: PetEvent, action: EventAction, now: number): PetEven
 }
 
 export function applyApproval(event: PetEvent, now: number): PetEvent {
-  const approved = {
-    ...closeReview(event, 'approve', now),
-    approvedContent: null,
-    rejectionReason: null,
-  };
-  // Nobody can join a pending event, so spots that were added meanwhile open only now.
-  const wasFull = event.approvedContent?.capacity === event.goingCount;
-  const hasGainedSpot = event.status === 'pending' && wasFull && !isEventFull(event);
-  return hasGainedSpot ? queueNotice(approved, 'capacity_raised') : approved;
+  const approved = { ...closeReview(event, 'approve', now), approvedContent: null };
+  // Nobody can join a pending event, so spots that were added or freed meanwhile open only now.
+  const hasGainedSpot =
+    event.status === 'pending' && event.wasFullBeforeScreening && !isEventFull(event);
+  return hasGainedSpot ? queueNotice(approved, 'spot_opened', now) : approved;
 }
 
-export function applyRejection(event: PetEvent, rejectionReason: string, now: number): PetEvent {
-  return { ...closeReview(event, 'reject', now), rejectionReason };
+/** The review group stays, so that the host can resubmit its dates together. */
+export function applyRejection(event: PetEvent, now: number): PetEvent {
+  return { ...closeReview(event, 'reject', now), reviewGroupId: event.reviewGroupId };
 }
 
 export function applyCancellation(event: PetEvent, now: number): PetEvent {
   const wasLiveWhenCancelled = event.status === 'live';
-  return queueNotice({ ...closeReview(event, 'cancel', now), wasLiveWhenCancelled }, 'cancelled');
+  const cancelled = { ...closeReview(event, 'cancel', now), wasLiveWhenCancelled };
+  return queueNotice(cancelled, 'cancelled', now);
 }
 
 export function applyRemoval(event: PetEvent, now: number): PetEvent {
-  const removed = closeReview(event, 'remove', now);
+  const removed = queueNotice(closeReview(event, 'remove', now), 'removed', now);
   const wasStillPlanned = event.status !== 'cancelled' && !hasEventEnded(event, now);
-  return queueNotice(removed, wasStillPlanned ? 'removed' : 'status_changed');
+  return wasStillPlanned ? queueNotice(removed, 'cancelled', now) : removed;
 }
 
 /** Keeps the first event of each review group, so a series is one entry of the queue. */

@@ -1,10 +1,6 @@
 import { isEventFull } from '../events/capacity';
-import {
-  type EventContent,
-  eventContentSchema,
-  type EventNotice,
-  type PetEvent,
-} from '../events/schemas';
+import { queueNotice } from '../events/notices';
+import { type EventContent, eventContentSchema, type PetEvent } from '../events/schemas';
 import { listChanges } from './changes';
 import { DraftError } from './schedule';
 import { getNextStatus } from './transitions';
@@ -18,10 +14,6 @@ export function assertCapacity(
   if (capacity === null || capacity >= goingCount) return;
   const message = `capacity ${capacity} is below goingCount ${goingCount}`;
   throw new DraftError('capacity', 'capacity_below_going', message, { goingCount });
-}
-
-export function queueNotice(event: PetEvent, kind: EventNotice['kind']): PetEvent {
-  return { ...event, unsentNotices: [...event.unsentNotices, { kind, revision: event.revision }] };
 }
 
 /** Returns `event` itself when nothing changes, so a repeated request writes nothing. */
@@ -51,9 +43,10 @@ export function applyEdit(
     reviewGroupId: null,
     approvedContent:
       event.approvedContent ?? (event.status === 'live' ? eventContentSchema.parse(event) : null),
+    ...(event.status === 'live' && { wasFullBeforeScreening: isEventFull(event) }),
   };
-  // A rejection told the RSVP holders that the event was off, so a resubmission tells them too.
-  if (isRescheduled || event.status === 'rejected') return queueNotice(edited, 'rescheduled');
+  // A rejection told the RSVP holders that the event was on hold, so a resubmission tells them too.
+  if (isRescheduled || event.status === 'rejected') return queueNotice(edited, 'rescheduled', now);
   const hasGainedSpot = status === 'live' && isEventFull(event) && !isEventFull(edited);
-  return hasGainedSpot ? queueNotice(edited, 'capacity_raised') : edited;
+  return hasGainedSpot ? queueNotice(edited, 'spot_opened', now) : edited;
 }

@@ -9,6 +9,8 @@ export const notificationKindSchema = z.enum([
   'rescheduled',
   'approved',
   'rejected',
+  'on_hold',
+  'removed',
   'capacity_available',
   'comment',
 ]);
@@ -38,6 +40,9 @@ export const pushTokenSchema = z.string().min(1).max(4096);
 export const deviceSchema = z.object({
   platform: z.enum(['ios', 'android']),
   pushToken: pushTokenSchema,
+  /** With `uses24HourClock`, lets a push show a time as the device would. */
+  timeZone: z.string().default('UTC'),
+  uses24HourClock: z.boolean().default(false),
   /** The keys of the reminders that the device shows itself, which the server does not push. */
   localReminders: z.array(z.string()),
   updatedAt: instantSchema,

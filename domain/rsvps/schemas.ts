@@ -15,8 +15,8 @@ export const rsvpSchema = z.object({
   /** Copied from the event, so that a member's RSVPs sort and page by date. */
   eventStartAt: instantSchema,
   eventEndAt: instantSchema,
-  /** Copied from the event, for counting attended events. Absent means live. */
-  eventStatus: z.enum(EVENT_STATUSES).optional(),
+  /** Copied from the event, for listing attended events and explaining a removed one. */
+  eventStatus: z.enum(EVENT_STATUSES).default('live'),
   /** When `state` last changed, which is the order of the attendee list. */
   updatedAt: instantSchema,
 });

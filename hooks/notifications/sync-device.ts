@@ -1,5 +1,6 @@
 import { Mutex } from 'es-toolkit';
 
+import { readDevicePreferences } from '@/lib/device-preferences';
 import { createId } from '@/lib/ids';
 import { logError } from '@/lib/log';
 import { assertOnline } from '@/lib/query-client';
@@ -72,8 +73,14 @@ async function syncAccount(dependencies: Dependencies, userId: string): Promise<
   if (!registration) return;
   const { deviceId, ...token } = registration;
   const { localReminders } = useDeviceStore.getState();
-  const updatedAt = adapters.clock.getNow();
-  await saveDevice(firebase, userId, deviceId, { ...token, localReminders, updatedAt });
+  const { timeZone, uses24HourClock } = readDevicePreferences();
+  await saveDevice(firebase, userId, deviceId, {
+    ...token,
+    timeZone,
+    uses24HourClock,
+    localReminders,
+    updatedAt: adapters.clock.getNow(),
+  });
 }
 
 /**

@@ -1,6 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+
+import type { InboxEntry } from '@/domain/notifications/schemas';
 
 import { useAdapters, useFirebase } from '../core/use-dependencies';
 import { useOwnSettings } from '../members/use-member';
@@ -13,14 +15,12 @@ import { useNotificationPermission } from './use-notification-permission';
  * A query, so that it runs at the start, in the foreground, on reconnecting, after a failure, when
  * an RSVP change invalidates `rsvps`, and when a value in its key changes.
  */
-function useDeviceSync(): void {
+function useDeviceSync(newestEntryId: string | undefined): void {
   const firebase = useFirebase();
   const adapters = useAdapters();
   const userId = useUserId();
   const permission = useNotificationPermission();
   const reminderMinutes = useOwnSettings().data?.reminderMinutes;
-  // Without a push gateway, the inbox is how a running app learns of a cancellation.
-  const newestEntryId = useUnreadEntries({ isLive: true })[0]?.id;
 
   useQuery({
     queryKey: ['rsvps', userId, 'deviceSync', { permission, reminderMinutes, newestEntryId }],
@@ -33,9 +33,24 @@ function useDeviceSync(): void {
   });
 }
 
+/** Lists read each event once, so they would otherwise contradict the notification. */
+function useEventRefresh(newestEntry: InboxEntry | undefined): void {
+  const queryClient = useQueryClient();
+  const userId = useUserId();
+  const { id, eventId } = newestEntry ?? {};
+  useEffect(() => {
+    if (id === undefined) return;
+    void queryClient.invalidateQueries({ queryKey: ['events', eventId] });
+    void queryClient.invalidateQueries({ queryKey: ['rsvps', userId, 'upcoming'] });
+  }, [queryClient, userId, id, eventId]);
+}
+
 export function useNotificationSync(): void {
   const { notifications } = useAdapters();
-  useDeviceSync();
+  // Without a push gateway, the inbox is how a running app learns of a change.
+  const [newestEntry] = useUnreadEntries({ isLive: true });
+  useDeviceSync(newestEntry?.id);
+  useEventRefresh(newestEntry);
   useEffect(
     () => notifications.subscribeToTaps(({ eventId }) => router.push(`/event/${eventId}`)),
     [notifications]

@@ -59,6 +59,7 @@ export const ACCESS_CASES = [
   ['a walk', WALK, OWN_LIST],
   ['a device with its push token', DEVICE, { ...OWN_DOCUMENT, delete: OWNER }],
   ['a saved place', SAVED_PLACE, OWN_LIST],
+  ['the rejection of an event', describeDocument('users/$owner/eventRejections/id'), { get: OWNER_AND_MODERATOR }],
   ...['checkIns', 'blocks', 'guideMessages', 'notifications'].map(name => [
     `a document in ${name}`, describeDocument(`users/$owner/${name}/id`), allowReads(OWNER),
   ]),

@@ -35,7 +35,14 @@ export const WALK = {
 
 export const DEVICE = {
   getPath: ownerId => `users/${ownerId}/devices/device`,
-  getData: () => ({ platform: 'ios', pushToken: 'token', localReminders: ['key'], updatedAt: 1 }),
+  getData: () => ({
+    platform: 'ios',
+    pushToken: 'token',
+    timeZone: 'UTC',
+    uses24HourClock: false,
+    localReminders: ['key'],
+    updatedAt: 1,
+  }),
 };
 
 export const SAVED_PLACE = {

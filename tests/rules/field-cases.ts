@@ -39,6 +39,8 @@ export const FIELD_CASES = [
   ['a device', DEVICE, {
     platform: { accepted: ['android'], refused: ['web'] },
     pushToken: { accepted: ['a'.repeat(4096)], refused: ['', 'a'.repeat(4097), 7] },
+    timeZone: { accepted: ['Australia/Brisbane'], refused: ['', 7, undefined] },
+    uses24HourClock: { accepted: [true], refused: ['yes', undefined] },
     localReminders: { accepted: [[], createIds(64)], refused: [createIds(65), 'key', undefined] },
     updatedAt: { refused: ['today'] },
     name: { refused: ['My phone'] },

@@ -153,6 +153,15 @@ describe('detail', () => {
     expect(await screen.findByText('This event isn’t available')).toBeOnTheScreen();
   });
 
+  it('tells an RSVP holder that the event was removed, without its content', async () => {
+    const event = await createEvent({ status: 'removed' });
+    await insertRsvp(server, event, member.id);
+
+    await openEvent(event);
+
+    expect(await screen.findByText('This event was removed')).toBeOnTheScreen();
+  });
+
   it('hands the event to the calendar, the share sheet and the maps app', async () => {
     const event = await createEvent({ placeName: 'Oz Park' });
     const { adapters } = await renderApp({ url: `/event/${event.id}` });

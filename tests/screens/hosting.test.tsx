@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember, insertPlace } from '@/dev/inserts';
 import { getEventDraft } from '@/domain/hosting/draft';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { getEvents } from '@/functions/src/core/collections';
 import { updateEvent } from '@/services/hosting';
-import { insertRsvpDocument } from '@/tests/support/notifications';
 import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
 
 async function pressButton(name) {
@@ -123,7 +123,7 @@ it('cancels an event from its menu after a confirmation', async () => {
 it('lists the host of an attended event as a neighbour on Profile', async () => {
   const { event } = await insertHostedEvent({ startAt: Date.now() - DAY_MS });
   const member = await insertMember(server);
-  await insertRsvpDocument(server, event, member);
+  await insertRsvp(server, event, member.id);
 
   await renderApp({ url: '/profile', member });
 

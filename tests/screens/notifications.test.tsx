@@ -2,23 +2,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { disableNetwork } from 'firebase/firestore';
 
+import { insertRsvp } from '@/dev/attendance-inserts';
 import { createFakeAdapters } from '@/dev/fakes/adapters';
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { getEventDraft } from '@/domain/hosting/draft';
 import { getReminderKey } from '@/domain/reminders/reminders';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
-import { getEvents } from '@/functions/src/core/collections';
+import { getEvents, getSettingsRef } from '@/functions/src/core/collections';
 import { notifyUsers } from '@/functions/src/notifications/notify';
 import { sendDueReminders } from '@/functions/src/notifications/send-reminders';
 import { syncDevice } from '@/hooks/notifications/sync-device';
 import { approveEvent, cancelEvent, updateEvent } from '@/services/hosting';
-import {
-  insertDevice,
-  insertRsvpDocument,
-  readDevices,
-  readInbox,
-  readPushes,
-} from '@/tests/support/notifications';
+import { insertDevice, readDevices, readInbox, readPushes } from '@/tests/support/notifications';
 import { closeApp, connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
 
 // Noon UTC is far from any clock change in the US Central time zone.
@@ -33,7 +28,7 @@ async function renderAttendee(getUrl = () => '/inbox') {
   const [member, host] = await Promise.all([insertMember(server), insertMember(server)]);
   const eventFields = { ...createArea(), hostId: host.id, startAt: START_AT, goingCount: 1 };
   const event = await insertEvent(server, eventFields);
-  await insertRsvpDocument(server, event, member);
+  await insertRsvp(server, event, member.id);
   const adapters = createFakeAdapters();
   adapters.notifications.setPermission('granted');
   const { firebase } = await renderApp({ url: getUrl(event), member, adapters });
@@ -41,8 +36,16 @@ async function renderAttendee(getUrl = () => '/inbox') {
   return { member, host, event, firebase, adapters, notifications: adapters.notifications };
 }
 
+/** The trigger sends the notices after the request has answered. */
+function waitForNotices(event) {
+  return waitFor(async () =>
+    expect((await getEvents(server.db).doc(event.id).get()).get('unsentNotices')).toEqual([])
+  );
+}
+
 async function cancelAsHost(host, event) {
   await cancelEvent(await connectAs(host), { eventId: event.id, includesFollowing: false });
+  await waitForNotices(event);
 }
 
 async function pressSignOut() {
@@ -60,6 +63,18 @@ describe('reminders', () => {
 
     await waitForDevices(member, [{ localReminders: [] }]);
     expect(notifications.scheduled.size).toBe(0);
+  });
+
+  it('moves the reminder when the lead time changes', async () => {
+    const { member, event, notifications } = await renderAttendee();
+
+    await getSettingsRef(server.db, member.id).update({ reminderMinutes: 120 });
+
+    await waitFor(() =>
+      expect([...notifications.scheduled.values()]).toMatchObject([
+        { dueAt: event.startAt - 2 * HOUR_MS },
+      ])
+    );
   });
 
   it('gives one notification and no reminder for a cancellation in the background', async () => {
@@ -83,8 +98,10 @@ describe('reminders', () => {
     const draft = getEventDraft({ ...event, startAt, endAt: startAt + HOUR_MS });
 
     await updateEvent(await connectAs(host), { eventId: event.id, draft });
+    await waitForNotices(event);
     await notifications.receivePush({ kind: 'rescheduled', eventId: event.id });
     await approveEvent(await connectAs(moderator), { eventId: event.id, revision: 2 });
+    await waitForNotices(event);
     await sendDueReminders.run({ ...server, now: event.startAt - HOUR_MS });
     expect(await readPushes(server, notifications)).toHaveLength(1);
     await sendDueReminders.run({ ...server, now: startAt - HOUR_MS });
@@ -157,6 +174,15 @@ describe('the device', () => {
 });
 
 describe('the inbox', () => {
+  it('refreshes an open list when its event is cancelled', async () => {
+    const { host, event } = await renderAttendee(() => '/profile/events');
+    await screen.findByText(event.title);
+
+    await cancelAsHost(host, event);
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  });
+
   it('names a commenter, and marks the entry as read while it stays highlighted', async () => {
     const member = await insertMember(server);
     const actor = await insertMember(server, { displayName: 'Sam' });

@@ -1,26 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { readOutbox } from '@/dev/fakes/senders';
-import { getRsvps } from '@/functions/src/core/collections';
 import { getDevices, getInbox } from '@/functions/src/notifications/collections';
-
-/** Writes only the RSVP document, and leaves the event's counts unchanged. */
-export function insertRsvpDocument({ db, now }, event, member, state = 'going') {
-  return getRsvps(db, event.id).doc(member.id).set({
-    eventId: event.id,
-    userId: member.id,
-    state,
-    petIds: [],
-    eventStartAt: event.startAt,
-    eventEndAt: event.endAt,
-    updatedAt: now,
-  });
-}
 
 export async function insertDevice({ db, now }, member, overrides = {}) {
   const device = {
     platform: 'ios',
     pushToken: randomUUID(),
+    timeZone: 'America/Chicago',
+    uses24HourClock: false,
     localReminders: [],
     updatedAt: now,
     ...overrides,

@@ -2,12 +2,21 @@ import type { ReactNode } from 'react';
 
 import { AttendeeList } from '@/components/event-detail/AttendeeList';
 import { EventLoader } from '@/components/event-detail/EventLoader';
-import { ListScreenSkeleton } from '@/components/event-detail/ListScreenSkeleton';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { MemberGate } from '@/components/ui/MemberGate';
+import { t } from '@/lib/i18n';
 
 export default function AttendeesScreen(): ReactNode {
   return (
-    <EventLoader skeleton={<ListScreenSkeleton />}>
-      {({ event }) => <AttendeeList event={event} />}
+    <EventLoader skeleton={<LoadingScreen />}>
+      {({ event }) => (
+        <MemberGate
+          title={t('attendees.guestTitle')}
+          prompt={t('attendees.signInPrompt', { title: event.title })}
+        >
+          <AttendeeList event={event} />
+        </MemberGate>
+      )}
     </EventLoader>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import { CommentThread } from '@/components/comments/CommentThread';
 import { EventLoader } from '@/components/event-detail/EventLoader';
-import { ListScreenSkeleton } from '@/components/event-detail/ListScreenSkeleton';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { canComment } from '@/domain/comments/rules';
 
 export default function CommentsScreen(): ReactNode {
   const { compose } = useLocalSearchParams<{ compose?: string }>();
   return (
-    <EventLoader skeleton={<ListScreenSkeleton />}>
+    <EventLoader skeleton={<LoadingScreen />}>
       {({ event, rsvp, isHost }) => (
         <CommentThread
           event={event}

@@ -1,12 +1,11 @@
 import { uniq } from 'es-toolkit';
 
 import { deleteRsvpContract, setRsvpContract } from '@/domain/rsvps/contracts';
-import { assertRsvpChange, opensSpot } from '@/domain/rsvps/rules';
+import { assertRsvpChange } from '@/domain/rsvps/rules';
 
 import { type CallContext, defineCallable } from '../core/callable';
 import { getPets, getRsvps } from '../core/collections';
 import { removeRsvp, updateAttendance } from './apply-rsvp';
-import { notifySpotOpened } from './notify-spot-opened';
 import { readEventForCaller } from './read-event';
 
 /** Drops an id instead of refusing it, since the pet may have been deleted on another device. */
@@ -23,14 +22,14 @@ export const setRsvp = defineCallable(
     const { userId, profile } = context.caller;
     const ownPetIds = petIds && (await filterOwnPetIds(context, petIds));
 
-    const reopenedEvent = await db.runTransaction(async transaction => {
+    await db.runTransaction(async transaction => {
       const event = await readEventForCaller(context, transaction, eventId);
       const rsvpRef = getRsvps(db, eventId).doc(userId);
       const rsvp = (await transaction.get(rsvpRef)).data();
       const change = { userId, profile, previousState: rsvp?.state ?? null, nextState: state };
       assertRsvpChange(event, change, now);
 
-      await updateAttendance(db, transaction, event, change);
+      await updateAttendance(context, transaction, event, change);
       transaction.set(rsvpRef, {
         eventId,
         userId,
@@ -41,9 +40,7 @@ export const setRsvp = defineCallable(
         eventStatus: event.status,
         updatedAt: rsvp?.state === state ? rsvp.updatedAt : now,
       });
-      return opensSpot(event, change, now) ? event : null;
     });
-    if (reopenedEvent) await notifySpotOpened(context, reopenedEvent, userId);
     return {};
   }
 );

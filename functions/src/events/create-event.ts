@@ -17,7 +17,6 @@ const NEW_EVENT_FIELDS = {
   wasLiveWhenCancelled: false,
   isAwaitingReview: true,
   approvedContent: null,
-  rejectionReason: null,
   unsentNotices: [],
   isHidden: false,
   goingCount: 0,
@@ -54,8 +53,11 @@ export const createEvent = defineCallable(
       if (stored?.id === eventId && isSameSubmission(stored, draft, occurrenceCount)) return [];
 
       const replaced = stored ? await readRelatedEvents(db, transaction, stored, 'seriesId') : [];
-      if ([...storedEvents, ...replaced].some(event => event.reviewGroupId !== eventId)) {
-        throw new AppError('event_already_submitted', `Event ${eventId} has left its review group`);
+      const isReplaceable = [...storedEvents, ...replaced].every(
+        event => event.status === 'pending' && event.reviewGroupId === eventId
+      );
+      if (!isReplaceable) {
+        throw new AppError('event_already_submitted', `Event ${eventId} was decided or edited`);
       }
 
       const timings = resolveOccurrences(draft, occurrenceCount, now);

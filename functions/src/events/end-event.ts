@@ -3,6 +3,7 @@ import { canApplyAction } from '@/domain/hosting/transitions';
 
 import { getEvents } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { sendNotices } from './notices';
 import { changeEvents } from './store';
 
 /**
@@ -11,9 +12,11 @@ import { changeEvents } from './store';
  */
 export async function cancelEventById(context: ServerContext, eventId: string): Promise<void> {
   const { db, now } = context;
-  await changeEvents(context, async transaction => {
+  const [cancelled] = await changeEvents(context, async transaction => {
     const event = (await transaction.get(getEvents(db).doc(eventId))).data();
     if (!event) return [];
     return [canApplyAction(event, 'cancel', now) ? applyCancellation(event, now) : event];
   });
+  // The caller may delete the event next, before the trigger has read it.
+  if (cancelled) await sendNotices(context, cancelled);
 }

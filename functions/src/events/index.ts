@@ -3,7 +3,7 @@ import { cancelEvent } from './cancel-event';
 import { createEvent } from './create-event';
 import { listNeighbors } from './list-neighbors';
 import { approveEvent, rejectEvent, removeEvent } from './moderate-event';
-import { sendUnsentEventNotices } from './notices';
+import { sendNewEventNotices, sendUnsentEventNotices } from './notices';
 import { updateEvent } from './update-event';
 
 export const eventEndpoints: Endpoint[] = [
@@ -14,5 +14,6 @@ export const eventEndpoints: Endpoint[] = [
   rejectEvent,
   removeEvent,
   listNeighbors,
+  sendNewEventNotices,
   sendUnsentEventNotices,
 ];

@@ -41,10 +41,10 @@ async function readAttendedEvents({
     getAllRsvps(db)
       .where('userId', '==', caller.userId)
       .where('state', '==', 'going')
+      .where('eventStatus', '==', 'live')
       .where('eventEndAt', '<=', now)
       .orderBy('eventEndAt', 'desc')
-      // Twice the count, since some of these belong to cancelled events.
-      .limit(2 * MAX_EVENT_COUNT)
+      .limit(MAX_EVENT_COUNT)
       .get(),
   ]);
   const joined = await Promise.all(

@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '@/domain/core/errors';
+import { queueNotice } from '@/domain/events/notices';
 import type { PetEvent } from '@/domain/events/schemas';
 import {
   approveEventContract,
@@ -8,10 +9,10 @@ import {
   removeEventContract,
 } from '@/domain/hosting/contracts';
 import { applyApproval, applyRejection, applyRemoval } from '@/domain/hosting/decisions';
-import { queueNotice } from '@/domain/hosting/edit';
 
 import { type CallContext, defineCallable } from '../core/callable';
 import { getModerationLog, logModeration } from '../core/moderation-log';
+import { getRejectionRef } from './rejections';
 import { changeEvents, readEvent, readRelatedEvents } from './store';
 
 const STATUS_BY_ACTION = { approve: 'live', reject: 'rejected', remove: 'removed' } as const;
@@ -21,6 +22,7 @@ interface Decision {
   eventId: string;
   /** The revision that the moderator read. A removal applies to any. */
   revision?: number;
+  /** Only for a rejection. Any other decision deletes the stored one. */
   reason?: string;
   applyDecision: (occurrence: PetEvent, isFirst: boolean) => PetEvent;
 }
@@ -61,7 +63,7 @@ async function decideEvent(
     const isDecided = action === 'remove' ? event.status === 'removed' : !event.isAwaitingReview;
     if (isDecided) {
       await assertOwnDecision(context, transaction, event, action);
-      return [event];
+      return [];
     }
 
     const group = await readRelatedEvents(context.db, transaction, event, 'reviewGroupId');
@@ -72,6 +74,12 @@ async function decideEvent(
       targetOwnerId: event.hostId,
       summary: reason ? `${event.title}: ${reason}` : event.title,
     });
+    for (const { id, hostId } of group) {
+      if (hostId === null) continue;
+      const rejectionRef = getRejectionRef(context.db, hostId, id);
+      if (reason) transaction.set(rejectionRef, { reason });
+      else transaction.delete(rejectionRef);
+    }
     return group.map((occurrence, index) => applyDecision(occurrence, index === 0));
   });
   return {};
@@ -88,7 +96,9 @@ export const approveEvent = defineCallable(
       action: 'approve',
       applyDecision(event, isFirst) {
         const approved = applyApproval(event, context.now);
-        return isFirst && event.status === 'pending' ? queueNotice(approved, 'approved') : approved;
+        return isFirst && event.status === 'pending'
+          ? queueNotice(approved, 'approved', context.now)
+          : approved;
       },
     })
 );
@@ -101,8 +111,8 @@ export const rejectEvent = defineCallable(
       ...input,
       action: 'reject',
       applyDecision(event, isFirst) {
-        const rejected = applyRejection(event, input.reason, context.now);
-        return isFirst ? queueNotice(rejected, 'rejected') : rejected;
+        const rejected = applyRejection(event, context.now);
+        return isFirst ? queueNotice(rejected, 'rejected', context.now) : rejected;
       },
     })
 );

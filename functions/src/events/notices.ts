@@ -1,15 +1,21 @@
+import { differenceWith, isEqual } from 'es-toolkit';
 import { isMatch } from 'es-toolkit/compat';
 import { FieldValue } from 'firebase-admin/firestore';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
 
+import { isEventFull } from '@/domain/events/capacity';
 import type { EventNotice, PetEvent } from '@/domain/events/schemas';
 import type { NotificationKind } from '@/domain/notifications/schemas';
+import { isOpenForRsvps } from '@/domain/rsvps/rules';
 import type { Rsvp } from '@/domain/rsvps/schemas';
 
 import { getEvents, getRsvps } from '../core/collections';
-import type { ServerContext } from '../core/context';
+import type { Endpoint, ServerContext } from '../core/context';
 import { defineJob } from '../core/job';
 import { iteratePages } from '../core/paging';
 import { type Notice, notifyRsvpHolders, notifyUsers } from '../notifications/notify';
+
+const TRIGGER_TIMEOUT_SECONDS = 540;
 
 function getRsvpCopies(event: PetEvent): Pick<Rsvp, 'eventStartAt' | 'eventEndAt' | 'eventStatus'> {
   return { eventStartAt: event.startAt, eventEndAt: event.endAt, eventStatus: event.status };
@@ -35,36 +41,36 @@ async function refreshRsvpCopies({ db }: ServerContext, event: PetEvent): Promis
 async function sendNotice(
   context: ServerContext,
   event: PetEvent,
-  { kind, revision }: EventNotice
+  { kind, revision, createdAt }: EventNotice
 ): Promise<void> {
   const hostIds = event.hostId ? [event.hostId] : [];
   function createNotice(notificationKind: NotificationKind): Notice {
-    return { kind: notificationKind, event, dedupeKey: `revision-${revision}` };
+    return { kind: notificationKind, event, dedupeKey: `${revision}-${createdAt}` };
   }
 
   switch (kind) {
     case 'approved':
+    case 'removed':
       return notifyUsers(context, hostIds, createNotice(kind));
     case 'rejected':
       await notifyUsers(context, hostIds, createNotice(kind));
       // Otherwise they would come at the new time that the reschedule announced.
-      return notifyRsvpHolders(context, createNotice('cancelled'));
+      return notifyRsvpHolders(context, createNotice('on_hold'));
     case 'rescheduled':
     case 'cancelled':
       return notifyRsvpHolders(context, createNotice(kind));
-    case 'capacity_raised':
-      return notifyRsvpHolders(context, createNotice('capacity_available'), {
-        state: 'interested',
-      });
-    case 'removed':
-      await notifyUsers(context, hostIds, createNotice('cancelled'));
-      return notifyRsvpHolders(context, createNotice('cancelled'));
-    case 'status_changed':
-      return;
+    case 'spot_opened':
+      if (!isOpenForRsvps(event, context.now) || isEventFull(event)) return;
+      // `updatedAt` excludes the member who freed the spot by becoming Interested.
+      return notifyRsvpHolders(
+        context,
+        createNotice('capacity_available'),
+        rsvp => rsvp.state === 'interested' && rsvp.updatedAt < createdAt
+      );
   }
 }
 
-/** Call it after every commit to `event`, and for a repeated request. It sends nothing twice. */
+/** Delivers and clears `event.unsentNotices`. Repeated and concurrent calls send nothing twice. */
 export async function sendNotices(context: ServerContext, event: PetEvent): Promise<void> {
   if (event.unsentNotices.length === 0) return;
   await refreshRsvpCopies(context, event);
@@ -74,7 +80,26 @@ export async function sendNotices(context: ServerContext, event: PetEvent): Prom
     .update({ unsentNotices: FieldValue.arrayRemove(...event.unsentNotices) });
 }
 
-/** Completes a fan-out whose request failed and was never repeated. */
+/** Runs outside the request, since the fan-out for a large event outlasts the app's timeout. */
+export const sendNewEventNotices: Endpoint = {
+  name: 'sendNewEventNotices',
+  createFunction: getContext =>
+    onDocumentUpdated(
+      { document: 'events/{eventId}', timeoutSeconds: TRIGGER_TIMEOUT_SECONDS },
+      async ({ data, params }) => {
+        const [before, after] = [data?.before, data?.after].map(
+          doc => doc?.get('unsentNotices') ?? []
+        );
+        if (differenceWith(after, before, isEqual).length === 0) return;
+
+        const context = await getContext();
+        const event = (await getEvents(context.db).doc(params.eventId).get()).data();
+        if (event) await sendNotices(context, event);
+      }
+    ),
+};
+
+/** Completes a fan-out whose trigger failed. */
 export const sendUnsentEventNotices = defineJob(
   'sendUnsentEventNotices',
   'every 5 minutes',

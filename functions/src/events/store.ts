@@ -5,7 +5,6 @@ import type { PetEvent } from '@/domain/events/schemas';
 
 import { getEvents } from '../core/collections';
 import type { ServerContext } from '../core/context';
-import { sendNotices } from './notices';
 
 export async function readEvent(
   db: Firestore,
@@ -35,16 +34,14 @@ export function assertHost(event: PetEvent, userId: string): void {
   }
 }
 
-/** Writes the events that `change` returns in its transaction, then sends their notices. */
-export async function changeEvents<Events extends PetEvent[]>(
-  context: ServerContext,
+/** Writes the events that `change` returns in its transaction. */
+export function changeEvents<Events extends PetEvent[]>(
+  { db }: ServerContext,
   change: (transaction: Transaction) => Promise<Events>
 ): Promise<Events> {
-  const events = await context.db.runTransaction(async transaction => {
-    const changedEvents = await change(transaction);
-    for (const event of changedEvents) transaction.set(getEvents(context.db).doc(event.id), event);
-    return changedEvents;
+  return db.runTransaction(async transaction => {
+    const events = await change(transaction);
+    for (const event of events) transaction.set(getEvents(db).doc(event.id), event);
+    return events;
   });
-  await Promise.all(events.map(event => sendNotices(context, event)));
-  return events;
 }

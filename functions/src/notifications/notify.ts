@@ -5,7 +5,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 
 import type { PetEvent } from '@/domain/events/schemas';
 import type { InboxEntry, NotificationKind } from '@/domain/notifications/schemas';
-import type { RsvpState } from '@/domain/rsvps/schemas';
+import type { Rsvp } from '@/domain/rsvps/schemas';
 import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 
 import { getAccessRef, getRsvps } from '../core/collections';
@@ -75,15 +75,14 @@ export async function notifyUsers(
   }
 }
 
-/** Notifies every member with an RSVP to `notice.event`, or only those in `state`. */
+/** Notifies the members whose RSVP to `notice.event` passes `isRecipient`. */
 export async function notifyRsvpHolders(
   context: ServerContext,
   notice: Notice,
-  { state }: { state?: RsvpState } = {}
+  isRecipient: (rsvp: Rsvp) => boolean = () => true
 ): Promise<void> {
-  const rsvps = getRsvps(context.db, notice.event.id);
-  for await (const page of iteratePages(state ? rsvps.where('state', '==', state) : rsvps)) {
-    const userIds = page.map(rsvp => rsvp.id);
+  for await (const page of iteratePages(getRsvps(context.db, notice.event.id))) {
+    const userIds = page.filter(doc => isRecipient(doc.data())).map(doc => doc.id);
     await notifyUsers(context, userIds, notice);
   }
 }

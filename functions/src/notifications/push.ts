@@ -1,11 +1,11 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns';
 import { uniqBy } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
-import type { InboxEntry } from '@/domain/notifications/schemas';
+import type { Device, InboxEntry } from '@/domain/notifications/schemas';
 import { getReminderKey } from '@/domain/reminders/reminders';
-import { translations } from '@/locales/en';
+import { t } from '@/locales/translate';
 
 import type { ServerContext } from '../core/context';
 import type { PushPayload } from '../gateways/push-sender';
@@ -14,13 +14,20 @@ import { getDevices } from './collections';
 /** Members write their own device documents, so the count that one push reaches is bounded. */
 const MAX_DEVICE_COUNT = 10;
 
-function createPushPayload(entry: InboxEntry): PushPayload {
-  const { kind, eventId, eventTitle, eventStartAt, timeZone } = entry;
+/** The venue's time, labelled when the device's clock shows another. */
+function formatStart({ eventStartAt, timeZone }: InboxEntry, device: Device): string {
   const startDate = new TZDate(eventStartAt, timeZone);
-  const start = translations.notifications.start
-    .replace('{{day}}', format(startDate, 'EEE d MMM'))
-    .replace('{{time}}', format(startDate, startDate.getMinutes() === 0 ? 'haaa' : 'h:mmaaa'));
-  const body = translations.notifications.kinds[kind].replace('{{start}}', start);
+  const pattern12Hour = startDate.getMinutes() === 0 ? 'haaa' : 'h:mmaaa';
+  const time = format(startDate, device.uses24HourClock ? 'HH:mm' : pattern12Hour);
+  const start = t('notifications.start', { day: format(startDate, 'EEE d MMM'), time });
+  if (tzOffset(timeZone, startDate) === tzOffset(device.timeZone, startDate)) return start;
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return `${start} ${t('time.zoneLabel', { city })}`;
+}
+
+function createPushPayload(entry: InboxEntry, device: Device): PushPayload {
+  const { kind, eventId, eventTitle } = entry;
+  const body = t(`notifications.kinds.${kind}`, { start: formatStart(entry, device) });
   return { title: eventTitle, body, data: { kind, eventId } };
 }
 
@@ -45,7 +52,7 @@ export async function pushInboxEntry(
       if (isShownLocally(entry, localReminders)) return;
       try {
         const token = { platform, token: pushToken };
-        const result = await pushSender.send(token, createPushPayload(entry));
+        const result = await pushSender.send(token, createPushPayload(entry, device.data()));
         if (result === 'token_rejected') await device.ref.delete();
       } catch (error) {
         logger.warn(`Pushing to ${device.ref.path} failed: ${String(error)}`);

@@ -2,16 +2,16 @@ import { expect, test } from '@playwright/test';
 
 import { insertComment, insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember, insertPet } from '@/dev/inserts';
+import { DAY_MS } from '@/domain/time/durations';
+import { t } from '@/locales/translate';
 
 import { captureScreen } from '../support/capture';
+import { getButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline } from '../support/device';
+import { pickPhotos } from '../support/photos';
 
 // Far from the seeded city, so that these events stay off its map.
 const REMOTE_VENUE = { lat: 44.98, lng: -93.27, city: 'Minneapolis', hostId: 'sam' };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function captureAt(page, text, name) {
   const locator = page.getByText(text).last();
@@ -85,12 +85,25 @@ test('events of a host', async ({ page }) => {
   await captureAt(page, 'Old Town wander', 'own-events-attended');
 });
 
+test('adding a photo after the end', async ({ page }) => {
+  const member = await insertMember(server);
+  const startAt = Date.now() - DAY_MS;
+  const event = await insertEvent(server, { ...REMOTE_VENUE, startAt, goingCount: 1 });
+  await insertRsvp(server, event, member.id);
+  await openApp(page, { url: `/event/${event.id}`, userId: member.id });
+
+  await pickPhotos(page, 'Add photos', ['dog-golden-retriever']);
+
+  await page.getByRole('button', { name: /Pending review/ }).waitFor({ timeout: 60_000 });
+  await captureAt(page, 'Add photos', 'event-gallery-pending');
+});
+
 test('events that are not live', async ({ page }) => {
   const member = await insertMember(server);
   await openApp(page, { url: '/profile/events?tab=hosted', userId: member.id });
   await captureAt(page, 'You haven’t hosted yet', 'own-events-empty');
 
-  for (const status of ['pending', 'cancelled', 'removed']) {
+  for (const status of ['pending', 'rejected', 'cancelled']) {
     const event = await insertEvent(server, {
       ...REMOTE_VENUE,
       title: 'The very long midwinter lantern walk for senior dogs and their patient humans',
@@ -101,7 +114,7 @@ test('events that are not live', async ({ page }) => {
     });
     await insertRsvp(server, event, member.id);
     await navigateTo(page, `/event/${event.id}`);
-    await page.getByText(new RegExp(`^${status}$`, 'i')).waitFor();
+    await page.getByText(t(`eventStatuses.${status}`), { exact: true }).waitFor();
     await captureScreen(page, `event-${status}`);
   }
 

@@ -3,14 +3,12 @@ import { expect, test } from '@playwright/test';
 import { insertEvent, insertMember } from '@/dev/inserts';
 
 import { captureScreen } from '../support/capture';
-import { navigateTo, openApp, server } from '../support/device';
+import { pressButton } from '../support/controls';
+import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
+import { pickPhotos } from '../support/photos';
 
 // Far from the demo city, so that these events stay out of other screenshots.
 const BRISBANE = { lat: -27.47, lng: 153.03 };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function pickTime(page, fieldName, time) {
   await pressButton(page, fieldName);
@@ -21,7 +19,7 @@ async function pickTime(page, fieldName, time) {
 test('new event', async ({ page }) => {
   await openApp(page, { url: '/host' });
   await captureScreen(page, 'host-guest');
-  await page.evaluate(() => globalThis.device.signIn('sam'));
+  await signIn(page, 'sam');
   await page.getByRole('button', { name: 'Use this spot' }).waitFor();
   await captureScreen(page, 'host-pin-picker');
 
@@ -78,6 +76,62 @@ test('rescheduling and cancelling an occurrence', async ({ page }) => {
   await pressButton(page, 'Cancel this and all that follow');
   await pressButton(page, 'Host again');
   await expect(page.getByLabel('Title', { exact: true })).toHaveValue('River walk');
+});
+
+test('a failed cover upload, then a pending cover', async ({ page }) => {
+  const host = await insertMember(server);
+  const event = await insertEvent(server, { ...BRISBANE, city: 'Brisbane', hostId: host.id });
+  await openApp(page, { url: `/event/${event.id}`, userId: host.id });
+  await pressButton(page, 'Edit event');
+  await page.getByRole('button', { name: 'Add a photo' }).waitFor();
+
+  await setIsOnline(page, false);
+  await pickPhotos(page, 'Add a photo', ['dog-golden-retriever']);
+  await page.getByRole('button', { name: 'Upload failed' }).waitFor();
+  await setIsOnline(page, true);
+  await pressButton(page, 'Save changes');
+  await page.getByText('A photo didn’t upload').waitFor();
+  await pressButton(page, 'Keep editing');
+
+  await pressButton(page, 'Upload failed');
+  await pressButton(page, 'Retry the upload');
+  await page.getByRole('button', { name: /Pending review/ }).waitFor({ timeout: 60_000 });
+  await pressButton(page, 'Save changes');
+  await page.getByText(/Only you can see your cover photo/).waitFor();
+  await captureScreen(page, 'host-pending-cover');
+});
+
+test('a rejected series, resubmitted and then cancelled', async ({ page }) => {
+  const host = await insertMember(server);
+  const title = `Fetch club ${host.id.slice(0, 4)}`;
+  await openApp(page, { url: '/host?lat=-27.47&lng=153.03', userId: host.id });
+  await pressButton(page, 'Use this spot');
+  await page.getByLabel('Title', { exact: true }).fill(title);
+  await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+  await pressButton(page, 'Submit event');
+  await page.getByText('Waiting for approval').waitFor();
+
+  await signIn(page, 'morgan');
+  await navigateTo(page, '/moderation');
+  await pressButton(page, `Reject ${title}`);
+  await pressButton(page, 'Needs detail');
+  await pressButton(page, 'Reject event');
+  await page.getByText('Event rejected').waitFor();
+
+  await signIn(page, host.id);
+  await navigateTo(page, '/inbox');
+  await page.getByText(/^Not approved. See why/).click();
+  await pressButton(page, 'Edit and resubmit');
+  await page.getByText(/^Not approved: Please say more/).waitFor();
+  await captureScreen(page, 'host-form-rejected-series');
+  await pressButton(page, 'Resubmit event');
+  await page.getByText('Waiting for approval').last().waitFor();
+
+  await pressButton(page, `More options for ${title}`);
+  await pressButton(page, 'Cancel this and all that follow');
+  await page.getByText('Cancel this date and all that follow?').waitFor();
+  await pressButton(page, 'Cancel this and all that follow');
+  await expect(page.getByText('4 dates cancelled')).toBeVisible();
 });
 
 test('events queue', async ({ page }) => {

@@ -17,6 +17,8 @@ const NOTICES = [
   { kind: 'rescheduled', title: 'Recall games', type: 'class' },
   { kind: 'approved', title: 'Meet the rescue cats', type: 'adoption' },
   { kind: 'rejected', title: 'Yard sale', type: 'other' },
+  { kind: 'on_hold', title: 'Beach morning', type: 'meetup' },
+  { kind: 'removed', title: 'Kibble clearance', type: 'other' },
   { kind: 'reminder', title: 'Greyhound stroll', type: 'walk' },
 ];
 

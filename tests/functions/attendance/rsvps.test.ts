@@ -4,6 +4,7 @@ import { insertEvent, insertMember, insertPet } from '@/dev/inserts';
 import { refreshMemberPreviews } from '@/functions/src/attendance/attendee-previews';
 import { deleteRsvp, setRsvp } from '@/functions/src/attendance/rsvps';
 import { getMembers, getRsvps } from '@/functions/src/core/collections';
+import { sendUnsentEventNotices } from '@/functions/src/events/notices';
 import { callAs, server } from '@/tests/support/server';
 
 import { readEvent, readInboxKinds, setAccess } from './support';
@@ -14,6 +15,7 @@ function requestRsvp(member, event, state = 'going', petIds = undefined) {
 }
 
 function leaveEvent(member, event) {
+  server.now += 1;
   return callAs(member, deleteRsvp, { eventId: event.id });
 }
 
@@ -181,8 +183,21 @@ describe('capacity notification', () => {
     const interestedMember = await addAttendee(event, 'interested');
 
     await leaveEvent(goingMember, event);
+    await sendUnsentEventNotices.run(server);
 
     expect(await readInboxKinds(interestedMember)).toEqual(expected);
+  });
+
+  it('sends nothing for a spot that was taken before the notice went out', async () => {
+    const event = await insertEvent(server, { capacity: 1 });
+    const goingMember = await addAttendee(event);
+    const interestedMember = await addAttendee(event, 'interested');
+    await leaveEvent(goingMember, event);
+    await addAttendee(event);
+
+    await sendUnsentEventNotices.run(server);
+
+    expect(await readInboxKinds(interestedMember)).toEqual([]);
   });
 
   it('skips the member who freed the spot by becoming Interested', async () => {
@@ -191,6 +206,7 @@ describe('capacity notification', () => {
     const interestedMember = await addAttendee(event, 'interested');
 
     await requestRsvp(goingMember, event, 'interested');
+    await sendUnsentEventNotices.run(server);
 
     expect(await readInboxKinds(goingMember)).toEqual([]);
     expect(await readInboxKinds(interestedMember)).toEqual(['capacity_available']);

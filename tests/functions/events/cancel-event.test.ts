@@ -1,12 +1,21 @@
+import { insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { cancelEvent } from '@/functions/src/events/cancel-event';
 import { cancelEventById } from '@/functions/src/events/end-event';
 import { sendDueReminders } from '@/functions/src/notifications/send-reminders';
-import { insertDevice, insertRsvpDocument, readPushes } from '@/tests/support/notifications';
+import { insertDevice, readPushes } from '@/tests/support/notifications';
 import { callAs, server } from '@/tests/support/server';
 
-import { NOW, readStatuses, readStoredEvent, START_AT, submitEvent } from './support';
+import {
+  callAndNotify,
+  NOW,
+  readInboxKinds,
+  readStatuses,
+  readStoredEvent,
+  START_AT,
+  submitEvent,
+} from './support';
 
 let host;
 beforeEach(async () => {
@@ -15,7 +24,7 @@ beforeEach(async () => {
 });
 
 function cancelAs(member, eventId, includesFollowing = false) {
-  return callAs(member, cancelEvent, { eventId, includesFollowing });
+  return callAndNotify(member, cancelEvent, { eventId, includesFollowing });
 }
 
 it('refuses another member', async () => {
@@ -53,12 +62,22 @@ it('pushes one notification and no reminder', async () => {
   const event = await insertEvent(server, { hostId: host.id, startAt: START_AT });
   const attendee = await insertMember(server);
   const device = await insertDevice(server, attendee);
-  await insertRsvpDocument(server, event, attendee);
+  await insertRsvp(server, event, attendee.id);
 
   await Promise.all([cancelAs(host, event.id), cancelAs(host, event.id)]);
   await sendDueReminders.run({ ...server, now: START_AT - HOUR_MS });
 
   expect(await readPushes(server, device)).toMatchObject([{ data: { kind: 'cancelled' } }]);
+});
+
+it('answers before the RSVP holders are notified', async () => {
+  const event = await insertEvent(server, { hostId: host.id, startAt: START_AT });
+  await insertRsvp(server, event, 'attendee');
+
+  await callAs(host, cancelEvent, { eventId: event.id, includesFollowing: false });
+
+  expect(await readInboxKinds({ id: 'attendee' })).toEqual([]);
+  expect(await readStoredEvent(event.id)).toMatchObject({ unsentNotices: [{ kind: 'cancelled' }] });
 });
 
 it.each([

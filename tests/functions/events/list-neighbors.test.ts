@@ -1,8 +1,8 @@
+import { insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { DAY_MS } from '@/domain/time/durations';
 import { getAccessRef } from '@/functions/src/core/collections';
 import { listNeighbors } from '@/functions/src/events/list-neighbors';
-import { insertRsvpDocument } from '@/tests/support/notifications';
 import { callAs, server } from '@/tests/support/server';
 
 let viewer;
@@ -22,8 +22,8 @@ async function insertSharedEvent({
     startAt: server.now - DAY_MS,
     ...event,
   });
-  await insertRsvpDocument(server, shared, viewer);
-  await insertRsvpDocument(server, shared, other, state);
+  await insertRsvp(server, shared, viewer.id);
+  await insertRsvp(server, shared, other.id, { state });
   return other;
 }
 
@@ -42,7 +42,7 @@ it('lists an attendee who lives 4.4 km away, without a position or distance', as
 it('matches a host and an attendee in both directions', async () => {
   const host = await insertMember(server);
   const event = await insertEvent(server, { hostId: host.id, startAt: server.now - DAY_MS });
-  await insertRsvpDocument(server, event, viewer);
+  await insertRsvp(server, event, viewer.id);
 
   expect(await fetchNeighbors(viewer)).toMatchObject([{ userId: host.id }]);
   expect(await fetchNeighbors(host)).toMatchObject([{ userId: viewer.id }]);
@@ -51,7 +51,7 @@ it('matches a host and an attendee in both directions', async () => {
 it('lists a member once, with the latest shared event', async () => {
   const other = await insertSharedEvent();
   const earlier = await insertEvent(server, { hostId: other.id, startAt: server.now - 2 * DAY_MS });
-  await insertRsvpDocument(server, earlier, viewer);
+  await insertRsvp(server, earlier, viewer.id);
 
   expect(await fetchNeighbors()).toMatchObject([{ eventTitle: 'Canal loop' }]);
 });

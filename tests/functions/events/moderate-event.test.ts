@@ -1,12 +1,15 @@
+import { insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { collapseReviewGroups } from '@/domain/hosting/decisions';
-import { DAY_MS } from '@/domain/time/durations';
+import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { getModerationLog } from '@/functions/src/core/moderation-log';
+import { cancelEvent } from '@/functions/src/events/cancel-event';
 import { approveEvent, rejectEvent, removeEvent } from '@/functions/src/events/moderate-event';
-import { insertRsvpDocument } from '@/tests/support/notifications';
-import { callAs, server } from '@/tests/support/server';
+import { getRejectionRef } from '@/functions/src/events/rejections';
+import { server } from '@/tests/support/server';
 
 import {
+  callAndNotify,
   editEvent,
   NOW,
   postponeEvent,
@@ -31,17 +34,21 @@ beforeEach(async () => {
   ]);
 });
 
+async function readRejection() {
+  return (await getRejectionRef(server.db, host.id, 'submitted').get()).data();
+}
+
 async function insertJoinedEvent(startAt = START_AT) {
   const event = await insertEvent(server, { id: 'submitted', hostId: host.id, startAt });
   const attendee = await insertMember(server);
-  await insertRsvpDocument(server, event, attendee);
+  await insertRsvp(server, event, attendee.id);
   return { event, attendee };
 }
 
 it.each([approveEvent, rejectEvent, removeEvent])('$name refuses a member', async callable => {
   await submitEvent(host);
 
-  await expect(callAs(host, callable, DECISION)).rejects.toMatchObject({
+  await expect(callAndNotify(host, callable, DECISION)).rejects.toMatchObject({
     reason: 'moderator_required',
   });
 });
@@ -49,11 +56,11 @@ it.each([approveEvent, rejectEvent, removeEvent])('$name refuses a member', asyn
 it.each([
   ['live', approveEvent, 'approved'],
   ['rejected', rejectEvent, 'rejected'],
-  ['removed', removeEvent, 'cancelled'],
+  ['removed', removeEvent, 'removed'],
 ])('makes a whole series %s with one notification', async (status, callable, kind) => {
   await submitEvent(host, { occurrenceCount: 3 });
 
-  await callAs(moderator, callable, DECISION);
+  await callAndNotify(moderator, callable, DECISION);
 
   expect(await readStatuses()).toEqual([status, status, status]);
   expect(await readInboxKinds(host)).toEqual([kind]);
@@ -72,7 +79,7 @@ it('does not approve an edited occurrence with its series', async () => {
   await submitEvent(host, { occurrenceCount: 3 });
   await editEvent(host, await readStoredEvent('submitted_2'), { title: 'Unread' });
 
-  await callAs(moderator, approveEvent, DECISION);
+  await callAndNotify(moderator, approveEvent, DECISION);
 
   expect(await readStatuses()).toEqual(['live', 'pending', 'live']);
 });
@@ -81,16 +88,16 @@ it.each([approveEvent, rejectEvent])('$name refuses a replaced revision', async 
   await submitEvent(host);
   await editEvent(host, await readStoredEvent(), { title: 'Unread' });
 
-  await expect(callAs(moderator, callable, DECISION)).rejects.toMatchObject({
+  await expect(callAndNotify(moderator, callable, DECISION)).rejects.toMatchObject({
     reason: 'event_revision_changed',
   });
 });
 
 it.each([approveEvent, rejectEvent])('$name refuses a second moderator', async callable => {
   await submitEvent(host);
-  await callAs(await insertMember(server, { role: 'moderator' }), approveEvent, DECISION);
+  await callAndNotify(await insertMember(server, { role: 'moderator' }), approveEvent, DECISION);
 
-  await expect(callAs(moderator, callable, DECISION)).rejects.toMatchObject({
+  await expect(callAndNotify(moderator, callable, DECISION)).rejects.toMatchObject({
     reason: 'already_decided',
   });
 });
@@ -98,8 +105,8 @@ it.each([approveEvent, rejectEvent])('$name refuses a second moderator', async c
 it('logs a repeated decision once', async () => {
   await submitEvent(host);
 
-  await callAs(moderator, approveEvent, DECISION);
-  await callAs(moderator, approveEvent, DECISION);
+  await callAndNotify(moderator, approveEvent, DECISION);
+  await callAndNotify(moderator, approveEvent, DECISION);
 
   const { docs } = await getModerationLog(server.db).get();
   expect(docs.map(doc => doc.data())).toMatchObject([
@@ -107,16 +114,74 @@ it('logs a repeated decision once', async () => {
   ]);
 });
 
-it('stores the reason of a rejection', async () => {
+it('stores the reason of a rejection outside the event, which RSVP holders can read', async () => {
   await submitEvent(host);
 
-  await callAs(moderator, rejectEvent, DECISION);
+  await callAndNotify(moderator, rejectEvent, DECISION);
 
-  expect(await readStoredEvent()).toMatchObject({ rejectionReason: 'Not about pets' });
+  expect(await readRejection()).toEqual({ reason: 'Not about pets' });
+  expect(JSON.stringify((await server.db.doc('events/submitted').get()).data())).not.toContain(
+    'Not about pets'
+  );
+});
+
+it('deletes the reason when the resubmission is approved', async () => {
+  await submitEvent(host);
+  await callAndNotify(moderator, rejectEvent, DECISION);
+  await editEvent(host, await readStoredEvent(), { description: 'For dogs' });
+
+  await callAndNotify(moderator, approveEvent, { ...DECISION, revision: 2 });
+
+  expect(await readRejection()).toBeUndefined();
+});
+
+describe('a rejected series', () => {
+  beforeEach(async () => {
+    await submitEvent(host, { occurrenceCount: 3 });
+    await callAndNotify(moderator, rejectEvent, DECISION);
+  });
+
+  it('goes live after one edit and one approval', async () => {
+    await editEvent(host, await readStoredEvent(), { description: 'For dogs' });
+
+    await callAndNotify(moderator, approveEvent, { ...DECISION, revision: 2 });
+
+    expect(await readAllEvents()).toMatchObject(
+      Array(3).fill({ status: 'live', description: 'For dogs' })
+    );
+  });
+
+  it('moves every remaining date by the same time', async () => {
+    await callAndNotify(host, cancelEvent, { eventId: 'submitted_2', includesFollowing: false });
+
+    await postponeEvent(host, await readStoredEvent(), 2);
+
+    expect(await readAllEvents()).toMatchObject([
+      { status: 'pending', startAt: START_AT + 2 * HOUR_MS },
+      { status: 'cancelled', startAt: START_AT + 7 * DAY_MS },
+      { status: 'pending', startAt: START_AT + 14 * DAY_MS + 2 * HOUR_MS },
+    ]);
+  });
+
+  it('keeps the dates before the edited one rejected', async () => {
+    await editEvent(host, await readStoredEvent('submitted_2'), { description: 'For dogs' });
+
+    await callAndNotify(moderator, approveEvent, { eventId: 'submitted_2', revision: 2 });
+
+    expect(await readStatuses()).toEqual(['rejected', 'live', 'live']);
+  });
+
+  it('is not replaced by a retry of its submission', async () => {
+    await expect(submitEvent(host, { occurrenceCount: 3, title: 'Edited' })).rejects.toMatchObject({
+      reason: 'event_already_submitted',
+    });
+  });
 });
 
 it('refuses a blank reason', async () => {
-  await expect(callAs(moderator, rejectEvent, { ...DECISION, reason: ' ' })).rejects.toMatchObject({
+  await expect(
+    callAndNotify(moderator, rejectEvent, { ...DECISION, reason: ' ' })
+  ).rejects.toMatchObject({
     reason: 'required',
   });
 });
@@ -125,7 +190,7 @@ it('takes an approved edit of a live event out of the queue', async () => {
   const { event } = await insertJoinedEvent();
   await editEvent(host, event, { title: 'Renamed' });
 
-  await callAs(moderator, approveEvent, { ...DECISION, revision: 2 });
+  await callAndNotify(moderator, approveEvent, { ...DECISION, revision: 2 });
 
   expect(await readStoredEvent()).toMatchObject({
     status: 'live',
@@ -134,13 +199,13 @@ it('takes an approved edit of a live event out of the queue', async () => {
   });
 });
 
-it('tells RSVP holders that a rejected reschedule is off', async () => {
+it('tells RSVP holders that a rejected reschedule is on hold', async () => {
   const { event, attendee } = await insertJoinedEvent();
   await postponeEvent(host, event, 2);
 
-  await callAs(moderator, rejectEvent, { ...DECISION, revision: 2 });
+  await callAndNotify(moderator, rejectEvent, { ...DECISION, revision: 2 });
 
-  expect(await readInboxKinds(attendee)).toEqual(['cancelled', 'rescheduled']);
+  expect(await readInboxKinds(attendee)).toEqual(['on_hold', 'rescheduled']);
 });
 
 it.each([
@@ -149,8 +214,16 @@ it.each([
 ])('removes %s event and tells RSVP holders %j', async (_name, expectedKinds, startAt) => {
   const { event, attendee } = await insertJoinedEvent(startAt);
 
-  await callAs(moderator, removeEvent, DECISION);
+  await callAndNotify(moderator, removeEvent, DECISION);
 
   expect(await readRsvp(event, attendee)).toMatchObject({ eventStatus: 'removed' });
   expect(await readInboxKinds(attendee)).toEqual(expectedKinds);
+});
+
+it('tells the host that an ended event was removed', async () => {
+  await insertJoinedEvent(NOW - DAY_MS);
+
+  await callAndNotify(moderator, removeEvent, DECISION);
+
+  expect(await readInboxKinds(host)).toEqual(['removed']);
 });

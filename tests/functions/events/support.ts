@@ -5,6 +5,7 @@ import { HOUR_MS } from '@/domain/time/durations';
 import { toLocalTime } from '@/domain/time/local-time';
 import { getEvents, getRsvps } from '@/functions/src/core/collections';
 import { createEvent } from '@/functions/src/events/create-event';
+import { sendUnsentEventNotices } from '@/functions/src/events/notices';
 import { updateEvent } from '@/functions/src/events/update-event';
 import { readInbox } from '@/tests/support/notifications';
 import { callAs, server } from '@/tests/support/server';
@@ -19,6 +20,13 @@ export function buildDraft(overrides = {}) {
   return { ...getEventDraft(buildEvent({ startAt: START_AT })), ...overrides };
 }
 
+/** Calls `callable` and then does the work of the trigger, which does not run in this project. */
+export async function callAndNotify(member, callable, input) {
+  const output = await callAs(member, callable, input);
+  await sendUnsentEventNotices.run(server);
+  return output;
+}
+
 export function submitEvent(host, { occurrenceCount = 1, ...overrides } = {}) {
   const input = { eventId: 'submitted', draft: buildDraft(overrides), occurrenceCount };
   return callAs(host, createEvent, input);
@@ -26,7 +34,7 @@ export function submitEvent(host, { occurrenceCount = 1, ...overrides } = {}) {
 
 export function editEvent(member, event, changes = {}) {
   const draft = { ...getEventDraft(event), ...changes };
-  return callAs(member, updateEvent, { eventId: event.id, draft });
+  return callAndNotify(member, updateEvent, { eventId: event.id, draft });
 }
 
 export function postponeEvent(member, event, hourCount, changes = {}) {

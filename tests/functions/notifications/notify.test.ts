@@ -1,15 +1,10 @@
 import { range } from 'es-toolkit';
 
+import { insertRsvp } from '@/dev/attendance-inserts';
 import { buildEvent } from '@/dev/builders';
 import { getAccessRef } from '@/functions/src/core/collections';
 import { notifyRsvpHolders, notifyUsers } from '@/functions/src/notifications/notify';
-import {
-  insertDevice,
-  insertRsvpDocument,
-  readDevices,
-  readInbox,
-  readPushes,
-} from '@/tests/support/notifications';
+import { insertDevice, readDevices, readInbox, readPushes } from '@/tests/support/notifications';
 import { server } from '@/tests/support/server';
 
 jest.mock('firebase-functions/logger');
@@ -38,6 +33,18 @@ it('pushes the start in the venue’s time zone', async () => {
       data: { kind: 'cancelled', eventId: event.id },
     },
   ]);
+});
+
+it.each([
+  [{ timeZone: 'Europe/London' }, 'Sat 16 Jan at 9:30am Chicago time'],
+  [{ timeZone: 'America/Winnipeg' }, 'Sat 16 Jan at 9:30am'],
+  [{ uses24HourClock: true }, 'Sat 16 Jan at 09:30'],
+])('shows the start to a device with %j as %s', async (preferences, expectedStart) => {
+  const device = await insertDevice(server, member, preferences);
+
+  await notifyUsers(server, [member.id], { ...notice, kind: 'reminder' });
+
+  expect(await readPushes(server, device)).toMatchObject([{ text: `Starts ${expectedStart}.` }]);
 });
 
 it('pushes once for concurrent calls with one dedupeKey', async () => {
@@ -100,21 +107,19 @@ it('does not notify a member who is blocked with the actor', async () => {
   expect(await readInbox(server, member)).toEqual([]);
 });
 
-it('notifies only the RSVP holders in the given state', async () => {
+it('notifies only the RSVP holders who pass the filter', async () => {
   const goingMember = { id: 'going' };
-  await insertRsvpDocument(server, event, goingMember);
-  await insertRsvpDocument(server, event, member, 'interested');
+  await insertRsvp(server, event, goingMember.id);
+  await insertRsvp(server, event, member.id, { state: 'interested' });
 
-  await notifyRsvpHolders(server, notice, { state: 'interested' });
+  await notifyRsvpHolders(server, notice, rsvp => rsvp.state === 'interested');
 
   expect(await readInbox(server, member)).toHaveLength(1);
   expect(await readInbox(server, goingMember)).toEqual([]);
 });
 
 it('notifies RSVP holders beyond the first page', async () => {
-  await Promise.all(
-    range(210).map(index => insertRsvpDocument(server, event, { id: `m${index}` }))
-  );
+  await Promise.all(range(210).map(index => insertRsvp(server, event, `m${index}`)));
 
   await notifyRsvpHolders(server, notice);
 

@@ -1,8 +1,9 @@
+import { insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { getReminderKey } from '@/domain/reminders/reminders';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { sendDueReminders } from '@/functions/src/notifications/send-reminders';
-import { insertDevice, insertRsvpDocument, readPushes } from '@/tests/support/notifications';
+import { insertDevice, readPushes } from '@/tests/support/notifications';
 import { server } from '@/tests/support/server';
 
 const START_AT = Date.parse('2027-01-17T00:00:00Z');
@@ -10,7 +11,7 @@ const START_AT = Date.parse('2027-01-17T00:00:00Z');
 async function insertAttendance({ reminderMinutes = 60, state = 'going', ...eventFields } = {}) {
   const member = await insertMember(server, {}, { reminderMinutes });
   const event = await insertEvent(server, { startAt: START_AT, ...eventFields });
-  await insertRsvpDocument(server, event, member, state);
+  await insertRsvp(server, event, member.id, { state });
   return { member, event, device: await insertDevice(server, member) };
 }
 
