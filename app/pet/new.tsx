@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { PetFormScreen } from '@/components/pets/PetFormScreen';
-import { PetSignInScreen } from '@/components/pets/PetMessageScreens';
-import { useIsMember } from '@/hooks/session/use-member-action';
+import { PetMemberGate } from '@/components/pets/PetMemberGate';
 
 export default function NewPetScreen(): ReactNode {
-  return useIsMember() ? <PetFormScreen /> : <PetSignInScreen />;
+  return (
+    <PetMemberGate>
+      <PetFormScreen />
+    </PetMemberGate>
+  );
 }

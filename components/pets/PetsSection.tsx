@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AddTile } from '@/components/photos/AddTile';
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
@@ -75,11 +74,7 @@ function PetCards({ ownerId, isOwn }: { ownerId: string; isOwn: boolean }): Reac
     );
   }
   if (isOwn) return <FirstPetCard />;
-  return (
-    <AppText variant="secondary" tone="secondary">
-      {t('pets.none')}
-    </AppText>
-  );
+  return <ListRow icon="paw-outline" title={t('pets.none')} subtitle={t('pets.noneDetail')} />;
 }
 
 /** A member's pets as cards that scroll to the screen's edges. Its parent has the edge padding. */

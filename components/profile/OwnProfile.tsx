@@ -12,6 +12,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Member } from '@/domain/members/schemas';
+import { useOwnAvatarPhotos } from '@/hooks/photos/use-photos';
 import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
@@ -24,6 +25,7 @@ import { SettingsButton } from './SettingsButton';
 export function OwnProfile({ member }: { member: Member }): ReactNode {
   const queryClient = useQueryClient();
   const isModerator = useIsModerator();
+  const pendingAvatar = useOwnAvatarPhotos().items.find(photo => photo.status === 'pending');
 
   return (
     <TabScreen>
@@ -34,7 +36,11 @@ export function OwnProfile({ member }: { member: Member }): ReactNode {
             onPress={() => router.push('/settings/profile')}
             style={styles.identity}
           >
-            <ProfileHeader member={member} subtitle={member.homeCity} />
+            <ProfileHeader
+              member={member}
+              subtitle={member.homeCity}
+              pendingAvatarUrl={pendingAvatar?.thumbnailUrl}
+            />
           </Touchable>
           <SettingsButton />
         </View>
@@ -52,12 +58,20 @@ export function OwnProfile({ member }: { member: Member }): ReactNode {
         <ComingUpSection />
         <NeighborsSection />
         <Divider />
-        <ListRow
-          icon="bookmark-outline"
-          title={t('ownProfile.savedPlaces')}
-          subtitle={t('ownProfile.savedPlacesDetail')}
-          onPress={() => router.push('/profile/saved')}
-        />
+        <View>
+          <ListRow
+            icon="bookmark-outline"
+            title={t('ownProfile.savedPlaces')}
+            subtitle={t('ownProfile.savedPlacesDetail')}
+            onPress={() => router.push('/profile/saved')}
+          />
+          <ListRow
+            icon="map-marker-plus-outline"
+            title={t('suggestions.title')}
+            subtitle={t('suggestions.detail')}
+            onPress={() => router.push('/profile/suggestions')}
+          />
+        </View>
       </ScrollBody>
     </TabScreen>
   );

@@ -4,28 +4,43 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import type { Member } from '@/domain/members/schemas';
+import { t } from '@/lib/i18n';
 import { SPACE } from '@/theme/tokens';
 
 export const PROFILE_AVATAR_SIZE = 64;
 
 const MAX_NAME_LENGTH_FOR_TITLE = 14;
 
+interface ProfileHeaderProps {
+  member: Member;
+  subtitle: string;
+  /** The member's own new photo, which only they see until it is approved. */
+  pendingAvatarUrl?: string;
+}
+
 export function ProfileHeader({
   member,
   subtitle,
-}: {
-  member: Member;
-  subtitle: string;
-}): ReactNode {
+  pendingAvatarUrl,
+}: ProfileHeaderProps): ReactNode {
   const isLongName = member.displayName.length > MAX_NAME_LENGTH_FOR_TITLE;
   return (
     <View style={styles.header}>
-      <Avatar name={member.displayName} url={member.avatarUrl} size={PROFILE_AVATAR_SIZE} />
+      <Avatar
+        name={member.displayName}
+        url={pendingAvatarUrl ?? member.avatarUrl}
+        size={PROFILE_AVATAR_SIZE}
+      />
       <View style={styles.text}>
         <AppText variant={isLongName ? 'heading' : 'title'}>{member.displayName}</AppText>
         <AppText variant="secondary" tone="secondary">
           {subtitle}
         </AppText>
+        {pendingAvatarUrl && (
+          <AppText variant="captionStrong" tone="caution">
+            {t('ownProfile.avatarPending')}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -8,7 +8,7 @@ import { translations } from '@/locales/en';
 
 import { SupportRow } from './SupportRow';
 
-export type LegalDocumentName = keyof typeof translations.legal;
+type LegalDocumentName = keyof typeof translations.legal;
 
 export function isLegalDocumentName(name: string): name is LegalDocumentName {
   return Object.hasOwn(translations.legal, name);

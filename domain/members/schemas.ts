@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../core/schemas';
 import { coordinatesSchema } from '../geo/coordinates';
 
-export const MAX_DISPLAY_NAME_LENGTH = 30;
+const MAX_DISPLAY_NAME_LENGTH = 30;
 export const DEFAULT_REMINDER_MINUTES = 60;
 
 export const roleSchema = z.enum(['member', 'moderator']);

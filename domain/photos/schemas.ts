@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../core/schemas';
 
 /** `contextId` is a pet id, an event id (cover), an event id, a user id or a place id. */
-export const PHOTO_CONTEXTS = ['pet', 'event', 'gallery', 'avatar', 'place'] as const;
+const PHOTO_CONTEXTS = ['pet', 'event', 'gallery', 'avatar', 'place'] as const;
 export type PhotoContext = (typeof PHOTO_CONTEXTS)[number];
 
 /** `photos/{photoId}`. */

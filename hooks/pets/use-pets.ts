@@ -27,3 +27,8 @@ export function usePet(petId: string | null): UseQueryResult<Pet | null> {
   const userId = useUserId();
   return useDocument(userId && petId ? getPetSource(firebase, petId) : null);
 }
+
+/** From the member's live, stored list, so it is current and needs no connection. */
+export function useOwnPet(petId: string): Pet | undefined {
+  return usePets(useUserId()).items.find(pet => pet.id === petId);
+}

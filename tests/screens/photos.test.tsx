@@ -74,6 +74,18 @@ describe('the pet form', () => {
     expect(savedPet.photoIds).toEqual(['second', 'first']);
   });
 
+  it('opens with a change that another device made', async () => {
+    const member = await insertMember(server);
+    const pet = await insertPet(server, { ownerId: member.id, name: 'Clover' });
+    await renderApp({ url: `/pet/${pet.id}`, member });
+    await screen.findByRole('button', { name: 'Edit Clover' });
+    await insertPet(server, { ...pet, name: 'Thistle' });
+
+    await pressButton('Edit Thistle');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Thistle');
+  });
+
   it('leads to the system settings when the camera is denied', async () => {
     const { adapters } = await renderApp({ url: '/pet/new', member: await insertMember(server) });
     adapters.imagePicker.denyCamera();
@@ -150,6 +162,12 @@ describe('an uploaded avatar', () => {
     const { items } = await getPendingPhotosSource(moderatorClients).fetchPage(null);
 
     expect(items.map(photo => photo.id)).toContain(photoId);
+  });
+
+  it('is marked as pending on its owner’s profile', async () => {
+    await renderApp({ url: '/profile', member: owner });
+
+    expect(await screen.findByText('Photo pending review')).toBeOnTheScreen();
   });
 
   it('is not readable by a third member before approval', async () => {

@@ -2,28 +2,24 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PetFormScreen } from '@/components/pets/PetFormScreen';
-import { PetNotFoundScreen, PetSignInScreen } from '@/components/pets/PetMessageScreens';
+import { PetMemberGate } from '@/components/pets/PetMemberGate';
+import { PetNotFoundScreen } from '@/components/pets/PetNotFoundScreen';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { ErrorScreen } from '@/components/ui/MessageScreen';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { RowSkeletons } from '@/components/ui/Skeleton';
-import { usePet } from '@/hooks/pets/use-pets';
+import { useOwnPet, usePet } from '@/hooks/pets/use-pets';
 import { useUserId } from '@/hooks/session/session-store';
 
 export default function EditPetScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const userId = useUserId();
-  const { data: pet, error, refetch } = usePet(id);
+  const { data: fetchedPet, error, refetch } = usePet(id);
+  const pet = useOwnPet(id) ?? fetchedPet;
 
-  if (!userId) return <PetSignInScreen />;
-  if (pet?.ownerId === userId) return <PetFormScreen pet={pet} />;
-  if (pet !== undefined) return <PetNotFoundScreen />;
-  if (error) return <ErrorScreen error={error} onRetry={refetch} />;
-  return (
-    <Screen isDismissible>
-      <ScrollBody>
-        <RowSkeletons />
-      </ScrollBody>
-    </Screen>
-  );
+  function renderContent(): ReactNode {
+    if (pet?.ownerId === userId) return <PetFormScreen pet={pet} />;
+    if (pet !== undefined) return <PetNotFoundScreen />;
+    return error ? <ErrorScreen error={error} onRetry={refetch} /> : <LoadingScreen />;
+  }
+
+  return <PetMemberGate>{renderContent()}</PetMemberGate>;
 }

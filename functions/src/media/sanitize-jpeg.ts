@@ -13,7 +13,7 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 /** A small file can declare a size that would exhaust the function's memory. */
 const MAX_INPUT_PIXEL_COUNT = 25_000_000;
 
-export interface EncodedImage {
+interface EncodedImage {
   bytes: Uint8Array<ArrayBuffer>;
   width: number;
   height: number;

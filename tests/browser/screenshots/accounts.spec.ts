@@ -3,18 +3,42 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { readOutbox } from '@/dev/fakes/senders';
-import { insertMember } from '@/dev/inserts';
-import { getAccessRef } from '@/functions/src/core/collections';
+import { insertMember, insertPet } from '@/dev/inserts';
+import { getCurrentStack, getOrigin } from '@/dev/stack';
+import { getTestEmail } from '@/dev/test-logins';
+import { getPhoneCodes, hashPhone } from '@/functions/src/accounts/phone-codes';
+import { getAccessRef, getSettingsRef } from '@/functions/src/core/collections';
 
 import { captureScreen } from '../support/capture';
+import { getButton, getField, pressButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline } from '../support/device';
+import { pickPhotos } from '../support/photos';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+const PHONE_CODE_STATES = [
+  ['expired', { expiresAt: 0 }, /has expired/],
+  ['used', { isUsed: true }, /already been used/],
+];
+
+/** Goes as far as the code screen, and returns the number in E.164 form. */
+async function requestPhoneCode(page) {
+  const phone = `+1312555${randomInt(1000, 10_000)}`;
+  await openApp(page, { url: '/auth/phone' });
+  await getField(page, 'Phone number').fill(phone);
+  await pressButton(page, 'Send code');
+  await expect(getField(page, '6-digit code')).toBeVisible();
+  return phone;
 }
 
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true }).last();
+async function readPhoneCode(phone) {
+  const [{ text }] = await readOutbox(server.db, phone);
+  return text.slice(0, 6);
+}
+
+async function readResetLink(email) {
+  const stack = getCurrentStack();
+  const url = `${getOrigin(stack, 'auth')}/emulator/v1/projects/${stack.projectId}/oobCodes`;
+  const { oobCodes } = await (await fetch(url)).json();
+  return new URL(oobCodes.find(code => code.email === email).oobLink);
 }
 
 test('e-mail sign-up and onboarding', async ({ page }) => {
@@ -52,10 +76,13 @@ test('e-mail sign-up and onboarding', async ({ page }) => {
 
   await pressButton(page, 'Use my location');
   await getField(page, 'Name').fill('Pepper');
+  await page.getByRole('radio', { name: 'Rabbit' }).click();
   await captureScreen(page, 'onboarding-pet');
+  await pickPhotos(page, 'Add photos', ['park-meadow-and-hills', 'park-woodland-stream']);
+  await getButton(page, 'Photo 2 · Pending review').waitFor({ timeout: 60_000 });
   await pressButton(page, 'Add pet');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await expect(page.getByRole('button', { name: /Pepper/ })).toBeVisible();
+  await expect(getButton(page, 'Pepper · Rabbit · Pending review')).toBeVisible();
   await captureScreen(page, 'profile-new-member');
 });
 
@@ -98,6 +125,97 @@ test('phone sign-in', async ({ page }) => {
   await expect(page).toHaveURL('/');
 });
 
+test('refused phone codes', async ({ page }) => {
+  const phone = await requestPhoneCode(page);
+  const code = await readPhoneCode(phone);
+  const codeField = getField(page, '6-digit code');
+  const codeRef = getPhoneCodes(server.db).doc(hashPhone(server, phone));
+  const storedCode = (await codeRef.get()).data();
+
+  for (const [name, changes, expectedMessage] of PHONE_CODE_STATES) {
+    await codeRef.set({ ...storedCode, ...changes });
+    await codeField.clear();
+    await codeField.fill(code);
+    await expect(page.getByText(expectedMessage)).toBeVisible();
+    await captureScreen(page, `sign-in-code-${name}`);
+  }
+
+  await codeRef.set(storedCode);
+  for (const remainingTryCount of [4, 3, 2, 1, 0]) {
+    await codeField.fill(`${code.startsWith('0') ? 1 : 0}0000${remainingTryCount}`);
+    const expectedMessage = remainingTryCount ? `Tries left: ${remainingTryCount}` : 'Too many';
+    await expect(page.getByText(expectedMessage)).toBeVisible();
+  }
+  const sixthResponse = page.waitForResponse(
+    response => response.request().method() === 'POST' && response.url().endsWith('verifyCode')
+  );
+  await codeField.fill(code);
+  await sixthResponse;
+  await expect(page.getByText(/Too many wrong tries/)).toBeVisible();
+  await captureScreen(page, 'sign-in-code-locked');
+});
+
+test('password reset', async ({ page }) => {
+  const email = getTestEmail((await insertMember(server, { displayName: 'Robin Vale' })).id);
+  await openApp(page, { url: '/profile' });
+  await pressButton(page, 'Sign in or join');
+  await pressButton(page, 'Continue with e-mail');
+  await getField(page, 'E-mail').fill(email);
+  await pressButton(page, 'Forgot your password?');
+  await captureScreen(page, 'sign-in-reset');
+  await pressButton(page, 'Send link');
+  await pressButton(page, 'Back to sign-in');
+
+  // The emulator's link takes the password as a parameter, in place of Firebase's form.
+  const resetLink = await readResetLink(email);
+  resetLink.searchParams.set('newPassword', 'a new password');
+  await fetch(resetLink);
+
+  await getField(page, 'Password').fill('a new password');
+  await pressButton(page, 'Sign in');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText('Robin Vale')).toBeVisible();
+});
+
+test('changing the profile and the reminder, then restarting offline', async ({ page }) => {
+  const member = await insertMember(server, { displayName: 'Robin' });
+  await insertPet(server, { ownerId: member.id, name: 'Clover', species: 'rabbit' });
+  await openApp(page, { url: '/profile', userId: member.id });
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Event reminders/);
+  await page.getByRole('radio', { name: '30 minutes before' }).click();
+  await expect
+    .poll(async () => (await getSettingsRef(server.db, member.id).get()).data().reminderMinutes)
+    .toBe(30);
+
+  await pressButton(page, /^Edit profile/);
+  await getField(page, 'Your name').fill('R');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'profile-edit-invalid');
+  await getField(page, 'Your name').fill('  Robin Vale ');
+  await pressButton(page, /^Neighbourhood/);
+  await page.getByRole('searchbox').fill('Evanst');
+  await pressButton(page, /^Evanston Illinois/);
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.waitForFunction(() => localStorage.getItem('outpaw.queries')?.includes('Robin Vale'));
+
+  for (const portName of ['auth', 'firestore', 'functions'] as const) {
+    await page.route(`${getOrigin(getCurrentStack(), portName)}/**`, route => route.abort());
+  }
+  await page.reload();
+  await expect(page.getByText('Robin Vale')).toBeVisible();
+  await setIsOnline(page, false);
+  await expect(page.getByText('Evanston')).toBeVisible();
+  await captureScreen(page, 'profile-offline');
+  await pressButton(page, /^Clover/);
+  await expect(getButton(page, 'Edit Clover')).toBeVisible();
+  await captureScreen(page, 'pet-offline');
+  await pressButton(page, 'Edit Clover');
+  await expect(getField(page, 'Name')).toHaveValue('Clover');
+});
+
 test('profile and settings', async ({ page }) => {
   await openApp(page, { url: '/profile', userId: 'priya' });
   await expect(page.getByRole('button', { name: /Koda/ })).toBeVisible();
@@ -117,9 +235,16 @@ test('profile and settings', async ({ page }) => {
   await pressButton(page, /^Edit profile/);
   await captureScreen(page, 'profile-edit');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Privacy');
-  await captureScreen(page, 'settings-privacy');
-  await pressButton(page, 'Back');
+  for (const [title, name] of [
+    ['Privacy', 'privacy'],
+    ['Terms', 'terms'],
+    ['Community rules', 'rules'],
+    ['Credits', 'credits'],
+  ]) {
+    await pressButton(page, title);
+    await captureScreen(page, `settings-${name}`);
+    await pressButton(page, 'Back');
+  }
 
   await pressButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();

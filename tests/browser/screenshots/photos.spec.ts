@@ -1,16 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '@playwright/test';
 
 import { insertEvent, insertMember, insertPet } from '@/dev/inserts';
 import { seedPhoto } from '@/dev/seed/photos';
 import { DAY_MS } from '@/domain/time/durations';
+import { getPhotos } from '@/functions/src/core/collections';
 
 import { captureScreen } from '../support/capture';
-import { navigateTo, openApp, server, setIsOnline } from '../support/device';
-import { pickPhotos } from '../support/photos';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' });
-}
+import { getButton, getField, pressButton } from '../support/controls';
+import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
+import { pickFiles, pickPhotos } from '../support/photos';
 
 test('adding, viewing, editing and deleting a pet', async ({ page }) => {
   const member = await insertMember(server, { displayName: 'Dana Whitfield' });
@@ -76,6 +76,85 @@ test('adding, viewing, editing and deleting a pet', async ({ page }) => {
   await expect(page.getByText('Add your first pet')).toBeVisible();
 });
 
+test('a rabbit with the longest texts and ten photos', async ({ page }) => {
+  const name = 'Sir Reginald Fluffington-Smyth';
+  const member = await insertMember(server, { displayName: 'Dana Whitfield' });
+  await openApp(page, { url: '/profile', userId: member.id });
+  await pressButton(page, 'Add a pet');
+  await getField(page, 'Name').fill(name);
+  await page.getByRole('radio', { name: 'Rabbit' }).click();
+  await getField(page, 'Breed').fill(
+    'American Fuzzy Lop crossed with a Continental Giant, perhaps'
+  );
+  await getField(page, 'Bio').fill('Rules the living room. '.repeat(13));
+
+  const textFile = { name: 'cat.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Not a cat') };
+  await pickFiles(page, 'Add photos', [textFile]);
+  await expect(page.getByText(/isn’t a photo we can read/)).toBeVisible();
+  await expect(getField(page, 'Name')).toHaveValue(name);
+  await captureScreen(page, 'pet-form-unreadable-file');
+
+  const images = ['cat-tabby', 'cat-close-up', 'bird-lorikeet'];
+  await pickPhotos(page, 'Add photos', [...images, ...images, ...images, ...images]);
+  await getButton(page, 'Photo 10 · Pending review').waitFor({ timeout: 120_000 });
+  await expect(getButton(page, 'Add photos')).toHaveCount(0);
+  await captureScreen(page, 'pet-form-ten-photos');
+  await pressButton(page, 'Save pet');
+  await pressButton(page, /^Sir Reginald/);
+  await getButton(page, `Edit ${name}`).waitFor();
+  await captureScreen(page, 'pet-own-long-text');
+  await pressButton(page, `Edit ${name}`);
+  await getField(page, 'Bio').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'pet-form-long-text');
+});
+
+test('a profile photo from upload to another member’s view', async ({ page }) => {
+  const member = await insertMember(server, { displayName: `Ola ${randomUUID().slice(0, 4)}` });
+  await openApp(page, { url: '/profile', userId: member.id });
+  await pressButton(page, /Ola/);
+  await pickPhotos(page, 'Add a photo', ['bird-lorikeet']);
+  await getButton(page, 'Remove profile photo').waitFor({ timeout: 60_000 });
+  await pressButton(page, 'Close');
+  await page.getByText('Photo pending review').waitFor();
+  await captureScreen(page, 'profile-avatar-pending');
+
+  // The queue shows the oldest photo first, and other tests leave photos in it.
+  const [avatar] = (await getPhotos(server.db).where('ownerId', '==', member.id).get()).docs;
+  await avatar.ref.update({ createdAt: 0 });
+  await signIn(page, 'morgan');
+  await pressButton(page, /^Moderation/);
+  await page.getByRole('tab', { name: /Photos/ }).click();
+  await pressButton(page, `Approve the photo from ${member.displayName}`);
+  await page.getByText('Photo approved').waitFor();
+
+  await signIn(page, 'sam');
+  await navigateTo(page, `/member/${member.id}`);
+  await expect(page.locator(`img[src="${avatar.data().thumbnailUrl}"]`).last()).toBeVisible();
+  await page.getByText('No pets added yet').waitFor();
+  await captureScreen(page, 'member-profile-without-pets');
+});
+
+test('blocking from the photo viewer', async ({ page }) => {
+  const member = await insertMember(server);
+  const owner = await insertMember(server, { displayName: 'Noor Rahman' });
+  const event = await insertEvent(server, { hostId: member.id, startAt: Date.now() - 3 * DAY_MS });
+  await seedPhoto(server, 'cat-tabby', {
+    context: 'gallery',
+    contextId: event.id,
+    ownerId: owner.id,
+  });
+  await openApp(page, { url: `/event/${event.id}`, userId: member.id });
+  await pressButton(page, 'Photo 1');
+  await pressButton(page, 'More options for Photo');
+  await captureScreen(page, 'photo-viewer-menu');
+  await pressButton(page, 'Block Noor Rahman');
+  await pressButton(page, 'Block');
+  await page.getByText('This photo isn’t available').waitFor();
+  await captureScreen(page, 'photo-unavailable');
+  await pressButton(page, 'Go back');
+  await expect(page.getByText('No photos yet')).toBeVisible();
+});
+
 test('pets of other members', async ({ page }) => {
   const owner = await insertMember(server, { displayName: 'Maximiliana Featherstonehaugh' });
   const pet = await insertPet(server, {
@@ -124,8 +203,6 @@ test('an event gallery and a profile photo', async ({ page }) => {
 test('the moderation queue', async ({ page }) => {
   await openApp(page, { url: '/moderation', userId: 'morgan' });
   await page.getByRole('tab', { name: /Photos/ }).click();
-  await getButton(page, /Approve the photo/)
-    .first()
-    .waitFor();
+  await getButton(page, /Approve the photo/).waitFor();
   await captureScreen(page, 'photo-queue');
 });

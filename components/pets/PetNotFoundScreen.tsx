@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/ui/MessageScreen';
+import { t } from '@/lib/i18n';
+
+export function PetNotFoundScreen(): ReactNode {
+  return <NotFoundScreen title={t('pets.notFoundTitle')} message={t('pets.notFoundMessage')} />;
+}
