@@ -1,3 +1,5 @@
+import '@/lib/intl-polyfills';
+
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { defineCallable } from '@/functions/src/core/callable';

@@ -1,9 +1,17 @@
-// `data/cities.json` keeps its rows in one string, so start-up parses nothing and a search is a
-// native `indexOf`. `scripts/build-city-data.ts` describes the format.
 import { z } from 'zod';
 
 import cityData from '../../data/cities.json';
+import countryNames from '../../data/country-names.json';
 import { coordinatesSchema } from '../geo/coordinates';
+import { getTimeZoneAt } from '../geo/time-zone';
+import {
+  getImpliedName,
+  PACKED_WIDTH,
+  PEOPLE_PER_UNIT,
+  ROW_NUMBER_COUNT,
+  UNITS_PER_DEGREE,
+  unpackNumbers,
+} from './format';
 
 export const citySchema = coordinatesSchema.extend({
   name: z.string(),
@@ -20,21 +28,27 @@ function readLine(text: string, offset: number): string {
   return text.slice(offset, text.indexOf('\n', offset));
 }
 
+const COUNTRY_NAMES: Record<string, string> = countryNames;
+const NAME_OFFSET = ROW_NUMBER_COUNT * PACKED_WIDTH;
+
 function readCity(rowOffset: number): City {
-  const [, name = '', lat, lng, population, areaOffset] = readLine(cityData.rows, rowOffset).split(
-    '\t'
+  const [keys = '', fields = ''] = readLine(cityData.rows, rowOffset).split('\t');
+  const [latUnits = 0, lngUnits = 0, populationUnits = 0, areaOffset = 0] = unpackNumbers(
+    fields.slice(0, NAME_OFFSET)
   );
-  const area = decodeURIComponent(readLine(cityData.areas, Number(areaOffset)));
-  const [region = '', country = '', countryName = '', timeZone = ''] = area.split('\t');
+  const area = readLine(cityData.areas, areaOffset);
+  const country = area.slice(0, 2);
+  const lat = (latUnits - 90 * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+  const lng = (lngUnits - 180 * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
   return {
-    name: decodeURIComponent(name),
-    region,
+    name: decodeURIComponent(fields.slice(NAME_OFFSET)) || getImpliedName(keys),
+    region: decodeURIComponent(area.slice(2)),
     country,
-    countryName,
-    timeZone,
-    lat: Number(lat),
-    lng: Number(lng),
-    population: Number(population),
+    countryName: COUNTRY_NAMES[country] ?? country,
+    timeZone: getTimeZoneAt({ lat, lng }),
+    lat,
+    lng,
+    population: populationUnits * PEOPLE_PER_UNIT,
   };
 }
 
@@ -65,6 +79,6 @@ export function iterateCitiesByLaterWord(wordPrefix: string): Generator<City> {
 export function getCitiesInCell(lat: number, lng: number): City[] {
   const offset = cityData.cells.indexOf(`|${lat},${lng}\t`);
   if (offset === -1) return [];
-  const [, ...rowOffsets] = readLine(cityData.cells, offset).split('\t');
-  return rowOffsets.map(rowOffset => readCity(Number(rowOffset)));
+  const [, rowOffsets = ''] = readLine(cityData.cells, offset).split('\t');
+  return unpackNumbers(rowOffsets).map(readCity);
 }

@@ -1,4 +1,5 @@
-import { format, formatDistanceStrict } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { MINUTE_MS } from '@/domain/time/durations';
 import { getOffsetMs, toLocalDate, toLocalTime } from '@/domain/time/local-time';
