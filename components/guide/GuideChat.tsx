@@ -67,7 +67,7 @@ export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
         <View style={{ paddingBottom: bottomInset }}>
           {latestReply && !pendingQuestion && (
             <ChipRow>
-              {listFollowUps(latestReply.search, usesMiles).map(question => (
+              {listFollowUps(latestReply, usesMiles).map(question => (
                 <Chip key={question} label={question} onPress={() => ask(question)} />
               ))}
             </ChipRow>
@@ -81,6 +81,6 @@ export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  area: { paddingHorizontal: SPACE.edge },
+  area: { paddingHorizontal: SPACE.edge, paddingBottom: SPACE.xs },
   status: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACE.edge },
 });

@@ -16,11 +16,14 @@ interface GuideReplyProps {
   message: GuideMessage;
   /** Given for the latest reply only, since a follow-up refines that one. */
   onAsk?: (text: string) => void;
+  /** Given for a reply whose map is not mounted. */
+  onShowMap?: () => void;
 }
 
 export function GuideReply({
   message: { text, search, resultRefs },
   onAsk,
+  onShowMap,
 }: GuideReplyProps): ReactNode {
   const context = useFormatContext();
   const widerRadiusM =
@@ -30,7 +33,9 @@ export function GuideReply({
     <View style={styles.reply}>
       {search?.isUrgent && <UrgentAdvice />}
       <GuideLine text={text} />
-      {search && resultRefs.length > 0 && <ResultCard resultRefs={resultRefs} search={search} />}
+      {search && resultRefs.length > 0 && (
+        <ResultCard resultRefs={resultRefs} search={search} onShowMap={onShowMap} />
+      )}
       {onAsk && widerRadiusM !== null && (
         <Button
           isCompact

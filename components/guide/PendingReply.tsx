@@ -9,16 +9,19 @@ import { t } from '@/lib/i18n';
 import { GuideLine, UrgentAdvice } from './Bubbles';
 
 export function PendingReply({ text, error, retry }: PendingQuestion): ReactNode {
-  if (!error) return <GuideLine isMuted text={t('guide.searching')} />;
-  // The advice to phone a vet must not depend on the server.
   return (
     <>
+      {/* The advice to phone a vet must not wait for the server. */}
       {parseGuideIntent(text).isUrgent && <UrgentAdvice />}
-      <Banner
-        icon="alert-circle-outline"
-        message={getErrorMessage(error)}
-        action={{ label: t('common.tryAgain'), onPress: retry }}
-      />
+      {error ? (
+        <Banner
+          icon="alert-circle-outline"
+          message={getErrorMessage(error)}
+          action={{ label: t('common.tryAgain'), onPress: retry }}
+        />
+      ) : (
+        <GuideLine isMuted text={t('guide.searching')} />
+      )}
     </>
   );
 }

@@ -5,15 +5,24 @@ import { PinDisc, PositionDot } from '@/components/map/PinDisc';
 import { StaticMap, type StaticMapPin } from '@/components/map/StaticMap';
 import { AttributionNote } from '@/components/places/AttributionNote';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import type { GuideSearch, ResultRef } from '@/domain/guide/schemas';
 import { isEvent, type MapItem } from '@/domain/map/pins';
 import { useGuideResults } from '@/hooks/guide/use-guide-results';
+import { t } from '@/locales/translate';
 import { CATEGORY_FILLS, FIXED_COLORS } from '@/theme/themes';
 import { SPACE } from '@/theme/tokens';
 
 import { ResultRow } from './ResultRow';
+
+interface ResultCardProps {
+  resultRefs: ResultRef[];
+  search: GuideSearch;
+  /** When given, a button takes the place of the map. */
+  onShowMap?: () => void;
+}
 
 function createNumberPin(item: MapItem, number: number): StaticMapPin {
   return {
@@ -29,13 +38,7 @@ function createNumberPin(item: MapItem, number: number): StaticMapPin {
 }
 
 /** A reply's numbered results under a map of the same pins. */
-export function ResultCard({
-  resultRefs,
-  search,
-}: {
-  resultRefs: ResultRef[];
-  search: GuideSearch;
-}): ReactNode {
+export function ResultCard({ resultRefs, search, onShowMap }: ResultCardProps): ReactNode {
   const results = useGuideResults(resultRefs);
   const isLoading = results.some(({ item, hasFailed }) => item === undefined && !hasFailed);
   // Reversed, so that the first result draws on top.
@@ -47,12 +50,20 @@ export function ResultCard({
     : [{ position: search.center, content: <PositionDot /> }];
   const places = results.flatMap(({ item }) => (item && !isEvent(item) ? item : []));
 
+  function renderMap(): ReactNode {
+    if (!isLoading && pins.length === 0) return null;
+    if (onShowMap) {
+      return (
+        <Button variant="link" icon="map-outline" label={t('guide.showMap')} onPress={onShowMap} />
+      );
+    }
+    if (isLoading) return <View style={styles.map} />;
+    return <StaticMap pins={[...ownPins, ...pins]} style={styles.map} />;
+  }
+
   return (
     <Card>
-      {isLoading && <View style={styles.map} />}
-      {!isLoading && pins.length > 0 && (
-        <StaticMap pins={[...ownPins, ...pins]} style={styles.map} />
-      )}
+      {!search.isUrgent && renderMap()}
       <View style={styles.rows}>
         {results.map((result, index) => (
           <View key={result.id}>
@@ -62,6 +73,8 @@ export function ResultCard({
         ))}
         <AttributionNote places={places} />
       </View>
+      {/* In an emergency the first Call button matters more than the map. */}
+      {search.isUrgent && renderMap()}
     </Card>
   );
 }

@@ -2,12 +2,15 @@ import { uniq } from 'es-toolkit';
 
 import type { City } from '../cities/catalog';
 import type { EventType } from '../events/schemas';
-import { METERS_PER_MILE } from '../geo/coordinates';
 import type { PlaceCategory, PlaceFeature } from '../places/schemas';
-import { type Modifier, splitWords, type Term, toTerms } from './lexicon';
-import { findLocationPhrase } from './location-phrase';
+import { type Modifier, type Term, toTerms } from './lexicon';
+import { findLocationPhrase, isUnmistakableCity, type LocationPhrase } from './location-phrase';
+import { extractRadius } from './radius-phrase';
 import { MAX_QUESTION_LENGTH, type TimeWindow } from './schemas';
+import { toCorrectedStem } from './typos';
+import { assessUrgency } from './urgency';
 import { FEATURE_CATEGORIES } from './vocabulary';
+import { splitWords } from './words';
 
 interface Subject {
   /** Absent when the question names nothing to search for. */
@@ -28,79 +31,79 @@ export interface GuideIntent extends Subject, Record<Modifier, boolean> {
   isRefinement: boolean;
 }
 
-const NUMBER_WORDS: Record<string, number> = {
-  'half a': 0.5,
-  a: 1,
-  one: 1,
-  two: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  ten: 10,
-  twenty: 20,
-};
-const RADIUS_PATTERN = new RegExp(
-  `(\\d*[.,]?\\d+|\\b(?:${Object.keys(NUMBER_WORDS).join('|')}) )[ -]*(miles?|mi|kms?|kilomet(?:er|re)s?|met(?:er|re)s?|m)\\b`,
-  'i'
-);
-/** How many terms a negator reaches: "don't need a big park". */
-const NEGATION_REACH = 4;
-const NEGATABLE_KINDS: Term['kind'][] = [
+const NEGATABLE_KINDS: Term['kind'][] = ['category', 'eventType', 'feature', 'time', 'events'];
+const SUBJECT_KINDS: Term['kind'][] = [
   'category',
   'need',
   'eventType',
-  'feature',
-  'time',
   'events',
-  'urgent',
+  'eventHint',
+  'bodyPart',
+  'places',
 ];
+const SERVICE_CATEGORIES: (PlaceCategory | undefined)[] = ['vet', 'groomer', 'trainer'];
 
-function parseRadiusM(text: string): number | undefined {
-  const [, amount, unit = ''] = RADIUS_PATTERN.exec(text.toLowerCase()) ?? [];
-  if (!amount) return undefined;
-  const value =
-    NUMBER_WORDS[amount.trim()] ?? Number(amount.replace(/,(?=\d{3}$)/, '').replace(',', '.'));
-  const unitM = unit.startsWith('mi') ? METERS_PER_MILE : unit.startsWith('k') ? 1000 : 1;
-  return Math.round(value * unitM) || undefined;
+/** A negator passes over filler to the next term, and on through a list: "not a vet or a park". */
+function dropNegatedTerms(terms: Term[]): Term[] {
+  const keptTerms: Term[] = [];
+  let isNegating = false;
+  for (const [index, term] of terms.entries()) {
+    if (isNegating && NEGATABLE_KINDS.includes(term.kind)) {
+      isNegating = terms[index + 1]?.words[0] === 'or';
+      continue;
+    }
+    if (term.kind !== 'filler') isNegating = term.kind === 'negator';
+    keptTerms.push(term);
+  }
+  return keptTerms;
 }
 
-function dropNegatedTerms(terms: Term[]): Term[] {
-  let reach = 0;
-  return terms.filter((term, index) => {
-    const isNegated = reach > 0 && NEGATABLE_KINDS.includes(term.kind);
-    const continuesList = ['or', 'nor'].includes(terms[index + 1]?.words[0] ?? '');
-    if (term.kind === 'negator' || (isNegated && continuesList)) reach = NEGATION_REACH;
-    else reach = isNegated || term.kind === 'break' ? 0 : reach - 1;
-    return !isNegated;
-  });
+/** The position of the first term of one of `kinds`, or Infinity. */
+function findKindIndex(terms: Term[], ...kinds: Term['kind'][]): number {
+  const index = terms.findIndex(term => kinds.includes(term.kind));
+  return index === -1 ? Infinity : index;
 }
 
 function findSubject(terms: Term[], features: PlaceFeature[]): Subject {
-  const eventType = terms.flatMap(term => (term.kind === 'eventType' ? term.value : []))[0];
-  const category = terms.flatMap(term => (term.kind === 'category' ? term.value : []))[0];
-  const need = terms.flatMap(term => (term.kind === 'need' ? term.value : []))[0];
-  const eventIndex = terms.findIndex(term => term.kind === 'eventType' || term.kind === 'events');
-  const categoryIndex = terms.findIndex(term => term.kind === 'category');
+  const [eventType] = terms.flatMap(term => (term.kind === 'eventType' ? term.value : []));
+  const [noun] = terms.flatMap(term => (term.kind === 'category' ? term.value : []));
+  const [need] = terms.flatMap(term => (term.kind === 'need' ? term.value : []));
+  const nounIndex = findKindIndex(terms, 'category');
+  const eventIndex = findKindIndex(terms, 'eventType', 'events');
 
   // The first noun is the subject, unless the next word makes it an event: "dog park meetup".
-  if (eventIndex >= 0 && (categoryIndex < 0 || eventIndex <= categoryIndex + 1)) {
-    return { target: 'event', eventType };
+  if (eventIndex < nounIndex + 2) return { target: 'event', eventType };
+  if (findKindIndex(terms, 'eventHint') < nounIndex && !SERVICE_CATEGORIES.includes(noun ?? need)) {
+    return { target: 'event' };
   }
-  const impliedCategory =
-    category ?? need ?? features.map(feature => FEATURE_CATEGORIES[feature]).find(Boolean);
-  if (impliedCategory) return { target: 'place', category: impliedCategory };
+  // Kennels, vets and groomers can all board a pet.
+  if (!noun && features.includes('boarding')) return { target: 'place' };
+
+  const category =
+    noun ?? need ?? features.map(feature => FEATURE_CATEGORIES[feature]).find(Boolean);
+  if (category) return { target: 'place', category };
+  if (terms.some(term => term.kind === 'bodyPart')) return { target: 'place', category: 'vet' };
   return terms.some(term => term.kind === 'places') ? { target: 'place' } : {};
 }
 
+function isEmergency(words: string[], { target, category }: Subject): boolean {
+  const urgency = assessUrgency(words.map(toCorrectedStem));
+  if (urgency === 'possible') return target === undefined || category === 'vet';
+  return urgency === 'certain';
+}
+
+/** "Collapsed in bath" must not move an emergency search to Bath; "emergency vet in Bath" does. */
+function canRelocateEmergency(location: LocationPhrase, terms: Term[]): boolean {
+  const namesVet = terms.some(term => term.kind === 'category' && term.value === 'vet');
+  return namesVet ? location.cities.length > 0 : isUnmistakableCity(location);
+}
+
 export function parseGuideIntent(text: string): GuideIntent {
-  const question = text.slice(0, MAX_QUESTION_LENGTH);
-  const radiusM = parseRadiusM(question);
-  const words = splitWords(question.replace(RADIUS_PATTERN, ' '));
-  const location = findLocationPhrase(words);
-  const otherWords = words.filter(
-    (_word, index) => !location || index < location.start || index >= location.end
-  );
-  const terms = dropNegatedTerms(toTerms(otherWords, { correctsTypos: true }));
+  const { radiusM, remainingText } = extractRadius(text.slice(0, MAX_QUESTION_LENGTH));
+  const words = splitWords(remainingText);
+  const phrase = findLocationPhrase(words);
+  const otherWords = phrase ? [...words.slice(0, phrase.start), ...words.slice(phrase.end)] : words;
+  const terms = dropNegatedTerms(toTerms(otherWords, toCorrectedStem));
 
   function hasKind(kind: Term['kind']): boolean {
     return terms.some(term => term.kind === kind);
@@ -109,24 +112,25 @@ export function parseGuideIntent(text: string): GuideIntent {
     return terms.some(term => term.kind === 'modifier' && term.value === modifier);
   }
 
-  const isUrgent = hasKind('urgent') || (hasKind('ingestion') && hasKind('toxin'));
   const features = uniq(terms.flatMap(term => (term.kind === 'feature' ? term.value : [])));
-  const timeWindow = terms.flatMap(term => (term.kind === 'time' ? term.value : []))[0];
+  const [timeWindow] = terms.flatMap(term => (term.kind === 'time' ? term.value : []));
+  const subject = findSubject(terms, features);
+  const isUrgent = isEmergency(words, subject);
+  const location = phrase && isUrgent && !canRelocateEmergency(phrase, terms) ? null : phrase;
   const hasConstraint =
     Boolean(timeWindow ?? location ?? radiusM) || hasKind('modifier') || hasKind('feature');
-  const hasSubjectTerm = (['category', 'need', 'eventType', 'events', 'places'] as const).some(
-    hasKind
-  );
+  const hasOtherContent = isUrgent || SUBJECT_KINDS.some(hasKind) || hasKind('unknown');
 
   return {
-    ...(isUrgent ? { target: 'place', category: 'vet' } : findSubject(terms, features)),
+    ...(isUrgent ? { target: 'place', category: 'vet' } : subject),
     timeWindow,
     locationName: location?.name,
     cities: location?.cities ?? [],
     radiusM,
     features,
     isUrgent,
-    isRefinement: hasConstraint && !hasSubjectTerm && !isUrgent && !hasKind('unknown'),
+    isRefinement: hasConstraint && !hasOtherContent,
+    isFollowUp: hasModifier('isFollowUp'),
     isOpen: hasModifier('isOpen'),
     isBestRated: hasModifier('isBestRated'),
     isWider: hasModifier('isWider'),

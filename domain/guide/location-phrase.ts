@@ -3,60 +3,75 @@ import { takeWhile } from 'es-toolkit';
 
 import type { City } from '../cities/catalog';
 import { findCitiesByName, matchesCityQualifier } from '../cities/search';
-import { CLAUSE_BREAK, splitPhrases, toTerms } from './lexicon';
-import { AMBIGUOUS_CITY_NAMES } from './vocabulary';
+import { normalizeSearchText } from '../core/text';
+import { type Term, toTerms } from './lexicon';
+import {
+  AMBIGUOUS_CITY_NAMES,
+  CITY_PREPOSITIONS,
+  KEYWORD_CITY_NAMES,
+  NAME_PREPOSITIONS,
+  NON_LOCATION_PHRASES,
+  NON_NAME_WORDS,
+  PLACE_PREPOSITIONS,
+} from './location-vocabulary';
+import { CLAUSE_BREAK, splitPhrases } from './words';
 
 export interface LocationPhrase {
   name: string;
   /** The cities of that name, largest first; empty when it may be a stored place. */
   cities: City[];
+  /** The phrase is `words.slice(start, end)`. */
   start: number;
   end: number;
 }
 
 const MAX_NAME_WORD_COUNT = 4;
-const MIN_BARE_CITY_POPULATION = 100_000;
-const LOCATION_PREPOSITION =
-  /(^| )(in|near|around|at|by|outside|visiting|about|(close|next|trip|going|moving|moved|new) to)$/;
-/** An unknown word after one of these is a name; after "at" or "by" it is often something else. */
-const NAMING_PREPOSITION = /(^| )(in|near|around|(close|next) to)$/;
-const NON_NAME_STARTS = new Set(
-  splitPhrases(
-    'a, an, my, our, your, his, her, me, us, here, there, town, home, work, general, case, time, need, trouble, bed, winter, summer, spring, autumn, fall, january, february, march, april, may, june, july, august, september, october, november, december, downtown, city, noon, midnight'
-  )
-);
-const BREED_SUFFIXES = new Set(
-  splitPhrases('terrier, terriers, apso, shepherd, retriever, ridgeback')
-);
+const MIN_LARGE_CITY_POPULATION = 100_000;
+const NON_NAMES = new Set(splitPhrases(NON_NAME_WORDS));
 const AMBIGUOUS_NAMES = new Set(splitPhrases(AMBIGUOUS_CITY_NAMES));
+const KEYWORD_CITIES = new Set(splitPhrases(KEYWORD_CITY_NAMES));
+const SEARCH_KINDS: Term['kind'][] = ['category', 'eventType', 'events', 'modifier', 'time'];
+
+/** A large city whose name is not also an ordinary word. */
+export function isUnmistakableCity({ name, cities: [city] }: LocationPhrase): boolean {
+  const isLarge = city !== undefined && city.population >= MIN_LARGE_CITY_POPULATION;
+  return isLarge && !AMBIGUOUS_NAMES.has(normalizeSearchText(name));
+}
 
 function hasUnknownWord(words: string[]): boolean {
   return toTerms(words).some(term => term.kind === 'unknown');
 }
 
-/** Narrows "portland" by a following "maine", "me" or ", maine". */
+function isPrecededBy(prepositions: string, words: string[], start: number): boolean {
+  const precedingText = ` ${words.slice(0, start).join(' ')}`;
+  return splitPhrases(prepositions).some(preposition => precedingText.endsWith(` ${preposition}`));
+}
+
+/** Narrows "Portland" by a following "Maine" or ", ME". */
 function applyQualifier(phrase: LocationPhrase, words: string[]): LocationPhrase {
   const hasComma = words[phrase.end] === CLAUSE_BREAK;
-  const start = phrase.end + Number(hasComma);
-  for (const end of [start + 2, start + 1].filter(index => index <= words.length)) {
+  const start = hasComma ? phrase.end + 1 : phrase.end;
+  for (const end of [start + 2, start + 1]) {
     const qualifier = words.slice(start, end);
-    const isCandidate =
-      !qualifier.includes(CLAUSE_BREAK) &&
-      (hasUnknownWord(qualifier) || (hasComma && end === words.length));
-    const cities = phrase.cities.filter(
-      city => isCandidate && matchesCityQualifier(city, qualifier.join(' '))
-    );
+    if (end > words.length || qualifier.includes(CLAUSE_BREAK)) continue;
+    // "Me", "or" and "in" are states only after a comma at the end of the question.
+    const isFinalClause = hasComma && end === words.length;
+    if (!isFinalClause && !hasUnknownWord(qualifier)) continue;
+
+    const cities = phrase.cities.filter(city => matchesCityQualifier(city, qualifier.join(' ')));
     if (cities.length > 0) return { ...phrase, cities, end };
   }
   return phrase;
 }
 
+/** The longest city name that starts at `start`. */
 function findCityAt(words: string[], start: number): LocationPhrase | null {
   for (let end = Math.min(start + MAX_NAME_WORD_COUNT, words.length); end > start; end -= 1) {
     const nameWords = words.slice(start, end);
     const name = nameWords.join(' ');
-    if (nameWords.includes(CLAUSE_BREAK) || !(hasUnknownWord(nameWords) || name === 'bath'))
-      continue;
+    const canBeCity = hasUnknownWord(nameWords) || KEYWORD_CITIES.has(name);
+    if (!canBeCity || nameWords.includes(CLAUSE_BREAK)) continue;
+
     const cities = findCitiesByName(name);
     if (cities[0]) return applyQualifier({ name: cities[0].name, cities, start, end }, words);
   }
@@ -66,54 +81,56 @@ function findCityAt(words: string[], start: number): LocationPhrase | null {
 /** Takes the unknown words and nouns from `start`, as in "Oz Park" or "the Muddy Boot". */
 function findNameAt(words: string[], start: number): LocationPhrase | null {
   const nameStart = words[start] === 'the' ? start + 1 : start;
-  if (/^\d/.test(words[nameStart] ?? '') || NON_NAME_STARTS.has(words[nameStart] ?? ''))
-    return null;
+  const firstWord = words[nameStart] ?? '';
   const terms = toTerms(words.slice(nameStart, nameStart + MAX_NAME_WORD_COUNT));
-  if (terms[0]?.kind !== 'unknown') return null;
-  const nameWords = takeWhile(
-    terms,
-    ({ kind }) => kind === 'unknown' || kind === 'category'
-  ).flatMap(term => term.words);
+  if (terms[0]?.kind !== 'unknown' || NON_NAMES.has(firstWord) || /^\d/.test(firstWord))
+    return null;
+
+  const nameTerms = takeWhile(terms, ({ kind }) => kind === 'unknown' || kind === 'category');
+  const nameWords = nameTerms.flatMap(term => term.words);
   return { name: nameWords.join(' '), cities: [], start, end: nameStart + nameWords.length };
 }
 
-function findAfterPreposition(words: string[], start: number): LocationPhrase | null {
-  const before = words.slice(Math.max(0, start - 2), start).join(' ');
-  if (!LOCATION_PREPOSITION.test(before) || NON_NAME_STARTS.has(words[start] ?? '')) return null;
-  const city = findCityAt(words, start);
-  const name = findNameAt(words, start);
-  const endsWithNoun = name && toTerms(words.slice(name.end - 1, name.end))[0]?.kind === 'category';
-  // "Washington Square Park" is a place, although it starts with a city.
-  if (city && !(endsWithNoun && name.end > city.end)) return city;
-  return NAMING_PREPOSITION.test(before) || endsWithNoun ? name : null;
+function endsWithCategory({ name }: LocationPhrase): boolean {
+  return toTerms(name.split(' ')).at(-1)?.kind === 'category';
 }
 
-/** "Bristol vets" or "dog parks Leeds": a large city at either end of the question. */
+function findAfterPreposition(words: string[], start: number): LocationPhrase | null {
+  if (NON_NAMES.has(words[start] ?? '')) return null;
+  if (isPrecededBy(NON_LOCATION_PHRASES, words, start)) return null;
+  const acceptsAnyName = isPrecededBy(NAME_PREPOSITIONS, words, start);
+  const acceptsCity = acceptsAnyName || isPrecededBy(CITY_PREPOSITIONS, words, start);
+  const acceptsPlace = acceptsAnyName || isPrecededBy(PLACE_PREPOSITIONS, words, start);
+  const city = acceptsCity ? findCityAt(words, start) : null;
+  const name = acceptsPlace ? findNameAt(words, start) : null;
+
+  // "Washington Square Park" is a place, although it starts with a city.
+  if (name && endsWithCategory(name) && name.end > (city?.end ?? start)) return name;
+  return city ?? (acceptsAnyName ? name : null);
+}
+
+function isSearchTerm(term: Term | undefined): boolean {
+  return term !== undefined && SEARCH_KINDS.includes(term.kind);
+}
+
+/** "Bristol vets" and "dog parks Leeds" name a city; "Milan needs a haircut" names a pet. */
 function findBareCity(words: string[], start: number): LocationPhrase | null {
   const phrase = findCityAt(words, start);
-  if (
-    !phrase ||
-    AMBIGUOUS_NAMES.has(words[start] ?? '') ||
-    BREED_SUFFIXES.has(words[phrase.end] ?? '')
-  )
-    return null;
-  const nextKind = toTerms(words.slice(phrase.end))[0]?.kind;
-  // In "Milan needs a haircut" it is the pet's name.
-  const isAtEdge =
-    nextKind === undefined ||
-    nextKind === 'time' ||
-    (start === 0 &&
-      !['unknown', 'ingestion', 'urgent'].includes(nextKind) &&
-      words[phrase.end] !== 'is');
-  const isLarge = (phrase.cities[0]?.population ?? 0) >= MIN_BARE_CITY_POPULATION;
-  return isAtEdge && isLarge && !['my', 'for', 'of', 'with'].includes(words[start - 1] ?? '')
-    ? phrase
-    : null;
+  if (!phrase || !isUnmistakableCity(phrase)) return null;
+  const termsBefore = toTerms(words.slice(0, start)).filter(term => term.kind !== 'break');
+  const termsAfter = toTerms(words.slice(phrase.end)).filter(term => term.kind !== 'filler');
+
+  const hasSearchAfter = termsAfter.length === 0 || isSearchTerm(termsAfter[0]);
+  const hasSearchBefore = termsBefore.length === 0 || isSearchTerm(termsBefore.at(-1));
+  return hasSearchBefore && hasSearchAfter ? phrase : null;
 }
 
 export function findLocationPhrase(words: string[]): LocationPhrase | null {
-  const phrases = [findAfterPreposition, findBareCity].flatMap(findAt =>
-    words.flatMap((_word, start) => findAt(words, start) ?? [])
-  );
-  return phrases[0] ?? null;
+  for (const findAt of [findAfterPreposition, findBareCity]) {
+    for (const start of words.keys()) {
+      const phrase = findAt(words, start);
+      if (phrase) return phrase;
+    }
+  }
+  return null;
 }

@@ -13,6 +13,12 @@ export function canHelpNow(place: PlaceSummary, now: number): boolean {
   return state === 'open' || (state === 'unknown' && place.knownFor.includes('emergency_care'));
 }
 
+function getUrgentRank(place: PlaceSummary, now: number): number {
+  if (canHelpNow(place, now)) return 0;
+  if (place.knownFor.includes('emergency_care')) return 1;
+  return getOpenStatus(place, now).state === 'unknown' ? 2 : 3;
+}
+
 /** Every place that meets `search`, in the order in which the reply lists them. */
 export function rankPlaces(
   places: PlaceSummary[],
@@ -24,11 +30,7 @@ export function rankPlaces(
     .map(match => match.place)
     .filter(place => timeWindow === null || isOpenDuring(place, timeWindow, now));
 
-  if (search.isUrgent) {
-    return sortBy(nearestFirst, [
-      place => (canHelpNow(place, now) ? 0 : place.knownFor.includes('emergency_care') ? 1 : 2),
-    ]);
-  }
+  if (search.isUrgent) return sortBy(nearestFirst, [place => getUrgentRank(place, now)]);
   return search.isBestRated
     ? sortBy(nearestFirst, [place => -(getDisplayedRating(place)?.average ?? 0)])
     : nearestFirst;

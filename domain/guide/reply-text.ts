@@ -46,6 +46,12 @@ function describeOrder(
     : null;
 }
 
+function suggestNextStep(search: GuideSearch, usesMiles: boolean): string {
+  if (search.isUrgent) return t('guide.replies.noVetListed');
+  const canWiden = getWiderRadiusM(search.radiusM, usesMiles) !== null;
+  return t(canWiden ? 'guide.replies.widen' : 'guide.replies.widest');
+}
+
 /** Says what was searched and what was found. */
 export function composeReplyText(
   search: GuideSearch,
@@ -54,13 +60,9 @@ export function composeReplyText(
 ): string {
   const { matchCount, isExhaustive } = outcome;
   const description = describeSearch(search, matchCount, usesMiles);
-  const canWiden = getWiderRadiusM(search.radiusM, usesMiles) !== null;
   const sentences =
     matchCount === 0
-      ? [
-          t('guide.replies.none', { description }),
-          t(canWiden ? 'guide.replies.widen' : 'guide.replies.widest'),
-        ]
+      ? [t('guide.replies.none', { description }), suggestNextStep(search, usesMiles)]
       : [
           t(isExhaustive ? 'guide.replies.found' : 'guide.replies.foundAtLeast', {
             matchCount,

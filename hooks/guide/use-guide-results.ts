@@ -1,3 +1,6 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
 import type { ResultRef } from '@/domain/guide/schemas';
 import type { PetEvent } from '@/domain/events/schemas';
 import type { Place } from '@/domain/places/schemas';
@@ -22,8 +25,20 @@ export function useGuideResults(resultRefs: ResultRef[]): GuideResult[] {
   const queries = useDocuments(
     resultRefs.map(({ kind, id }): DocumentSource<PetEvent | Place> =>
       kind === 'event' ? getEventSource(firebase, id) : getPlaceSource(firebase, id)
-    )
+    ),
+    { isPersisted: true }
   );
+
+  // A tab stays mounted, so nothing else would read an old card again.
+  const isFocused = useIsFocused();
+  const refetchStaleResults = useEffectEvent(() => {
+    for (const query of queries) {
+      if (query.isStale) void query.refetch({ cancelRefetch: false });
+    }
+  });
+  useEffect(() => {
+    if (isFocused) refetchStaleResults();
+  }, [isFocused]);
 
   function isGone(item: PetEvent | Place): boolean {
     return 'isRemoved' in item

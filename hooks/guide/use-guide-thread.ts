@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { parseGuideIntent } from '@/domain/guide/intent';
 import { getReplyId, type GuideMessage } from '@/domain/guide/schemas';
 import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
@@ -47,7 +48,9 @@ export function useGuideThread(center: SearchCenter): GuideThread {
   const sendAction = useAction({
     perform: ({ questionId, text }: Question) =>
       askGuide(firebase, {
-        ...{ questionId, text, usesMiles },
+        questionId,
+        text,
+        usesMiles,
         center: { lat: center.lat, lng: center.lng },
         locationName: center.source === 'device' ? null : center.name,
       }),
@@ -57,15 +60,24 @@ export function useGuideThread(center: SearchCenter): GuideThread {
   const clearAction = useAction({
     perform: () => clearGuideHistory(firebase),
     invalidates: [['guideMessages']],
+    onSuccess: () => setLastQuestion(null),
   });
 
-  const ask = useMemberAction(t('guide.signInPrompt'), (text: string, onAccepted?: () => void) => {
+  function sendQuestion(text: string, onAccepted?: () => void): void {
     if (sendAction.isPending) return;
     const question = { questionId: createId(), userId, text };
     setLastQuestion(question);
     onAccepted?.();
     void sendAction.run(question);
-  });
+  }
+  const sendAsMember = useMemberAction(t('guide.signInPrompt'), sendQuestion);
+  // A guest with an emergency reads the advice to phone before being asked to sign in.
+  const sendUrgentAsMember = useMemberAction(t('guide.urgentSignInPrompt'), sendQuestion);
+
+  function ask(text: string, onAccepted?: () => void): void {
+    const send = parseGuideIntent(text).isUrgent ? sendUrgentAsMember : sendAsMember;
+    send(text, onAccepted);
+  }
 
   async function clearHistory(): Promise<void> {
     const isConfirmed = await confirmAction({

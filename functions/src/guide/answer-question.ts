@@ -39,14 +39,21 @@ async function resolveLocation(
   const [largestCity] = cities;
   const [defaultRadiusM, widerRadiusM] = getSearchRadiiM(usesMiles);
   const radiusM = largestCity ? defaultRadiusM : widerRadiusM;
-  const places = searchPlaces(
+  const nearbyPlaces = searchPlaces(
     await readPlacesAround(db, center, radiusM),
-    { center, radiusM, name },
+    { center, radiusM },
     now
-  )
+  );
+  const searchedName = normalizeSearchText(name);
+  const places = nearbyPlaces
     .map(match => match.place)
-    // "Bristol" means the city, even beside a "Bristol Road Vets".
-    .filter(place => !largestCity || normalizeSearchText(place.name) === normalizeSearchText(name));
+    .filter(place => {
+      const placeName = normalizeSearchText(place.name);
+      // "Bristol" means the city, even beside a "Bristol Road Vets".
+      return largestCity
+        ? placeName === searchedName
+        : ` ${placeName} `.includes(` ${searchedName} `);
+    });
   const match = minBy(places, place => place.name.length) ?? largestCity;
   return match ? toLocation(match, match.name) : null;
 }
@@ -78,7 +85,6 @@ export async function answerQuestion(
   const sentences = [
     intent.locationName &&
       !namedLocation &&
-      !search.isUrgent &&
       t('guide.replies.unknownLocation', { name: intent.locationName }),
     composeReplyText(search, outcome, usesMiles),
   ];
