@@ -66,6 +66,10 @@ function BrowserMapView(props: MapViewProps): ReactNode {
       attributionControl: false,
       fadeDuration: 0,
     });
+    // A screenshot waits until no map has this attribute.
+    container.setAttribute('data-drawing', '');
+    libreMap.on('dataloading', () => container.setAttribute('data-drawing', ''));
+    libreMap.on('idle', () => container.removeAttribute('data-drawing'));
     libreMap.on('moveend', () => reportRegion(libreMap));
     libreMap.on(
       'click',

@@ -33,6 +33,7 @@ function areVisibleImagesLoaded() {
 /** Takes pictures until two in a row are equal, so that images and map tiles have drawn. */
 async function takeSettledScreenshot(page) {
   await page.waitForFunction(areVisibleImagesLoaded);
+  await page.locator('[data-drawing]:visible').first().waitFor({ state: 'detached' });
   let previous = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_SETTLE_FRAME_COUNT; frameCount += 1) {
     const current = await page.screenshot();
