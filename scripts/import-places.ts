@@ -1,18 +1,21 @@
 // npm run places:import -- FILE: see docs/importing.md. Results go to stdout, progress to stderr.
 import path from 'node:path';
 
-import {
-  connectFirestore,
-  type FirestoreTarget,
-  getFirestoreTarget,
-} from './import/connect-firestore';
+import { connectFirestore, getFirestoreTarget } from './connect-firestore';
 import { parseArguments, USAGE } from './import/parse-arguments';
 import { type ImportPlan, planImport, skipRows } from './import/plan-import';
 import { readSource } from './import/read-source';
 import { formatJson, formatSummary, formatWarnings } from './import/report';
 import { savePlaces, type SaveResult } from './import/save-places';
 
-async function savePlan({ rows }: ImportPlan, target: FirestoreTarget): Promise<SaveResult> {
+async function savePlan({ rows }: ImportPlan): Promise<SaveResult> {
+  const target = getFirestoreTarget(process.env);
+  if (!target) {
+    throw new Error(
+      'No database is configured. Set GCLOUD_PROJECT, and either FIRESTORE_EMULATOR_HOST or ' +
+        'GOOGLE_APPLICATION_CREDENTIALS; or pass --dry-run. See docs/importing.md.'
+    );
+  }
   const location = target.emulatorHost ? ` on the emulator at ${target.emulatorHost}` : '';
   console.error(`Saving ${rows.length} places to project ${target.projectId}${location}`);
   const db = connectFirestore(target);
@@ -33,7 +36,7 @@ async function main(): Promise<void> {
   const plan = planImport(file, { ...args.options, now: Date.now() });
   formatWarnings(plan).forEach(warning => console.error(warning));
 
-  const result = args.isDryRun ? null : await savePlan(plan, getFirestoreTarget(process.env));
+  const result = args.isDryRun ? null : await savePlan(plan);
   const outcome = skipRows(plan, result?.skippedRows ?? []);
   console.log(args.isJson ? formatJson(outcome) : formatSummary(outcome, result));
 }

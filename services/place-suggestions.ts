@@ -32,6 +32,19 @@ export function getPendingSuggestionsSource({ db }: FirebaseClients): ListSource
   });
 }
 
+export function getOwnSuggestionsSource(
+  { db }: FirebaseClients,
+  userId: string
+): ListSource<PlaceSuggestion> {
+  return createListSource({
+    key: ['placeSuggestions', 'author', userId],
+    collection: collection(db, 'placeSuggestions'),
+    filters: [where('authorId', '==', userId)],
+    sortBy: ['createdAt', 'desc'],
+    schema: placeSuggestionSchema,
+  });
+}
+
 export async function suggestPlace(
   firebase: FirebaseClients,
   input: z.input<typeof suggestPlaceContract.input>

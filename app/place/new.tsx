@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AddPlaceForm } from '@/components/place-editor/AddPlaceForm';
 import { SuggestionForm } from '@/components/place-editor/SuggestionForm';
-import { MemberGate } from '@/components/places/MemberGate';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';
 

@@ -18,6 +18,7 @@ export default function OwnReviewsScreen(): ReactNode {
       }}
       list={useOwnReviews()}
       getKey={review => review.placeId}
+      getPlaceId={review => review.placeId}
       renderItem={review => <OwnReviewRow review={review} />}
       Separator={Divider}
     />

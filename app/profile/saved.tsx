@@ -17,6 +17,7 @@ export default function SavedPlacesScreen(): ReactNode {
       }}
       list={useSavedPlaces()}
       getKey={savedPlace => savedPlace.id}
+      getPlaceId={savedPlace => savedPlace.id}
       renderItem={savedPlace => <SavedPlaceRow placeId={savedPlace.id} />}
     />
   );

@@ -1,18 +1,17 @@
-import { router, useIsFocused } from 'expo-router';
-import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { getRegionContaining } from '@/domain/geo/bounds';
-import { createPinIndex, getItemKey, type Pin } from '@/domain/map/pins';
-import { useBackHandler } from '@/hooks/core/use-back-handler';
+import { createPinIndex } from '@/domain/map/pins';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useDevicePosition } from '@/hooks/location/position-store';
 import { useMapFilterStore } from '@/hooks/map/filter-store';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapContent } from '@/hooks/map/use-map-content';
+import { usePinSelection } from '@/hooks/map/use-pin-selection';
 import { useMemberAction } from '@/hooks/session/use-member-action';
 import { t } from '@/lib/i18n';
 
@@ -23,9 +22,6 @@ import { PositionDot } from './PinDisc';
 import { PinMarker } from './PinMarker';
 import { PreviewCard } from './PreviewCard';
 
-const MIN_CLUSTER_ZOOM_RADIUS_M = 40;
-/** Chips and the sheet cover more than half of the map's height. */
-const CLUSTER_ZOOM_MARGINS = { lat: 2.8, lng: 1.5 };
 const ZOOM_OUT_FACTOR = 3;
 
 export function DiscoveryMap(): ReactNode {
@@ -44,32 +40,10 @@ export function DiscoveryMap(): ReactNode {
   const pinIndex = useMemo(() => createPinIndex(items), [items]);
   const pins = useMemo(() => pinIndex.getPins(region, width), [pinIndex, region, width]);
 
-  const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
-  const selectedItems = useMemo(
-    () =>
-      selectedKeys.length > 0 ? items.filter(item => selectedKeys.includes(getItemKey(item))) : [],
-    [items, selectedKeys]
-  );
-  const hasSelection = selectedItems.length > 0;
-
-  function clearSelection(): void {
-    setSelectedKeys([]);
-  }
-  useBackHandler(useIsFocused() && hasSelection, clearSelection);
-
-  const handlePinPress = useCallback(
-    (pin: Pin) => {
-      setSelectedKeys(pin.isCluster ? [] : pin.getItems().map(getItemKey));
-      if (pin.isCluster)
-        moveTo(
-          getRegionContaining(
-            [pin, ...pin.getItems()],
-            MIN_CLUSTER_ZOOM_RADIUS_M,
-            CLUSTER_ZOOM_MARGINS
-          )
-        );
-    },
-    [moveTo]
+  const { selectedItems, selectedKey, selectPin, clearSelection } = usePinSelection(
+    items,
+    region,
+    moveTo
   );
 
   const hostEvent = useMemberAction(t('map.hostPrompt'), () =>
@@ -105,13 +79,13 @@ export function DiscoveryMap(): ReactNode {
           <PinMarker
             key={pin.key}
             pin={pin}
-            isSelected={selectedKeys.includes(pin.key)}
-            onPress={handlePinPress}
+            isSelected={pin.key === selectedKey}
+            onPress={selectPin}
           />
         ))}
       </map.View>
       <MapOverlay region={region} content={content} />
-      {hasSelection ? (
+      {selectedItems.length > 0 ? (
         <PreviewCard items={selectedItems} onClose={clearSelection} />
       ) : (
         <MapSheet

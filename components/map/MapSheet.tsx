@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,8 +11,9 @@ import { getItemKey, type MapItem } from '@/domain/map/pins';
 import { sortByProximity } from '@/domain/map/viewport';
 import { useBackHandler } from '@/hooks/core/use-back-handler';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
+import { useMapFilterStore } from '@/hooks/map/filter-store';
 import type { MapContent } from '@/hooks/map/use-map-content';
-import { RADII, SIZES, SPACE } from '@/theme/tokens';
+import { RADII, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { MapItemRow } from './MapItemRow';
@@ -77,16 +78,20 @@ export function MapSheet({
   }
   useBackHandler(useIsFocused() && isExpanded, toggleSheet);
 
+  // Other filters give another list, which starts at its top.
+  const filters = useMapFilterStore();
+
   const sheetTop = useSharedValue(height);
-  const buttonsStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: Math.max(sheetTop.get(), height - halfHeight) - SIZES.touchTarget - SPACE.md },
-    ],
+  const floatingStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(sheetTop.get(), height - halfHeight) - height }],
   }));
 
   return (
     <>
-      <Animated.View style={[styles.buttons, buttonsStyle]}>{floatingButtons}</Animated.View>
+      <Animated.View style={[styles.floating, floatingStyle]}>
+        <View style={styles.buttons}>{floatingButtons}</View>
+        <AttributionNote places={places} style={styles.credit} />
+      </Animated.View>
       <BottomSheet
         ref={sheetRef}
         index={needsAttention ? SNAP_INDEXES.full : SNAP_INDEXES.collapsed}
@@ -108,6 +113,7 @@ export function MapSheet({
           onToggle={toggleSheet}
         />
         <BottomSheetFlatList
+          key={JSON.stringify(filters)}
           data={items}
           keyExtractor={getItemKey}
           renderItem={({ item }: { item: MapItem }) => <MapItemRow item={item} />}
@@ -125,16 +131,24 @@ export function MapSheet({
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  buttons: {
+  // The left corner stays free for the map provider's logo.
+  floating: {
     position: 'absolute',
-    top: 0,
-    left: SPACE.lg,
+    bottom: SPACE.sm,
     right: SPACE.lg,
-    flexDirection: 'row',
+    maxWidth: '68%',
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
+    gap: SPACE.xs,
     pointerEvents: 'box-none',
+  },
+  buttons: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm, marginBottom: SPACE.xs },
+  credit: {
+    ...TEXT_VARIANTS.micro,
+    fontWeight: '400',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
   },
   background: {
     borderRadius: RADII.sheet,

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { includesPlaces } from '@/domain/map/filters';
+import { useIsLocating } from '@/hooks/location/position-store';
 import { useMapFilterStore } from '@/hooks/map/filter-store';
 import type { MapContent } from '@/hooks/map/use-map-content';
 import { formatMapCounts, formatMapTitle } from '@/lib/format/map-summary';
@@ -31,14 +32,15 @@ export function MapSheetHeader({
 }: MapSheetHeaderProps): ReactNode {
   const styles = useStyles();
   const filters = useMapFilterStore();
+  const isLocating = useIsLocating();
 
   function describeView(): string {
-    if (content.detail === 'nothing') return t('map.chooseArea');
+    if (content.detail === 'nothing') return t(isLocating ? 'map.locating' : 'map.chooseArea');
     const counts = formatMapCounts(eventCount, placeCount);
     if (content.detail === 'events' && includesPlaces(filters))
       return joinFacts(counts, t('map.zoomForPlaces'));
     if (!content.hasAllEvents) return joinFacts(counts, t('map.zoomForEvents'));
-    if (counts) return counts;
+    if (counts) return t('map.inArea', { counts });
     if (content.error) return t('map.loadFailed');
     return t(content.isPending ? 'map.loading' : 'map.nothing');
   }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { isEvent, type Pin } from '@/domain/map/pins';
+import { arePinsEqual, isEvent, type Pin } from '@/domain/map/pins';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { getTimeBadge, type TimeBadge } from '@/lib/format/event-time';
@@ -36,11 +36,7 @@ function getPinLabel({ firstItem, count, isCluster }: Pin, badge: TimeBadge | nu
   return parts.filter(Boolean).join(', ');
 }
 
-export const PinMarker = memo(function PinMarker({
-  pin,
-  isSelected,
-  onPress,
-}: PinMarkerProps): ReactNode {
+function PinMarkerView({ pin, isSelected, onPress }: PinMarkerProps): ReactNode {
   const { map } = useAdapters();
   const { colors } = useTheme();
   const context = useFormatContext();
@@ -95,7 +91,7 @@ export const PinMarker = memo(function PinMarker({
       accessibilityLabel={label}
       onPress={() => onPress(pin)}
     >
-      <View collapsable={false} style={styles.pin}>
+      <View collapsable={false} style={[styles.pin, !isSelected && styles.unselected]}>
         <View>
           {renderDisc()}
           {!isCluster && count > 1 && !isEventAtOwnPlace && (
@@ -110,10 +106,17 @@ export const PinMarker = memo(function PinMarker({
       </View>
     </map.Marker>
   );
-});
+}
+
+export const PinMarker = memo(
+  PinMarkerView,
+  (a, b) => a.isSelected === b.isSelected && a.onPress === b.onPress && arePinsEqual(a.pin, b.pin)
+);
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center' },
+  // iOS never shrinks a marker's frame, so both states have the same outer size.
+  unselected: { padding: SELECTED_GROWTH / 2 },
   raised: { marginBottom: SPACE.xs },
   countBubble: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
@@ -11,7 +11,7 @@ import { t } from '@/lib/i18n';
 import type { IconName } from '@/theme/icons';
 
 import { AttributionNote } from './AttributionNote';
-import { MemberGate } from './MemberGate';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { PlaceDivider } from './PlaceDivider';
 
 interface PlaceHistoryScreenProps<Item> {
@@ -20,23 +20,24 @@ interface PlaceHistoryScreenProps<Item> {
   empty: { icon: IconName; title: string; message: string };
   list: List<Item>;
   getKey: (item: Item) => string;
-  getPlaceId?: (item: Item) => string;
+  /** Names the place whose data the row shows, for its credit. */
+  getPlaceId: (item: Item) => string | null;
   renderItem: (item: Item) => ReactElement;
   Separator?: ComponentType;
 }
 
-/** The screen around a member's reviews, check-ins or saved places. */
+/** The screen around a member's reviews, check-ins, saved places or suggestions. */
 export function PlaceHistoryScreen<Item>({
   title,
   guestPrompt,
   empty,
   list,
   getKey,
-  getPlaceId = getKey,
+  getPlaceId,
   renderItem,
   Separator = PlaceDivider,
 }: PlaceHistoryScreenProps<Item>): ReactNode {
-  const places = useLoadedPlaces(uniq(list.items.map(getPlaceId)));
+  const places = useLoadedPlaces(uniq(compact(list.items.map(getPlaceId))));
   const browseAction = {
     label: t('savedPlaces.browse'),
     onPress: () => router.dismissTo('/places'),

@@ -5,7 +5,7 @@ import type { Place } from '@/domain/places/schemas';
 import { usePlace } from '@/hooks/places/use-place';
 import { t } from '@/lib/i18n';
 
-import { LoadingScreen } from './LoadingScreen';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { RemovedPlaceScreen } from './RemovedPlaceScreen';
 
 interface PlaceLoaderProps {

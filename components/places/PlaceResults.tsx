@@ -82,7 +82,6 @@ export function PlaceResults({
       )}
       {widenAction ? <Button variant="outline" {...widenAction} /> : null}
       <Button variant="link" {...suggestAction} />
-      <AttributionNote places={results.items} />
     </View>
   );
 
@@ -94,7 +93,13 @@ export function PlaceResults({
       getKey={place => place.id}
       renderItem={place => <PlaceRow place={place} origin={center} />}
       Separator={PlaceDivider}
-      header={<LocationBanner />}
+      header={
+        <>
+          <LocationBanner />
+          {/* The footer moves away with each page that loads, so the credit comes first. */}
+          <AttributionNote places={results.items} />
+        </>
+      }
       footer={results.totalCount > 0 && footer}
       emptyState={
         <EmptyState

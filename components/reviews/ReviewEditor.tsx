@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { LoadingScreen } from '@/components/places/LoadingScreen';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { ErrorScreen } from '@/components/ui/MessageScreen';
 import type { Place } from '@/domain/places/schemas';
 import { type Review, STAR_VALUES } from '@/domain/reviews/schemas';

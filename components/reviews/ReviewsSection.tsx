@@ -32,9 +32,13 @@ export function ReviewsSection({ place }: { place: Place }): ReactNode {
     onPress: openForm,
   };
 
+  // The rating still counts the reviews that a block hides from this member.
+  const hasReviews = place.starCounts.some(count => count > 0);
   const invitation = (
     <View style={styles.invitation}>
-      <AppText variant="bodyStrong">{t('reviews.noneTitle')}</AppText>
+      <AppText variant="bodyStrong">
+        {t(hasReviews ? 'reviews.addTitle' : 'reviews.noneTitle')}
+      </AppText>
       <AppText variant="secondary" tone="secondary" style={styles.message}>
         {t('reviews.noneMessage')}
       </AppText>

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import Supercluster, { type PointFeature } from 'supercluster';
 
+import { haveSameItems } from '../core/have-same-items';
 import type { PetEvent } from '../events/schemas';
 import { getRegionBounds, type Region } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
@@ -24,6 +25,11 @@ export interface Pin extends Coordinates {
   firstItem: MapItem;
   isCluster: boolean;
   getItems: () => MapItem[];
+}
+
+/** Holds across indexes, which a pan rebuilds when it loads further items. */
+export function arePinsEqual(a: Pin, b: Pin): boolean {
+  return a === b || (a.count === b.count && haveSameItems(a.getItems(), b.getItems()));
 }
 
 export const MAX_PIN_COUNT = 80;
@@ -84,7 +90,11 @@ export function createPinIndex(items: MapItem[]): PinIndex {
         const group = 'cluster_id' in properties ? properties : null;
         const [lng = firstItem.lng, lat = firstItem.lat] = isCluster ? geometry.coordinates : [];
         const pin = pinsByItemIndex.get(itemIndex) ?? {
-          ...{ key: getItemKey(firstItem), lat, lng, firstItem, isCluster },
+          key: getItemKey(firstItem),
+          lat,
+          lng,
+          firstItem,
+          isCluster,
           count: group?.point_count ?? 1,
           getItems: () => (group ? getGroupItems(clusters, group.cluster_id) : [firstItem]),
         };

@@ -41,3 +41,12 @@ export function sortByProximity<Point extends Coordinates>(
   }));
   return entries.sort((a, b) => a.distance - b.distance).map(entry => entry.point);
 }
+
+/** The share of the view's height above its centre that a preview with a list leaves uncovered. */
+const PREVIEW_CLEARANCE_RATIO = 0.08;
+
+/** The region that lifts `point` above a preview with a list; null when it is clear already. */
+export function getRegionAbovePreview(region: Region, point: Coordinates): Region | null {
+  const lat = point.lat - region.latDelta * PREVIEW_CLEARANCE_RATIO;
+  return lat < region.lat ? { ...region, lat } : null;
+}

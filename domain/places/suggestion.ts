@@ -18,6 +18,8 @@ export const placeSuggestionSchema = z.object({
   changes: placeChangesSchema,
   note: z.string(),
   status: z.enum(['pending', 'approved', 'rejected']),
+  /** The place that the approval of a new place created. */
+  addedPlaceId: idSchema.optional(),
   createdAt: instantSchema,
 });
 export type PlaceSuggestion = z.infer<typeof placeSuggestionSchema>;

@@ -30,7 +30,9 @@ function useCheckInStatus(place: Place, lastCheckInAt: number | undefined): Chec
   if (nextCheckInAt !== null) return { kind: 'wait', nextCheckInAt };
   if (permission === 'approximate') return { kind: 'approximate' };
   if (permission !== null && permission !== 'granted') return { kind: 'locationOff' };
-  if (!position) return { kind: hasFailed ? 'noFix' : 'locating' };
+  // After a failure the stored position is an earlier one, which the member may have left.
+  if (hasFailed) return { kind: 'noFix' };
+  if (!position) return { kind: 'locating' };
   if (isWithinCheckInRadius(position, place)) return { kind: 'here' };
   return { kind: 'tooFar', distanceM: getDistanceM(position, place) };
 }

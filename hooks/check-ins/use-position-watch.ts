@@ -11,6 +11,9 @@ export function usePositionWatch(): void {
   const isFocused = useIsFocused();
   const isGranted = usePositionStore(state => state.permission === 'granted');
 
+  // A retry clears this, which also restarts a watch that failed to start.
+  const hasFailed = usePositionStore(state => state.hasFailed);
+
   useEffect(() => {
     if (!isFocused || !isGranted) return undefined;
     const subscription = location
@@ -20,5 +23,5 @@ export function usePositionWatch(): void {
         return noop;
       });
     return () => void subscription.then(stopWatching => stopWatching());
-  }, [location, isFocused, isGranted]);
+  }, [location, isFocused, isGranted, hasFailed]);
 }

@@ -29,6 +29,14 @@ export function useDevicePosition(): Position | null {
   return usePositionStore(state => state.position);
 }
 
+/** The first position may still arrive. */
+export function useIsLocating(): boolean {
+  return usePositionStore(
+    ({ permission, position, hasFailed }) =>
+      !position && !hasFailed && (permission === null || hasLocationAccess(permission))
+  );
+}
+
 /** Reads the permission and then the position, without prompting. */
 export async function refreshPosition(location: LocationAdapter): Promise<void> {
   try {

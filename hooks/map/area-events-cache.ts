@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 
-import { coversArea, type EventArea } from '@/domain/map/event-area';
+import { eventSchema, type PetEvent } from '@/domain/events/schemas';
+import { coversArea, type EventArea, replaceAreaEvent } from '@/domain/map/event-area';
 import { MINUTE_MS } from '@/domain/time/durations';
 import type { AreaEvents } from '@/services/area-events';
 
@@ -24,4 +26,42 @@ export function findCoveringArea(queryClient: QueryClient, area: EventArea): Eve
     if (cachedArea && result?.isComplete && coversArea(cachedArea, area)) return cachedArea;
   }
   return area;
+}
+
+function updateCachedAreas(
+  queryClient: QueryClient,
+  eventId: string,
+  event: PetEvent | null
+): void {
+  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: KEY_PREFIX })) {
+    const [, , area] = queryKey as AreaKey;
+    const state = queryClient.getQueryState<AreaEvents>(queryKey);
+    if (!area || !state?.data) continue;
+    const cachedEvent = state.data.events.find(({ id }) => id === eventId);
+    const events = replaceAreaEvent(area, state.data.events, eventId, event);
+    const currentEvent = events.find(({ id }) => id === eventId);
+    if (isEqual(cachedEvent, currentEvent)) continue;
+
+    queryClient.setQueryData(
+      queryKey,
+      { ...state.data, events },
+      { updatedAt: state.dataUpdatedAt }
+    );
+    // Later occurrences can have left with this one. `setQueryData` also clears `isInvalidated`.
+    if (state.isInvalidated || (cachedEvent?.seriesId && !currentEvent)) {
+      void queryClient.invalidateQueries({ queryKey, exact: true });
+    }
+  }
+}
+
+/** Copies each event that another screen reads into the cached areas. Returns the unsubscriber. */
+export function subscribeToEventReads(queryClient: QueryClient): () => void {
+  return queryClient.getQueryCache().subscribe(change => {
+    if (change.type !== 'updated' || change.action.type !== 'success') return;
+    const { queryKey, state } = change.query;
+    const [collectionName, eventId] = queryKey;
+    if (collectionName !== 'events' || queryKey.length !== 2) return;
+    const event = eventSchema.nullable().safeParse(state.data);
+    if (event.success) updateCachedAreas(queryClient, eventId, event.data);
+  });
 }

@@ -6,20 +6,26 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { EventArea } from '@/domain/map/event-area';
 import { assertOnline, ERROR_REFETCH_INTERVAL_MS } from '@/lib/query-client';
 import { type AreaEvents, fetchAreaEvents } from '@/services/area-events';
 
 import { useAdapters, useFirebase } from '../core/use-dependencies';
-import { AREA_EVENTS_MAX_AGE_MS, findCoveringArea, getAreaKey } from './area-events-cache';
+import {
+  AREA_EVENTS_MAX_AGE_MS,
+  findCoveringArea,
+  getAreaKey,
+  subscribeToEventReads,
+} from './area-events-cache';
 
 /** The result can hold more than `requestedArea` asks for, so filter it. Memoize the area. */
 export function useAreaEvents(requestedArea: EventArea | null): UseQueryResult<AreaEvents> {
   const firebase = useFirebase();
   const { clock } = useAdapters();
   const queryClient = useQueryClient();
+  useEffect(() => subscribeToEventReads(queryClient), [queryClient]);
   const area = useMemo(
     () => requestedArea && findCoveringArea(queryClient, requestedArea),
     [queryClient, requestedArea]

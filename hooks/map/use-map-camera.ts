@@ -6,7 +6,7 @@ import { getRegionAround, getRegionBounds, isInBounds, type Region } from '@/dom
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { getMapDetail } from '@/domain/map/viewport';
 
-import { hasLocationAccess, usePositionStore } from '../location/position-store';
+import { useDevicePosition, useIsLocating } from '../location/position-store';
 import { clearSearchedCity, saveLastRegion, useSearchStore } from '../location/search-store';
 import { useRequestLocation } from '../location/use-request-location';
 import { type SearchCenter, useSearchCenter } from '../location/use-search-center';
@@ -33,9 +33,8 @@ export function useMapCamera(): MapCamera {
   const requestLocation = useRequestLocation();
   const searchedCity = useSearchStore(state => state.searchedCity);
   const center = useSearchCenter();
-  const { permission, position, hasFailed } = usePositionStore();
-  const isLocating =
-    permission === null || (hasLocationAccess(permission) && !position && !hasFailed);
+  const position = useDevicePosition();
+  const isLocating = useIsLocating();
 
   function getViewport(point: Coordinates, source: SearchCenter['source']): Region {
     const square = getRegionAround(point, source === 'city' ? CITY_RADIUS_M : NEARBY_RADIUS_M);

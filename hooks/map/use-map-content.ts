@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { haveSameItems } from '@/domain/core/have-same-items';
 import type { PetEvent } from '@/domain/events/schemas';
 import { getRegionBounds, type Region } from '@/domain/geo/bounds';
 import { getTileIds, snapToTiles } from '@/domain/geo/tiles';
@@ -34,10 +35,6 @@ export interface MapContent {
 
 const NO_TILE_IDS: string[] = [];
 const SNAPSHOT_DELAY_MS = 500;
-
-function haveSameItems<Item>(a: Item[], b: Item[]): boolean {
-  return a.length === b.length && a.every((item, index) => item === b[index]);
-}
 
 /** Calls `save` once `value` has settled, which keeps serialising out of the frame of a pan. */
 function useDeferredSave<Value>(value: Value | null, save: (value: Value) => void): void {

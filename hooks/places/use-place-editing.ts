@@ -55,6 +55,7 @@ export function useSendSuggestion(placeId: string | null): Action<PlaceSubmissio
       placeId === null
         ? suggestPlace(firebase, { suggestionId, draft, note })
         : suggestCorrection(firebase, { suggestionId, placeId, changes, note }),
+    invalidates: [['placeSuggestions']],
     onSuccess: () => showToast(t('placeEditor.sent')),
   });
 }

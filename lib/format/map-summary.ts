@@ -8,12 +8,9 @@ export function formatMapTitle({ time, eventType, category }: MapFilters): strin
   return eventType ? t(`eventTypeGroups.${eventType}`) : t('map.titles.all');
 }
 
-/** "3 events and 12 places in this area"; null with neither. */
+/** "3 events and 12 places"; null with neither. */
 export function formatMapCounts(eventCount: number, placeCount: number): string | null {
-  const events = t('map.eventCount', { count: eventCount });
-  const places = t('map.placeCount', { count: placeCount });
-  if (eventCount > 0 && placeCount > 0)
-    return t('map.inArea', { counts: t('map.both', { events, places }) });
-  if (eventCount === 0 && placeCount === 0) return null;
-  return t('map.inArea', { counts: eventCount > 0 ? events : places });
+  const events = eventCount > 0 ? t('map.eventCount', { count: eventCount }) : null;
+  const places = placeCount > 0 ? t('map.placeCount', { count: placeCount }) : null;
+  return events && places ? t('map.both', { events, places }) : (events ?? places);
 }

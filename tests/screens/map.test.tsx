@@ -45,6 +45,32 @@ it('zooms in on a cluster until its pins separate', async () => {
   expect(await findPin('Elm Park, Park')).toBeOnTheScreen();
 });
 
+it('does not render a marker again after a pan that loads further places', async () => {
+  const area = createArea();
+  await insertPlace(server, { ...area, name: 'Elm Park' });
+  await insertPlace(server, { ...area, lat: area.lat + 0.1, name: 'Oak Park' });
+  const adapters = createFakeAdapters();
+  const renderMarker = jest.spyOn(adapters.map, 'Marker');
+  await renderApp({ adapters, position: area });
+  await findPin('Elm Park, Park');
+  renderMarker.mockClear();
+
+  act(() => adapters.map.panTo({ ...adapters.map.getRegion(), latDelta: 0.24 }));
+  await findPin('Oak Park, Park');
+
+  const labels = renderMarker.mock.calls.map(([props]) => props.accessibilityLabel);
+  expect(labels).not.toContain('Elm Park, Park');
+});
+
+it('credits the source of the places in view while the list is closed', async () => {
+  const area = createArea();
+  await insertPlace(server, { ...area, attribution: '© OpenStreetMap contributors' });
+
+  await renderApp({ position: area });
+
+  expect(await screen.findByText('© OpenStreetMap contributors')).toBeOnTheScreen();
+});
+
 it('changes a badge with the clock', async () => {
   const area = createArea();
   const event = await insertEvent(server, { ...area, startAt: Date.now() + HOUR_MS });
@@ -108,8 +134,14 @@ it('centres on the neighbourhood with a banner when location is denied', async (
   await waitFor(() => expect(adapters.map.getRegion()).toMatchObject(area));
 });
 
-it('asks for a city when there is no centre', async () => {
-  await renderApp();
+it.each([
+  ['undetermined', /^Find pet events/],
+  ['denied', /^Location is off for Outpaw/],
+])('asks for a city without a centre when the permission is %s', async (permission, message) => {
+  const adapters = createFakeAdapters();
+  adapters.location.setPermission(permission);
 
-  expect(await screen.findByText('Where shall we explore?')).toBeOnTheScreen();
+  await renderApp({ adapters });
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });

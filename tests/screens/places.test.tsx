@@ -6,7 +6,7 @@ import { insertReview } from '@/dev/insert-review';
 import { insertMember, insertPlace, insertPlaces } from '@/dev/inserts';
 import { getPlaces } from '@/functions/src/core/collections';
 import { getCheckIns } from '@/functions/src/places/collections';
-import { suggestCorrection } from '@/services/place-suggestions';
+import { rejectSuggestion, suggestCorrection } from '@/services/place-suggestions';
 import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
 
 const DAYTIME_HOURS = Array(7).fill('09:00-17:00');
@@ -133,6 +133,21 @@ it('marks a removed place in the member’s check-ins', async () => {
   await renderApp({ url: '/profile/check-ins', member });
 
   expect(await screen.findByText(/No longer listed$/)).toBeOnTheScreen();
+});
+
+it('shows the author how a suggestion was decided', async () => {
+  const [member, moderator, place] = await Promise.all([
+    insertMember(server),
+    insertMember(server, { role: 'moderator' }),
+    insertPlace(server, createArea()),
+  ]);
+  const correction = { suggestionId: place.id, placeId: place.id, changes: {}, note: 'Closed' };
+  await suggestCorrection(await connectAs(member), correction);
+  await rejectSuggestion(await connectAs(moderator), place.id);
+
+  await renderApp({ url: '/profile/suggestions', member });
+
+  expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
 });
 
 describe('a moderator', () => {

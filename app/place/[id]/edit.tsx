@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { EditPlaceForm } from '@/components/place-editor/EditPlaceForm';
 import { SuggestionForm } from '@/components/place-editor/SuggestionForm';
-import { MemberGate } from '@/components/places/MemberGate';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { PlaceLoader } from '@/components/places/PlaceLoader';
 import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';

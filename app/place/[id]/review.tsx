@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MemberGate } from '@/components/places/MemberGate';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { PlaceLoader } from '@/components/places/PlaceLoader';
 import { ReviewEditor } from '@/components/reviews/ReviewEditor';
 import { t } from '@/lib/i18n';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ApprovalForm } from '@/components/place-editor/ApprovalForm';
-import { LoadingScreen } from '@/components/places/LoadingScreen';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { PlaceLoader } from '@/components/places/PlaceLoader';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import { useSuggestion } from '@/hooks/moderation/use-place-queue';

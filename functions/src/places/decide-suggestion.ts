@@ -56,7 +56,9 @@ export const approveSuggestion = defineCallable(
           throw toValidationError(draft.error, `changes for ${suggestionId} lack required fields`);
         }
         // A member chose `suggestionId`, so as a place id it could overwrite an existing place.
-        await writeNewPlace(context, transaction, getPlaces(db).doc().id, draft.data);
+        const addedPlaceId = getPlaces(db).doc().id;
+        await writeNewPlace(context, transaction, addedPlaceId, draft.data);
+        transaction.update(getPlaceSuggestions(db).doc(suggestionId), { addedPlaceId });
       } else if (Object.keys(changes).length > 0) {
         const place = await readListedPlace(db, transaction, suggestion.placeId);
         await writePlaceEdit(context, transaction, place, changes);

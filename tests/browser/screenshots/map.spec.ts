@@ -1,7 +1,9 @@
 import { expect, test } from '@playwright/test';
 
+import { insertEvent, insertPlace } from '@/dev/inserts';
+
 import { captureScreen } from '../support/capture';
-import { openApp, setIsOnline } from '../support/device';
+import { openApp, server, setIsOnline } from '../support/device';
 
 test('pins, preview and list', async ({ page }) => {
   await openApp(page);
@@ -57,4 +59,41 @@ test('first start, then location denied', async ({ page }) => {
   await page.getByText('Location is off. Showing Chicago.').waitFor();
   await page.getByText(/places in this area/).waitFor();
   await captureScreen(page, 'map-location-off');
+});
+
+test('a park with three events', async ({ page }) => {
+  const position = { lat: 39 + Math.random(), lng: -89 + Math.random() };
+  const park = await insertPlace(server, { ...position, name: 'Prairie Bark Park' });
+  for (const title of ['Puppy hour', 'Recall practice', 'Sunset stroll']) {
+    await insertEvent(server, { ...position, title, placeId: park.id, hostId: 'priya' });
+  }
+  await openApp(page, { position });
+  await page.getByRole('button', { name: /4 at this spot$/ }).click();
+  await captureScreen(page, 'map-shared-spot');
+
+  await page.getByTestId('preview').getByText('Prairie Bark Park').click();
+  await page.getByText('Recall practice').filter({ visible: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'place-events');
+});
+
+test('a position request that never answers', async ({ page }) => {
+  await openApp(page, { position: null });
+  await page.getByText(/^We couldn’t find your location. Try again/).waitFor();
+  await captureScreen(page, 'map-no-position');
+
+  await page.getByRole('button', { name: 'Choose a city', exact: true }).click();
+  await page.getByRole('searchbox').fill('Chicago');
+  await page.getByRole('searchbox').press('Enter');
+  await page.getByText(/places in this area/).waitFor();
+});
+
+test('zoomed out', async ({ page }) => {
+  await openApp(page);
+  await page.getByText(/places in this area/).waitFor();
+  await page.mouse.move(195, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByText(/Zoom in for places/)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await captureScreen(page, 'map-zoomed-out');
 });

@@ -4,7 +4,7 @@ import { insertReview } from '@/dev/insert-review';
 import { insertMember, insertPlace } from '@/dev/inserts';
 
 import { captureScreen } from '../support/capture';
-import { navigateTo, openApp, server, setIsOnline, setPosition } from '../support/device';
+import { navigateTo, openApp, server, setIsOnline, setPosition, signIn } from '../support/device';
 
 // In the Indiana countryside, away from the seeded cities.
 const REMOTE_POSITION = { lat: 40.6 + Math.random() / 2, lng: -87.2 + Math.random() / 2 };
@@ -72,7 +72,7 @@ test('detail', async ({ page }) => {
 test('profile lists', async ({ page }) => {
   await openApp(page, { url: '/profile/saved' });
   await captureScreen(page, 'profile-saved-guest');
-  await page.evaluate(() => globalThis.device.signIn('priya'));
+  await signIn(page, 'priya');
   await page.getByText('Night Owl Animal ER').waitFor();
   await captureScreen(page, 'profile-saved');
   await navigateTo(page, '/profile/check-ins');
@@ -140,7 +140,7 @@ test('suggestion and moderation', async ({ page }) => {
   await tap(page, 'Send suggestion');
   await page.getByText(/^Thanks!/).waitFor();
 
-  await page.evaluate(() => globalThis.device.signIn('morgan'));
+  await signIn(page, 'morgan');
   await navigateTo(page, '/moderation');
   await page
     .getByRole('tab', { name: /^Places/ })
@@ -164,6 +164,13 @@ test('suggestion and moderation', async ({ page }) => {
   await tap(page, 'Remove place');
   await page.getByText('This place was removed').waitFor();
   await captureScreen(page, 'place-removed');
+  await tap(page, 'Restore place');
+  await page.getByText('Place restored').waitFor();
+
+  await signIn(page, member.id);
+  await navigateTo(page, '/profile/suggestions');
+  await page.getByText('Accepted', { exact: true }).waitFor();
+  await captureScreen(page, 'profile-suggestions');
 });
 
 test('without location access', async ({ page }) => {
@@ -188,7 +195,7 @@ test('new place and a rejected correction', async ({ page }) => {
   await page.getByText('No reviews yet').waitFor();
   await captureScreen(page, 'place-added');
 
-  await page.evaluate(id => globalThis.device.signIn(id), member.id);
+  await signIn(page, member.id);
   await tap(page, /^Suggest an edit/);
   await tap(page, 'Send suggestion');
   await page.getByText(/^Change something above/).waitFor();
@@ -196,7 +203,7 @@ test('new place and a rejected correction', async ({ page }) => {
   await tap(page, 'Send suggestion');
   await page.getByText(/^Thanks!/).waitFor();
 
-  await page.evaluate(() => globalThis.device.signIn('morgan'));
+  await signIn(page, 'morgan');
   await navigateTo(page, '/moderation');
   await page
     .getByRole('tab', { name: /^Places/ })
@@ -205,4 +212,16 @@ test('new place and a rejected correction', async ({ page }) => {
   await tap(page, `Reject: ${name}`);
   await tap(page, 'Reject');
   await expect(page.getByText('Suggestion rejected')).toBeVisible();
+});
+
+test('check-in with an approximate position', async ({ page }) => {
+  await openApp(page, { url: '/place/oz-park', permission: 'approximate' });
+  await page.getByText('Location is approximate', { exact: true }).waitFor();
+  await captureScreen(page, 'place-location-approximate');
+});
+
+test('check-in without a fix', async ({ page }) => {
+  await openApp(page, { url: '/place/oz-park', position: null });
+  await page.getByText('Can’t find you').waitFor();
+  await captureScreen(page, 'place-no-fix');
 });

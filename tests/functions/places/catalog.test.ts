@@ -185,6 +185,15 @@ describe('suggestions', () => {
     expect(await readAll(getPlaceSuggestions)).toMatchObject([{ status: 'approved' }]);
   });
 
+  it('links an approved suggestion to the place that it added', async () => {
+    await sendSuggestion();
+
+    await callAs(moderator, approveSuggestion, { suggestionId: 's1', changes: DRAFT });
+
+    const [place] = await readAll(getPlaces);
+    expect(await readAll(getPlaceSuggestions)).toMatchObject([{ addedPlaceId: place.id }]);
+  });
+
   it('does not overwrite a place whose id equals the suggestion’s', async () => {
     const place = await insertPlace(server);
     await sendSuggestion({ suggestionId: place.id });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 import { openSignIn, useIsMember } from '@/hooks/session/use-member-action';
 import { t } from '@/lib/i18n';
 

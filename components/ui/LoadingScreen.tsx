@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { RowSkeletons } from '@/components/ui/Skeleton';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
+import { RowSkeletons } from './Skeleton';
 
 export function LoadingScreen(): ReactNode {
   return (
