@@ -10,16 +10,16 @@ import { type LocalTime, toInstant, toLocalTime } from '@/domain/time/local-time
 import { type ActiveWalk, findFinalStop, getElapsedMs } from '@/domain/walks/active-walk';
 import { findEndError } from '@/domain/walks/form';
 import type { RoutePoint } from '@/domain/walks/route';
+import type { Action } from '@/hooks/core/use-action';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
-import type { LocalAction } from '@/hooks/walks/use-local-action';
 import { formatDuration } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
 
 interface EndTimeSheetProps {
   walk: ActiveWalk;
   route: RoutePoint[];
-  finish: LocalAction<number>;
+  finish: Action<number, void>;
   onClose: () => void;
 }
 

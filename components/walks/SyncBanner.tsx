@@ -2,16 +2,19 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { WalkChange } from '@/domain/walks/queue';
+import { useAction } from '@/hooks/core/use-action';
 import { useIsOnline } from '@/hooks/core/use-connection';
 import { setRefusalReason } from '@/hooks/walks/queue-store';
-import { useLocalAction } from '@/hooks/walks/use-local-action';
 import { formatSyncStatus } from '@/lib/format/walk';
 import { t } from '@/lib/i18n';
 
 /** Online, a change waits only for a moment, and a banner would make the screen jump. */
 export function SyncBanner({ change }: { change: WalkChange }): ReactNode {
   const isOnline = useIsOnline();
-  const retry = useLocalAction(() => setRefusalReason(change.walk.userId, change, null));
+  const retry = useAction({
+    isLocal: true,
+    perform: () => setRefusalReason(change.walk.userId, change, null),
+  });
 
   if (change.refusalReason) {
     return (

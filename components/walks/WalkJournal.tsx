@@ -16,6 +16,7 @@ import { SPACE } from '@/theme/tokens';
 import { ActiveWalkCard } from './ActiveWalkCard';
 import { StartWalkPanel } from './StartWalkPanel';
 import { StreakCard } from './StreakCard';
+import { UnreadableWalksBanner } from './UnreadableWalksBanner';
 import { WalkRow } from './WalkRow';
 import { WeekHeading } from './WeekHeading';
 import { WeeksChart } from './WeeksChart';
@@ -94,6 +95,7 @@ export function WalkJournal({ userId }: { userId: string }): ReactNode {
       renderItem={renderRow}
       header={
         <View style={styles.header}>
+          <UnreadableWalksBanner userId={userId} />
           <StreakCard journal={journal} />
           <WalkPanel userId={userId} walks={walks.items} />
         </View>

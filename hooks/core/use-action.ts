@@ -8,6 +8,8 @@ import { showErrorToast } from '@/lib/toast';
 
 interface ActionOptions<Input, Output> {
   perform: (input: Input) => Promise<Output>;
+  /** The change is stored on the device, so it needs no connection. */
+  isLocal?: boolean;
   /** Key prefixes to read again. Also after a failure, since the server may have committed. */
   invalidates?: QueryKey[];
   onSuccess?: (output: Output, input: Input) => void;
@@ -27,6 +29,7 @@ export interface Action<Input, Output> {
 /** Every request that changes data: it fails at once offline and ignores a second tap. */
 export function useAction<Input = void, Output = unknown>({
   perform,
+  isLocal = false,
   invalidates = [],
   onSuccess,
   onError = showErrorToast,
@@ -35,7 +38,7 @@ export function useAction<Input = void, Output = unknown>({
   const isRunningRef = useRef(false);
   const mutation = useMutation({
     mutationFn: async (input: Input) => {
-      assertOnline();
+      if (!isLocal) assertOnline();
       return perform(input);
     },
     onSuccess: (output, input) => onSuccess?.(output, input),

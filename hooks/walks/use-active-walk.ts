@@ -18,6 +18,7 @@ import { createId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 
 import { confirmAction } from '../core/confirmation-store';
+import { type Action, useAction } from '../core/use-action';
 import { useAdapters } from '../core/use-dependencies';
 import { useRequestLocation } from '../location/use-request-location';
 import { useUserId } from '../session/session-store';
@@ -29,7 +30,6 @@ import {
   useActiveWalkStore,
 } from './active-walk-store';
 import { useJournal } from './use-journal';
-import { type LocalAction, useLocalAction } from './use-local-action';
 
 /** The signed-in member's walk in progress. Undefined until the stored one has been read. */
 export function useActiveWalk(): ActiveWalk | null | undefined {
@@ -55,11 +55,11 @@ export function useElapsedSec(walk: ActiveWalk): number {
   return Math.floor(getElapsedMs(walk, instant) / SECOND_MS);
 }
 
-export function useStartWalk(userId: string): LocalAction<string[]> {
+export function useStartWalk(userId: string): Action<string[], void> {
   const { clock, location } = useAdapters();
   const requestLocation = useRequestLocation();
 
-  return useLocalAction(async petIds => {
+  async function startWalk(petIds: string[]): Promise<void> {
     // After a refusal the walk screen offers location, without a question before every walk.
     if ((await location.getPermission()) === 'undetermined') await requestLocation();
     const { timeZone } = readDevicePreferences();
@@ -68,15 +68,17 @@ export function useStartWalk(userId: string): LocalAction<string[]> {
     );
     playSuccessHaptic();
     router.push('/walk/live');
-  });
+  }
+
+  return useAction({ isLocal: true, perform: startWalk });
 }
 
 export interface WalkControls {
-  pause: LocalAction<void>;
-  resume: LocalAction<void>;
+  pause: Action<void, void>;
+  resume: Action<void, void>;
   /** The input is the instant at which the walk ended. */
-  finish: LocalAction<number>;
-  discard: LocalAction<void>;
+  finish: Action<number, void>;
+  discard: Action<void, void>;
 }
 
 export function useWalkControls({ userId }: ActiveWalk): WalkControls {
@@ -108,9 +110,15 @@ export function useWalkControls({ userId }: ActiveWalk): WalkControls {
   }
 
   return {
-    pause: useLocalAction(() => updateActiveWalk(walk => pauseWalk(walk, clock.getNow()))),
-    resume: useLocalAction(() => updateActiveWalk(walk => resumeWalk(walk, clock.getNow()))),
-    finish: useLocalAction(finishWalk),
-    discard: useLocalAction(discardWalk),
+    pause: useAction({
+      isLocal: true,
+      perform: () => updateActiveWalk(walk => pauseWalk(walk, clock.getNow())),
+    }),
+    resume: useAction({
+      isLocal: true,
+      perform: () => updateActiveWalk(walk => resumeWalk(walk, clock.getNow())),
+    }),
+    finish: useAction({ isLocal: true, perform: finishWalk }),
+    discard: useAction({ isLocal: true, perform: discardWalk }),
   };
 }

@@ -4,12 +4,12 @@ import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
 import { confirmAction } from '../core/confirmation-store';
+import { type Action, useAction } from '../core/use-action';
 import { enqueueChange } from './queue-store';
 import { removeRoute } from './route-storage';
-import { type LocalAction, useLocalAction } from './use-local-action';
 
-export function useDeleteWalk(shownWalk: Walk): LocalAction<void> {
-  return useLocalAction(async () => {
+export function useDeleteWalk(shownWalk: Walk): Action<void, void> {
+  async function deleteWalk(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('walkDetail.deleteTitle'),
       message: t('walkDetail.deleteMessage'),
@@ -23,5 +23,7 @@ export function useDeleteWalk(shownWalk: Walk): LocalAction<void> {
     goBack();
     showToast(t('walkDetail.deleted'));
     await removeRoute(walk);
-  });
+  }
+
+  return useAction({ isLocal: true, perform: deleteWalk });
 }

@@ -15,13 +15,13 @@ import { createId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
+import { useAction } from '../core/use-action';
 import { useAdapters } from '../core/use-dependencies';
 import { useDiscardGuard } from '../core/use-discard-guard';
 import { useFormatContext } from '../core/use-format-context';
 import { useZodForm } from '../core/use-zod-form';
 import { enqueueChange } from './queue-store';
 import { useJournal } from './use-journal';
-import { useLocalAction } from './use-local-action';
 import { useDefaultPetIds } from './use-walk-pets';
 
 export interface WalkForm {
@@ -48,14 +48,15 @@ export function useWalkForm(userId: string, original?: Walk): WalkForm {
   const markSaved = useDiscardGuard(form.formState.isDirty);
   const minutes = useWatch({ control: form.control, name: 'minutes' });
 
-  const save = useLocalAction(async (fields: WalkFields) => {
+  async function saveWalk(fields: WalkFields): Promise<void> {
     // Parsing drops the journal's additional fields.
     const syncedWalk = original ? walkSchema.parse(original) : null;
     await enqueueChange({ walk: { id, userId, ...fields }, isDeleted: false, syncedWalk });
     markSaved();
     goBack();
     showToast(t('walkForm.saved'));
-  });
+  }
+  const save = useAction({ isLocal: true, perform: saveWalk });
 
   return {
     form,

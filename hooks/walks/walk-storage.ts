@@ -1,7 +1,7 @@
 // Walks do not use `createPersistedStore`: a failed write must reach the caller, and one unreadable
 // value must not take the others with it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Mutex } from 'es-toolkit';
+import { attempt, type Mutex } from 'es-toolkit';
 import { z } from 'zod';
 
 import { AppError } from '@/domain/core/errors';
@@ -36,6 +36,18 @@ export async function listAccountKeys(userId: string, kind: WalkKey['kind']): Pr
   return (await listKeys(kind)).filter(key => key.userId === userId);
 }
 
+function parseValue<Value>(text: string, schema: z.ZodType<Value>): Value {
+  return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
+}
+
+/** Whether `key` has a value that is corrupt or from a newer release. */
+export async function isUnreadable(key: WalkKey, schema: z.ZodType): Promise<boolean> {
+  const text = await AsyncStorage.getItem(formatKey(key));
+  if (text === null) return false;
+  const [error] = attempt(() => parseValue(text, schema));
+  return error !== null;
+}
+
 /** Null for a missing value. A corrupt or newer one is copied aside before it can be overwritten. */
 export async function readValue<Value>(
   key: WalkKey,
@@ -44,7 +56,7 @@ export async function readValue<Value>(
   const text = await AsyncStorage.getItem(formatKey(key));
   if (text === null) return null;
   try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
+    return parseValue(text, schema);
   } catch (error) {
     const copyKey = formatKey({ ...key, kind: 'unreadable', name: `${key.kind}-${key.name}` });
     logError(`Stored value ${formatKey(key)} is unreadable and is kept as ${copyKey}`, error);

@@ -7,11 +7,8 @@ import { buildSample } from '@/dev/walk-samples';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 
 import { captureScreen } from '../support/capture';
+import { pressButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
-
-function press(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getNow(page) {
   return page.evaluate(() => globalThis.device.adapters.clock.getNow());
@@ -68,7 +65,7 @@ test('guest, journal and detail', async ({ page }) => {
 test('recording, a restart and the summary', async ({ page }) => {
   await openApp(page, { url: '/walks', userId: await insertWalker([1, 2, 3]) });
   await page.getByRole('checkbox', { name: 'Biscuit' }).waitFor();
-  await press(page, 'Start walk');
+  await pressButton(page, 'Start walk');
   await page.getByRole('button', { name: 'Pause' }).waitFor();
   await walkLoop(page);
   await captureScreen(page, 'walks-live');
@@ -86,7 +83,7 @@ test('recording, a restart and the summary', async ({ page }) => {
   await page.getByRole('button', { name: 'Save walk' }).last().click();
   await page.getByText('4-day streak!').waitFor();
   await captureScreen(page, 'walks-summary');
-  await press(page, 'Done');
+  await pressButton(page, 'Done');
   await expect(page.getByText('Waiting to sync', { exact: true }).last()).toBeVisible();
   await captureScreen(page, 'walks-waiting');
   await setIsOnline(page, true);
@@ -98,38 +95,78 @@ test('empty journal, manual entry and a forgotten time-only walk', async ({ page
   await page.getByText('No walks yet').waitFor();
   await captureScreen(page, 'walks-empty');
 
-  await press(page, 'Add a walk');
+  await pressButton(page, 'Add a walk');
   await page.getByLabel(/^Distance in/).fill('far');
-  await press(page, 'Save walk');
+  await pressButton(page, 'Save walk');
   await page.getByText('Enter a number, like 2.5').waitFor();
   await captureScreen(page, 'walks-form-errors');
   await page.getByLabel('Minutes').fill('25');
   await page.getByLabel(/^Distance in/).fill('2,5');
-  await press(page, 'Save walk');
+  await pressButton(page, 'Save walk');
   await page.getByText('25 min with Biscuit').waitFor();
 
-  await press(page, 'Start walk');
+  await pressButton(page, 'Start walk');
   await page.getByText(/records time only/).waitFor();
   await captureScreen(page, 'walks-time-only');
   await setNow(page, (await getNow(page)) + 5 * HOUR_MS);
-  await press(page, 'Finish');
+  await pressButton(page, 'Finish');
   await page.getByText('When did this walk end?').waitFor();
   await captureScreen(page, 'walks-end-time');
 
-  await press(page, 'Close');
-  await press(page, 'Pause');
-  await press(page, 'Resume');
-  await press(page, 'Discard walk');
-  await press(page, 'Discard');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Resume');
+  await pressButton(page, 'Discard walk');
+  await pressButton(page, 'Discard');
   await page.getByText('25 min with Biscuit').click();
   await page.getByRole('button', { name: /^More options/ }).click();
-  await press(page, 'Edit walk');
+  await pressButton(page, 'Edit walk');
   await page.getByLabel('Minutes').fill('3');
-  await press(page, 'Save walk');
+  await pressButton(page, 'Save walk');
   await page.getByLabel('Time: 3:00').waitFor();
   await captureScreen(page, 'walks-detail-short');
   await page.getByRole('button', { name: /^More options/ }).click();
-  await press(page, 'Delete walk');
-  await press(page, 'Delete');
+  await pressButton(page, 'Delete walk');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('No walks yet')).toBeVisible();
+});
+
+test('refused, unreadable and unstorable walks', async ({ page }) => {
+  const userId = await insertWalker([1]);
+  const walk = buildWalk({ id: 'refused', userId, startedAt: Date.now() - HOUR_MS });
+  const value = { walk, isDeleted: false, syncedWalk: null, refusalReason: 'not_allowed' };
+  await page.addInitScript(
+    entries => entries.forEach(([key, text]) => localStorage.setItem(key, text)),
+    [
+      [`outpaw.walks.${userId}.queue.refused`, JSON.stringify({ version: 1, value })],
+      [`outpaw.walks.${userId}.queue.corrupt`, '{"version":'],
+    ]
+  );
+  await openApp(page, { url: '/walks', userId });
+  await page.getByText(/can’t be read or synced/).waitFor();
+  await page.getByText(/^Not synced/).waitFor();
+  await captureScreen(page, 'walks-unreadable');
+  await pressButton(page, 'Discard');
+  await pressButton(page.getByRole('dialog'), 'Discard');
+  await expect(page.getByText(/can’t be read or synced/)).toHaveCount(0);
+
+  await page.getByText(/^Not synced/).click();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'walks-refused');
+  await pressButton(page, 'Try again');
+  await expect(page.getByText(/^Not synced/)).toHaveCount(0);
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Start walk');
+  await page.getByRole('button', { name: 'Pause' }).waitFor();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage is full');
+    };
+  });
+  await walkLoop(page);
+  await page.getByText(/can’t save your progress/).waitFor();
+  await captureScreen(page, 'walks-storage-full');
+  await pressButton(page, 'Finish');
+  await expect(page.getByText(/couldn’t save that/)).toBeVisible();
 });
