@@ -117,7 +117,7 @@ export function MapSheet({
           data={items}
           keyExtractor={getItemKey}
           renderItem={({ item }: { item: MapItem }) => <MapItemRow item={item} />}
-          ListEmptyComponent={<>{isEmpty && isExpanded && emptyState}</>}
+          ListEmptyComponent={isEmpty && isExpanded ? <View>{emptyState}</View> : null}
           ListFooterComponent={isExpanded ? <AttributionNote places={places} /> : null}
           windowSize={5}
           contentContainerStyle={{

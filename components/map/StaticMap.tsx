@@ -12,7 +12,6 @@ export interface StaticMapPin {
 
 interface StaticMapProps {
   pins: StaticMapPin[];
-  route?: { points: Coordinates[]; color: string };
   /** The least distance shown around the pins. */
   minRadiusM?: number;
   /** The height covered at the bottom, which the provider's logo must stay above. */
@@ -21,16 +20,15 @@ interface StaticMapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A map that cannot be moved, fitted to its pins and route. */
+/** A map that cannot be moved, fitted to its pins. */
 export function StaticMap({
   pins,
-  route,
   minRadiusM = 300,
   bottomInset,
   style,
 }: StaticMapProps): ReactNode {
   const { map } = useAdapters();
-  const [firstPoint, ...otherPoints] = [...pins.map(pin => pin.position), ...(route?.points ?? [])];
+  const [firstPoint, ...otherPoints] = pins.map(pin => pin.position);
   if (!firstPoint) return null;
   const region = getRegionContaining([firstPoint, ...otherPoints], minRadiusM);
 
@@ -42,7 +40,6 @@ export function StaticMap({
         isInteractive={false}
         bottomInset={bottomInset}
       >
-        {route && <map.Route {...route} />}
         {pins.map(({ position, content }, index) => (
           <map.Marker key={index} position={position}>
             {content}

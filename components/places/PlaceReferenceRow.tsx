@@ -30,12 +30,7 @@ export function PlaceReferenceRow({
     <View style={styles.row}>
       <View style={styles.link}>
         <ListRow
-          leading={
-            <PlaceThumbnail
-              place={place ?? { category: 'other', thumbnailUrl: null }}
-              size={PLACE_ROW_TEXT_INSET - SPACE.md}
-            />
-          }
+          leading={<PlaceThumbnail place={place} size={PLACE_ROW_TEXT_INSET - SPACE.md} />}
           title={place?.name ?? t('placeDetail.loadFailed')}
           subtitle={joinFacts(detail, place?.isRemoved && t('placeDetail.removedTag'))}
           trailing={trailing ? null : undefined}

@@ -4,20 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import type { PlaceSummary } from '@/domain/places/schemas';
+import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { CATEGORY_ICONS } from '@/theme/icons';
 import { getTint } from '@/theme/themes';
 import { RADII } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 interface PlaceThumbnailProps {
-  place: Pick<PlaceSummary, 'category' | 'thumbnailUrl'>;
+  /** Undefined or null when reading it failed. */
+  place: PlaceSummary | null | undefined;
   size: number;
 }
 
-export function PlaceThumbnail({
-  place: { category, thumbnailUrl },
-  size,
-}: PlaceThumbnailProps): ReactNode {
+export function PlaceThumbnail({ place, size }: PlaceThumbnailProps): ReactNode {
+  const category = place?.category ?? 'other';
+  const thumbnailUrl = useIsHiddenUser(place?.thumbnailOwnerId) ? null : place?.thumbnailUrl;
   const color = useTheme().categories[category];
   return (
     <View

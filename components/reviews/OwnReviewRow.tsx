@@ -25,12 +25,7 @@ export function OwnReviewRow({ review }: { review: Review }): ReactNode {
           ? joinFacts(place.name, place.isRemoved && t('placeDetail.removedTag'))
           : t('placeDetail.loadFailed')
       }
-      picture={
-        <PlaceThumbnail
-          place={place ?? { category: 'other', thumbnailUrl: null }}
-          size={SIZES.touchTarget}
-        />
-      }
+      picture={<PlaceThumbnail place={place} size={SIZES.touchTarget} />}
       onPressTitle={() => router.push(`/place/${review.placeId}`)}
       menu={<OwnReviewMenu placeId={review.placeId} />}
     />

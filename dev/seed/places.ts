@@ -35,13 +35,15 @@ export const SEED_PLACES = [...PARKS.map(buildPark), ...BUSINESSES.map(buildBusi
 
 export async function seedPlaces(context: ServerContext): Promise<void> {
   const contextId = 'the-muddy-boot';
-  const { thumbnailUrl } = await seedPhoto(context, 'cafe-espresso', {
+  const { thumbnailUrl, ownerId: thumbnailOwnerId } = await seedPhoto(context, 'cafe-espresso', {
     ownerId: 'sam',
     context: 'place',
     contextId,
   });
   await insertPlaces(
     context,
-    SEED_PLACES.map(place => (place.id === contextId ? { ...place, thumbnailUrl } : place))
+    SEED_PLACES.map(place =>
+      place.id === contextId ? { ...place, thumbnailUrl, thumbnailOwnerId } : place
+    )
   );
 }

@@ -11,6 +11,7 @@ export function createPlace(newPlace: NewPlace, now: number): Place {
     editedFields: [],
     starCounts: [0, 0, 0, 0, 0],
     thumbnailUrl: null,
+    thumbnailOwnerId: null,
     cachedAt: now,
   };
 }

@@ -65,6 +65,8 @@ export const placeSchema = placeDetailsSchema.extend({
   starCounts: z.array(countSchema).length(5),
   /** Copied from an approved photo of the place. */
   thumbnailUrl: z.string().nullable(),
+  /** The member who added that photo, so that a block can hide it. */
+  thumbnailOwnerId: idSchema.nullable().default(null),
   cachedAt: instantSchema,
 });
 export type Place = z.infer<typeof placeSchema>;
@@ -82,6 +84,7 @@ export const placeSummarySchema = placeSchema.pick({
   externalRating: true,
   starCounts: true,
   thumbnailUrl: true,
+  thumbnailOwnerId: true,
   attribution: true,
 });
 export type PlaceSummary = z.infer<typeof placeSummarySchema>;

@@ -22,6 +22,7 @@ const ENTRY_DEFAULTS = {
   externalRating: null,
   starCounts: [0, 0, 0, 0, 0],
   thumbnailUrl: null,
+  thumbnailOwnerId: null,
   attribution: '',
 } satisfies Partial<PlaceSummary>;
 

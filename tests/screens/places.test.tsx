@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { buildPlace } from '@/dev/builders';
 import { insertReview } from '@/dev/insert-review';
 import { insertMember, insertPlace, insertPlaces } from '@/dev/inserts';
-import { getPlaces } from '@/functions/src/core/collections';
+import { getAccessRef, getPlaces } from '@/functions/src/core/collections';
 import { getCheckIns } from '@/functions/src/places/collections';
 import { rejectSuggestion, suggestCorrection } from '@/services/place-suggestions';
 import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
@@ -50,6 +50,23 @@ describe('the Places tab', () => {
 
     expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
     expect(screen.getByText('This may be out of date.')).toBeOnTheScreen();
+  });
+
+  it('hides the thumbnail that a blocked member added', async () => {
+    const position = createArea();
+    const member = await insertMember(server);
+    const thumbnailUrl = 'https://media.invalid/thumbnail';
+    await insertPlace(server, { ...position, thumbnailUrl, thumbnailOwnerId: 'blocked' });
+    await renderApp({ url: '/places', member, position });
+    const countImages = () => screen.UNSAFE_queryAllByProps({ source: thumbnailUrl }).length;
+    await waitFor(() => expect(countImages()).toBeGreaterThan(0));
+
+    await getAccessRef(server.db, member.id).set({
+      hiddenUserIds: ['blocked'],
+      isSuspended: false,
+    });
+
+    await waitFor(() => expect(countImages()).toBe(0));
   });
 
   it('finds a distant place after widening the radius', async () => {
