@@ -1,37 +1,18 @@
-import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, {
-  type LatLng,
-  Marker,
-  Polyline,
-  type Region as NativeRegion,
-} from 'react-native-maps';
+import MapView, { type MapMarker, Marker, Polyline } from 'react-native-maps';
 
-import type { Region } from '@/domain/geo/bounds';
-import type { Coordinates } from '@/domain/geo/coordinates';
-import { MOTION_MS } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+import { toLatLng, toNativeRegion } from './conversions';
 import { getGoogleMapStyle } from './google-map-style';
 import type { MapAdapter, MapMarkerProps, MapRouteProps, MapViewProps } from './types';
+import { useCamera } from './use-camera';
 
-/** Long enough for a marker's layout and a decoded image to reach the bitmap. */
-const REDRAW_DURATION_MS = 500;
+/** iOS can report a marker's tap as the map's too, once it has ruled out a double tap. */
+const DUPLICATE_PRESS_WINDOW_MS = 600;
+/** For Android. iOS always centres a marker. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-
-function toLatLng({ lat, lng }: Coordinates): LatLng {
-  return { latitude: lat, longitude: lng };
-}
-
-function toNativeRegion(region: Region): NativeRegion {
-  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lngDelta };
-}
-
-function toRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: NativeRegion): Region {
-  // Android reports a negative span across the antimeridian.
-  const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
-  return { lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta };
-}
 
 function NativeMapView({
   ref,
@@ -44,10 +25,20 @@ function NativeMapView({
 }: MapViewProps): ReactNode {
   const theme = useTheme();
   const mapRef = useRef<MapView>(null);
-  useImperativeHandle(ref, () => ({
-    animateToRegion: region =>
-      mapRef.current?.animateToRegion(toNativeRegion(region), MOTION_MS.slow),
-  }));
+  const markerPressedAtRef = useRef(0);
+  const { animateToRegion, handleMapReady, handleRegionChangeComplete } = useCamera(
+    mapRef,
+    onRegionChange
+  );
+  useImperativeHandle(ref, () => ({ animateToRegion }));
+
+  function handleMarkerPress(): void {
+    markerPressedAtRef.current = Date.now();
+  }
+
+  function handlePress(): void {
+    if (Date.now() - markerPressedAtRef.current > DUPLICATE_PRESS_WINDOW_MS) onPress?.();
+  }
 
   return (
     <MapView
@@ -55,7 +46,6 @@ function NativeMapView({
       style={StyleSheet.absoluteFill}
       initialRegion={toNativeRegion(initialRegion)}
       mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
-      userInterfaceStyle={theme.scheme}
       customMapStyle={getGoogleMapStyle(theme)}
       showsPointsOfInterests={false}
       showsCompass={false}
@@ -66,11 +56,10 @@ function NativeMapView({
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       pointerEvents={isInteractive ? 'auto' : 'none'}
-      onRegionChangeComplete={region => onRegionChange?.(toRegion(region))}
-      onPress={({ nativeEvent }) => {
-        // A tap on a marker also reaches the map.
-        if (nativeEvent.action !== 'marker-press') onPress?.();
-      }}
+      onMapReady={handleMapReady}
+      onRegionChangeComplete={handleRegionChangeComplete}
+      onMarkerPress={handleMarkerPress}
+      onPress={handlePress}
     >
       {children}
     </MapView>
@@ -79,23 +68,21 @@ function NativeMapView({
 
 function NativeMarker({
   position,
-  appearanceKey = '',
+  appearanceKey,
   accessibilityLabel,
   onPress,
   children,
 }: MapMarkerProps): ReactNode {
-  const currentKey = `${useTheme().scheme}:${appearanceKey}`;
-  const [drawnKey, setDrawnKey] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawnKey(currentKey), REDRAW_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [currentKey]);
+  const { scheme } = useTheme();
+  const markerRef = useRef<MapMarker>(null);
+  // Android's `tracksViewChanges` stops a few frames after a layout, and misses other changes.
+  useEffect(() => markerRef.current?.redraw(), [appearanceKey, scheme]);
 
   return (
     <Marker
+      ref={markerRef}
       coordinate={toLatLng(position)}
       anchor={CENTER_ANCHOR}
-      tracksViewChanges={drawnKey !== currentKey}
       accessibilityLabel={accessibilityLabel}
       stopPropagation
       onPress={onPress}

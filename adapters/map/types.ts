@@ -15,7 +15,7 @@ export interface MapViewProps {
   isInteractive?: boolean;
   /** The height covered at the bottom, which the provider's logo must stay above. */
   bottomInset?: number;
-  /** Called with the visible region once the map has loaded and after each movement. */
+  /** Called with the region above `bottomInset` once the map has loaded and for each movement. */
   onRegionChange?: (region: Region) => void;
   onPress?: () => void;
   children?: ReactNode;
