@@ -1,4 +1,3 @@
-import { PortalHost } from '@gorhom/portal';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { BackgroundSync } from '@/components/app/BackgroundSync';
 import { ConfirmationSheet } from '@/components/app/ConfirmationSheet';
 import { ConnectionFrame } from '@/components/app/ConnectionFrame';
+import { OverlayHost } from '@/components/app/OverlayHost';
 import { ToastHost } from '@/components/app/ToastHost';
 import { ReportSheetHost } from '@/components/safety/ReportSheetHost';
 import { useTheme } from '@/theme/use-theme';
@@ -20,13 +20,17 @@ export default function RootLayout(): ReactNode {
   return (
     <ConnectionFrame>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
+      <OverlayHost>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
+      </OverlayHost>
       <BackgroundSync />
       <ConfirmationSheet />
       <ReportSheetHost />
-      <PortalHost name="root" />
       <ToastHost />
     </ConnectionFrame>
   );

@@ -56,6 +56,8 @@ export const LIGHT_THEME = {
   map: { land: '#F0EFEA', park: '#CFE8C4', water: '#B5DAF5', road: '#FFFFFF' },
   shadows: {
     card: '0 2px 10px rgba(0, 0, 0, 0.06)',
+    // A horizontal scroll view clips a shadow that is larger than its padding.
+    chip: '0 1px 3px rgba(0, 0, 0, 0.1)',
     floating: '0 4px 18px rgba(0, 0, 0, 0.13)',
     pin: '0 1px 4px rgba(0, 0, 0, 0.3)',
   },
@@ -94,6 +96,7 @@ export const DARK_THEME: Theme = {
   map: { land: '#1D1F21', park: '#1F3324', water: '#14283A', road: '#34373B' },
   shadows: {
     card: '0 2px 10px rgba(0, 0, 0, 0.3)',
+    chip: '0 1px 3px rgba(0, 0, 0, 0.4)',
     floating: '0 4px 18px rgba(0, 0, 0, 0.55)',
     pin: '0 1px 4px rgba(0, 0, 0, 0.6)',
   },

@@ -1,5 +1,9 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { AppDependencies } from '@/hooks/core/use-dependencies';
 
@@ -7,18 +11,34 @@ import { AppProviders } from './AppProviders';
 
 const routes = require.context('../../app');
 
+// Otherwise the splash screen gives way to an empty view while the stored state is read.
+void SplashScreen.preventAutoHideAsync();
+
 interface AppRootProps {
   dependencies: AppDependencies;
   /** Drawn above the app, inside its providers. */
   overlay?: ReactNode;
 }
 
-/** Every entry point renders this, and they differ only in what they pass. */
-export function AppRoot({ dependencies, overlay }: AppRootProps): ReactNode {
+function AppContent({ overlay }: Pick<AppRootProps, 'overlay'>): ReactNode {
+  useEffect(() => SplashScreen.hide(), []);
   return (
-    <AppProviders dependencies={dependencies}>
+    <>
       <ExpoRoot context={routes} />
       {overlay}
-    </AppProviders>
+    </>
+  );
+}
+
+/** Every entry point renders this, and they differ only in what they pass. */
+export function AppRoot({ dependencies, overlay }: AppRootProps): ReactNode {
+  // Android draws a map pin as a bitmap, which would lack an icon that loads later.
+  const [isFontLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  return (
+    <SafeAreaProvider>
+      <AppProviders dependencies={dependencies}>
+        {(isFontLoaded || fontError) && <AppContent overlay={overlay} />}
+      </AppProviders>
+    </SafeAreaProvider>
   );
 }

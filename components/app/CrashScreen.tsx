@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
@@ -10,12 +11,14 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => logError('A screen failed to render', error), [error]);
   return (
     <TabScreen>
-      <EmptyState
-        illustration="bone"
-        title={t('common.crashTitle')}
-        message={t('common.crashMessage')}
-        action={{ label: t('common.tryAgain'), onPress: retry }}
-      />
+      <ScrollBody>
+        <EmptyState
+          illustration="bone"
+          title={t('common.crashTitle')}
+          message={t('common.crashMessage')}
+          action={{ label: t('common.tryAgain'), onPress: retry }}
+        />
+      </ScrollBody>
     </TabScreen>
   );
 }

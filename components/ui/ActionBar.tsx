@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,13 +6,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
+export const ActionBarHeightContext = createContext(0);
+
+interface ActionBarProps {
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
 /** Holds a screen's main action above the home indicator, and above the keyboard when it opens. */
-export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+export function ActionBar({ onHeightChange, children }: ActionBarProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.md);
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - SPACE.md }}>
-      <View style={[styles.bar, { paddingBottom }]}>{children}</View>
+      <View
+        onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
+        style={[styles.bar, { paddingBottom }]}
+      >
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }

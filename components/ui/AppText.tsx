@@ -16,6 +16,7 @@ export function AppText({
   variant = 'body',
   tone = 'text',
   style,
+  'aria-live': liveRegion,
   ...props
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
@@ -23,6 +24,8 @@ export function AppText({
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
+      // Unlike `View`, `Text` does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={isHeading ? 1.5 : 2}
       style={[TEXT_VARIANTS[variant], { color: colors[tone] }, style]}
       {...props}

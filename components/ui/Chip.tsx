@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   floating: {
     backgroundColor: colors.surface,
     borderColor: colors.divider,
-    boxShadow: shadows.card,
+    boxShadow: shadows.chip,
   },
   selected: { backgroundColor: colors.action, borderColor: colors.action },
   label: { fontSize: 14, flexShrink: 1 },

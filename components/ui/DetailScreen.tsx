@@ -1,18 +1,17 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '@/hooks/core/use-pull-to-refresh';
 import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
-import { createStylesHook } from '@/theme/use-theme';
+import { createStylesHook, useTheme } from '@/theme/use-theme';
 
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { KEYBOARD_CLEARANCE } from './ScrollBody';
 import { RowSkeletons, Skeleton } from './Skeleton';
 
 interface DetailScreenProps {
@@ -28,6 +27,19 @@ interface DetailScreenProps {
 }
 
 const PICTURE_HEIGHT_RATIO = 0.35;
+const STATUS_BAR_FADE_RATIO = 1.6;
+
+/** Keeps the status bar legible over a picture of any brightness. */
+function StatusBarFade(): ReactNode {
+  const styles = useStyles();
+  const { background } = useTheme().colors;
+  return (
+    <LinearGradient
+      colors={[`${background}CC`, `${background}99`, `${background}00`]}
+      style={[styles.fade, { height: useSafeAreaInsets().top * STATUS_BAR_FADE_RATIO }]}
+    />
+  );
+}
 
 /** A picture under a rounded sheet, with the main action in a bar at the bottom. */
 export function DetailScreen({
@@ -47,10 +59,10 @@ export function DetailScreen({
 
   return (
     <View style={styles.screen}>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+      <ScrollView
+        refreshControl={
+          onRefresh && <RefreshControl progressViewOffset={insets.top} {...refreshProps} />
+        }
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset)}
       >
@@ -58,7 +70,8 @@ export function DetailScreen({
         <View style={[styles.sheet, { paddingBottom: SPACE.xl + (footer ? 0 : insets.bottom) }]}>
           {children}
         </View>
-      </KeyboardAwareScrollView>
+      </ScrollView>
+      <StatusBarFade />
       <View
         style={[
           styles.topBar,
@@ -107,6 +120,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
+  fade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   topBar: {
     position: 'absolute',
     top: 0,

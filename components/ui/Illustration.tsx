@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 
+import { useTheme } from '@/theme/use-theme';
+
 const SOURCES = {
   'black-cat': require('@/assets/illustrations/black-cat.png'),
   bone: require('@/assets/illustrations/bone.png'),
@@ -26,11 +28,15 @@ const SOURCES = {
 export type IllustrationName = keyof typeof SOURCES;
 
 export function Illustration({ name, size }: { name: IllustrationName; size: number }): ReactNode {
+  const { scheme, colors } = useTheme();
+  // The prints are almost black.
+  const isTinted = name === 'paw-prints' && scheme === 'dark';
   return (
     <Image
       aria-hidden
       source={SOURCES[name]}
       contentFit="contain"
+      tintColor={isTinted ? colors.secondary : undefined}
       style={{ width: size, height: size }}
     />
   );

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/use-theme';
 
-import { ActionBar } from './ActionBar';
+import { ActionBar, ActionBarHeightContext } from './ActionBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -16,11 +16,14 @@ export interface ScreenProps extends ScreenHeaderProps {
 /** A stack screen with a header. Its child is a `ScrollBody`, a `PagedList` or a map. */
 export function Screen({ footer, children, ...headerProps }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const [actionBarHeight, setActionBarHeight] = useState(0);
   return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
       <ScreenHeader {...headerProps} />
-      <View style={styles.body}>{children}</View>
-      {footer && <ActionBar>{footer}</ActionBar>}
+      <ActionBarHeightContext value={footer ? actionBarHeight : 0}>
+        <View style={styles.body}>{children}</View>
+      </ActionBarHeightContext>
+      {footer && <ActionBar onHeightChange={setActionBarHeight}>{footer}</ActionBar>}
     </View>
   );
 }

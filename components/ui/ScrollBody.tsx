@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,23 +9,25 @@ import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import { usePullToRefresh } from '@/hooks/core/use-pull-to-refresh';
 import { SPACE } from '@/theme/tokens';
 
+import { ActionBarHeightContext } from './ActionBar';
+
 interface ScrollBodyProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
-/** Room above the keyboard for the action bar and for the focused field's error. */
-export const KEYBOARD_CLEARANCE = 132;
+/** Room below the focused field for its error. */
+const FIELD_CLEARANCE = 56;
 
-/** Padded, scrolling content that keeps the focused field above the keyboard. */
+/** Padded, scrolling content that keeps the focused field above the keyboard and the action bar. */
 export function ScrollBody({ ref, onRefresh, children }: ScrollBodyProps): ReactNode {
   const refreshProps = usePullToRefresh(onRefresh);
   const paddingBottom = useBottomInset() + SPACE.xl;
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={use(ActionBarHeightContext) + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -24,6 +24,7 @@ export function SegmentedControl<Value extends string>({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
         {options.map(option => (
@@ -56,6 +57,6 @@ const useStyles = createStylesHook(({ colors, shadows, scheme }) => ({
   },
   selected: {
     backgroundColor: scheme === 'dark' ? colors.outline : colors.surface,
-    boxShadow: shadows.card,
+    boxShadow: shadows.chip,
   },
 }));

@@ -1,11 +1,9 @@
-import { Portal } from '@gorhom/portal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackHandler } from '@/hooks/core/use-back-handler';
 import { t } from '@/lib/i18n';
 import { FIXED_COLORS } from '@/theme/themes';
 import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
@@ -13,6 +11,7 @@ import { createStylesHook } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 
 interface SheetProps {
   title: string;
@@ -26,59 +25,56 @@ interface SheetProps {
 
 /**
  * A modal panel from the bottom edge; render it while it is open. Unlike a native modal it lets
- * toasts and a second sheet show above it. Its children render at the root, so keep the state of a
- * text input in a child component, or the cursor lags a render behind.
+ * toasts and a second sheet show above it. Put a text input last, and keep its state in a child
+ * component: the children render at the root, so the cursor would lag a render behind.
  */
 export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useBackHandler(true, onClose);
+  const paddingBottom = Math.max(insets.bottom, SPACE.lg);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // iOS does not keep the focused field in view when the keyboard shortens the content.
+  function revealLastField(): void {
+    if (KeyboardController.isVisible()) scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View entering={FadeIn.duration(MOTION_MS.fast)} style={styles.scrim}>
+        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={SPACE.lg - paddingBottom}
+        style={[styles.frame, { paddingTop: insets.top + SPACE.md }]}
       >
-        <Animated.View entering={FadeIn.duration(MOTION_MS.fast)} style={styles.scrim}>
-          <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, { paddingTop: insets.top + SPACE.md }]}
+        <Animated.View
+          entering={FadeInDown.duration(MOTION_MS.normal)}
+          style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }]}
         >
-          <Animated.View
-            entering={FadeInDown.duration(MOTION_MS.normal)}
-            style={[
-              styles.panel,
-              isFullHeight && styles.fullHeight,
-              { paddingBottom: Math.max(insets.bottom, SPACE.lg) },
-            ]}
-          >
-            <View style={styles.header}>
-              <AppText variant="heading" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
-            </View>
-            {isFullHeight ? (
-              <View style={[styles.content, styles.fullHeight]}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </View>
-    </Portal>
+          <View style={styles.header}>
+            <AppText variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+          </View>
+          {isFullHeight ? (
+            <View style={[styles.content, styles.fullHeight]}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              onLayout={revealLastField}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 

@@ -22,7 +22,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // `Switch` does not translate `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.outline, true: colors.positive }}

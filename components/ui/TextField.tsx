@@ -32,6 +32,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.secondary}
           maxFontSizeMultiplier={2}
           style={[styles.input, inputProps.multiline && styles.multiline]}
