@@ -39,8 +39,9 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
-    'expo-localization',
+    ['expo-router', { sitemap: false }],
+    // The text is English, so a phone in a right-to-left language must not mirror the screens.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
@@ -54,7 +55,8 @@ module.exports = {
           'Outpaw uses your location to show what is near you, to check you in and to measure your walks.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links CoreMotion, so the App Store refuses a build without it.
+        motionUsagePermission: 'Outpaw measures walks by location and does not read motion data.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

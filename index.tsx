@@ -1,4 +1,4 @@
-import '@/lib/intl-polyfills';
+import '@/domain/time/intl-polyfills';
 
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';

@@ -1,3 +1,5 @@
+import '@/domain/time/intl-polyfills';
+
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -21,6 +23,8 @@ const smsDailyLimit = defineInt('SMS_DAILY_LIMIT', { default: RATE_LIMITS.sms_to
 
 setGlobalOptions({
   region: REGION,
+  // Every instance loads sharp and serves up to 80 requests, which can each hold a photo or tiles.
+  memory: '512MiB',
   secrets: [phoneCodeSecret, smsGatewaySecret, pushGatewaySecret],
 });
 const app = initializeApp();
