@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { CountryCode } from 'libphonenumber-js';
+import type { CountryCode } from 'libphonenumber-js/min';
 import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';

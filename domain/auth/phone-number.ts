@@ -2,7 +2,7 @@ import {
   type CountryCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min';
 import { z } from 'zod';
 
 import { describeIssue } from '../core/schemas';

@@ -14,11 +14,11 @@ interface PhotoChange {
   isErased: boolean;
 }
 
-async function readNewestThumbnailUrl(
+async function readNewestPublicPhoto(
   db: Firestore,
   transaction: Transaction,
   { photo, isErased }: PhotoChange
-): Promise<string | null> {
+): Promise<Photo | undefined> {
   const { docs } = await transaction.get(
     getPhotos(db)
       .where('context', '==', photo.context)
@@ -28,8 +28,7 @@ async function readNewestThumbnailUrl(
       .orderBy('createdAt', 'desc')
       .limit(2)
   );
-  const newest = docs.find(({ id }) => !(isErased && id === photo.id));
-  return newest?.data().thumbnailUrl ?? null;
+  return docs.find(({ id }) => !(isErased && id === photo.id))?.data();
 }
 
 async function writeAvatar(
@@ -38,8 +37,8 @@ async function writeAvatar(
   change: PhotoChange
 ): Promise<void> {
   const member = await transaction.get(getMembers(db).doc(change.photo.contextId));
-  const avatarUrl = await readNewestThumbnailUrl(db, transaction, change);
-  if (member.exists) transaction.update(member.ref, { avatarUrl });
+  const avatar = await readNewestPublicPhoto(db, transaction, change);
+  if (member.exists) transaction.update(member.ref, { avatarUrl: avatar?.thumbnailUrl ?? null });
 }
 
 async function writeCovers(
@@ -65,9 +64,11 @@ async function writePlaceThumbnail(
   change: PhotoChange
 ): Promise<void> {
   const before = (await transaction.get(getPlaces(db).doc(change.photo.contextId))).data();
-  const thumbnailUrl = await readNewestThumbnailUrl(db, transaction, change);
+  const newest = await readNewestPublicPhoto(db, transaction, change);
+  const thumbnailUrl = newest?.thumbnailUrl ?? null;
   if (!before || before.thumbnailUrl === thumbnailUrl) return;
-  await writePlaces(db, transaction, [{ before, after: { ...before, thumbnailUrl } }]);
+  const after = { ...before, thumbnailUrl, thumbnailOwnerId: newest?.ownerId ?? null };
+  await writePlaces(db, transaction, [{ before, after }]);
 }
 
 /** It reads and then writes. */

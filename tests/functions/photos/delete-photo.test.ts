@@ -59,8 +59,10 @@ describe('deletePhoto', () => {
 
     await callAs(owner, deletePhoto, { url: newest.url });
 
-    const { thumbnailUrl } = (await getPlaces(server.db).doc(place.id).get()).data();
-    expect(thumbnailUrl).toBe(previous.thumbnailUrl);
+    expect((await getPlaces(server.db).doc(place.id).get()).data()).toMatchObject({
+      thumbnailUrl: previous.thumbnailUrl,
+      thumbnailOwnerId: owner.id,
+    });
   });
 
   it('takes the cover off its event', async () => {
