@@ -60,3 +60,19 @@ test('an attendee’s device follows a walk that its host moves', async ({ brows
   await attendeePage.getByRole('button', { name: 'Add to calendar' }).waitFor();
   await expectReminders(attendeePage, [START_AT + 5 * HOUR_MS]);
 });
+
+test('a traveller takes an event to other apps in the venue’s time', async ({ page }) => {
+  const event = await insertEvent(server, { ...BRISBANE, startAt: START_AT });
+  await openApp(page, { url: `/event/${event.id}` });
+
+  for (const name of ['Add to calendar', 'Share', 'Directions']) await pressButton(page, name);
+
+  const handedOver = await page.evaluate(() => {
+    const { calendar, links } = globalThis.device.adapters;
+    return { entries: calendar.entries, requests: links.requests };
+  });
+  expect(handedOver).toMatchObject({
+    entries: [{ startAt: START_AT, timeZone: 'Australia/Brisbane' }],
+    requests: [expect.stringContaining('9am to 11am · Brisbane time'), 'directions:-27.47,153.03'],
+  });
+});
