@@ -3,7 +3,7 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_COMMENT_LENGTH } from '@/domain/comments/schemas';
+import { type Comment, MAX_COMMENT_LENGTH } from '@/domain/comments/schemas';
 import { useCommentDraft } from '@/hooks/comments/use-comment-draft';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { t } from '@/lib/i18n';
@@ -14,13 +14,18 @@ const COUNTER_THRESHOLD = 50;
 
 interface CommentComposerProps {
   eventId: string;
+  listedComments: Comment[];
   autoFocus: boolean;
 }
 
-export function CommentComposer({ eventId, autoFocus }: CommentComposerProps): ReactNode {
+export function CommentComposer({
+  eventId,
+  listedComments,
+  autoFocus,
+}: CommentComposerProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const draft = useCommentDraft(eventId);
+  const draft = useCommentDraft(eventId, listedComments);
   const remainingCount = MAX_COMMENT_LENGTH - draft.text.trim().length;
   const isTooLong = remainingCount < 0;
   useDiscardGuard(!draft.isEmpty);

@@ -23,7 +23,7 @@ interface CommentThreadProps {
 export function CommentThread({ event, isOpen, autoFocus }: CommentThreadProps): ReactNode {
   const list = useComments(event.id);
   const footer = useIsMember() ? (
-    <CommentComposer eventId={event.id} autoFocus={autoFocus} />
+    <CommentComposer eventId={event.id} listedComments={list.items} autoFocus={autoFocus} />
   ) : (
     <Button
       label={t('comments.signIn')}

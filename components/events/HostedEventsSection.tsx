@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { mergeLists } from '@/hooks/events/merge-lists';
 import { usePastHostEvents, useUpcomingEvents } from '@/hooks/events/use-public-events';
@@ -18,9 +18,11 @@ export function HostedEventsSection({ hostId }: { hostId: string }): ReactNode {
       <SectionListBody
         list={mergeLists([upcomingList, pastList], event => event.endAt)}
         emptyState={
-          <AppText variant="secondary" tone="secondary">
-            {t('eventSections.hostedEmpty')}
-          </AppText>
+          <ListRow
+            icon="calendar-outline"
+            title={t('eventSections.hostedEmpty')}
+            subtitle={t('eventSections.hostedEmptyMessage')}
+          />
         }
       >
         <EventRows list={upcomingList} />

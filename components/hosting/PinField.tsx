@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PinPicker } from '@/components/map/PinPicker';
 import { AppText } from '@/components/ui/AppText';
@@ -27,11 +27,6 @@ export function PinField({ form }: { form: EventForm }): ReactNode {
       ? place.name
       : (findNearestCity(pin)?.name ?? t('hostForm.droppedPin'));
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function movePin(position: Coordinates, pickedPlaceId: string | null): void {
     setIsPickerOpen(false);
     if (!hasPinMoved(pin, position)) return;
@@ -41,7 +36,10 @@ export function PinField({ form }: { form: EventForm }): ReactNode {
 
   return (
     <>
-      <Touchable aria-label={joinFacts(venueName, t('hostForm.movePin'))} onPress={openPicker}>
+      <Touchable
+        aria-label={joinFacts(venueName, t('hostForm.movePin'))}
+        onPress={() => setIsPickerOpen(true)}
+      >
         <PinMap position={pin} style={styles.map} />
         <View style={styles.pill}>
           <AppText variant="captionStrong" numberOfLines={1} style={styles.venue}>

@@ -1,18 +1,18 @@
-import { Portal } from '@gorhom/portal';
 import { pick } from 'es-toolkit';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MapHandle } from '@/adapters/map/types';
 import { CitySearch } from '@/components/location/CitySearch';
+import { AttributionNote } from '@/components/places/AttributionNote';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { getRegionAround } from '@/domain/geo/bounds';
 import { type Coordinates, wrapLongitude } from '@/domain/geo/coordinates';
-import { useBackHandler } from '@/hooks/core/use-back-handler';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { usePlacesNearPin } from '@/hooks/hosting/use-places-near-pin';
 import { useDevicePosition } from '@/hooks/location/position-store';
@@ -86,6 +86,7 @@ export function PinPickerScreen({
             isDisabled={!position}
             onPress={() => position && onConfirm(position, placeUnderPin?.id ?? null)}
           />
+          <AttributionNote places={places} style={styles.hint} />
         </>
       }
     >
@@ -144,19 +145,10 @@ export function PinPickerScreen({
 
 /** A full-screen map that moves under a fixed pin. Render it while it is open. */
 export function PinPicker(props: PinPickerProps): ReactNode {
-  useBackHandler(true, props.onClose);
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={t('pinPicker.title')}
-        onAccessibilityEscape={props.onClose}
-        style={StyleSheet.absoluteFill}
-      >
-        <PinPickerScreen {...props} />
-      </View>
-    </Portal>
+    <Overlay label={t('pinPicker.title')} onClose={props.onClose}>
+      <PinPickerScreen {...props} />
+    </Overlay>
   );
 }
 

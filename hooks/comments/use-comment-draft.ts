@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { wouldReplaceComment } from '@/domain/comments/rules';
+import type { Comment } from '@/domain/comments/schemas';
 import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
@@ -16,16 +18,16 @@ export interface CommentDraft {
   post: () => void;
 }
 
-/** The text stays until the server has it, and every attempt sends the same id. */
-export function useCommentDraft(eventId: string): CommentDraft {
+/** The text stays until the server has it, and a retry sends the same id. */
+export function useCommentDraft(eventId: string, listedComments: Comment[]): CommentDraft {
   const firebase = useFirebase();
   const [text, setText] = useState('');
   const [commentId, setCommentId] = useState(createId);
   const action = useAction({
-    perform: (postedText: string) =>
-      postComment(firebase, { eventId, commentId, text: postedText }),
+    perform: (draft: Pick<Comment, 'id' | 'text'>) =>
+      postComment(firebase, { eventId, commentId: draft.id, text: draft.text }),
     invalidates: [['comments', eventId]],
-    onSuccess(_output, postedText) {
+    onSuccess(_output, { text: postedText }) {
       showToast(t('comments.posted'));
       setCommentId(createId());
       // Keeps whatever the member typed during the request.
@@ -35,11 +37,19 @@ export function useCommentDraft(eventId: string): CommentDraft {
     },
   });
 
+  function postDraft(): void {
+    const id = wouldReplaceComment(listedComments, { id: commentId, text })
+      ? createId()
+      : commentId;
+    setCommentId(id);
+    void action.run({ id, text });
+  }
+
   return {
     text,
     setText,
     isEmpty: text.trim() === '',
     isPosting: action.isPending,
-    post: () => void action.run(text),
+    post: postDraft,
   };
 }

@@ -60,6 +60,7 @@ describe('RSVP', () => {
     const event = await createEvent();
     const { adapters } = await openEvent(event);
     await screen.findByRole('button', { name: 'Going' });
+    await screen.findByText('Ask a question, share a tip or say hello.');
     act(() => adapters.connectivity.setIsOnline(false));
 
     await pressButton('Going');
@@ -108,7 +109,8 @@ describe('comments', () => {
   it('keeps the text of an offline comment and posts it only on a second tap', async () => {
     const event = await createEvent();
     const { adapters } = await openEvent(event, '/comments');
-    fireEvent.changeText(await screen.findByLabelText('Your comment'), 'Is there parking?');
+    await screen.findByText('No comments yet');
+    fireEvent.changeText(screen.getByLabelText('Your comment'), 'Is there parking?');
     act(() => adapters.connectivity.setIsOnline(false));
     await pressButton('Post comment');
     await screen.findByText(/You’re offline/);
