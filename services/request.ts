@@ -81,6 +81,15 @@ export function commitWrites<Result>(
   description: string,
   write: (transaction: Transaction) => Result | Promise<Result>
 ): Promise<Result> {
-  const request = runTransaction(db, async transaction => write(transaction), { maxAttempts: 2 });
-  return awaitRequest(request, description);
+  let isSettled = false;
+  async function runAttempt(transaction: Transaction): Promise<Result> {
+    const result = await write(transaction);
+    // The SDK keeps going after the timeout, and a late commit could overwrite a newer write.
+    if (isSettled) throw new Error(`${description} was abandoned after its timeout`);
+    return result;
+  }
+  const request = runTransaction(db, runAttempt, { maxAttempts: 2 });
+  return awaitRequest(request, description).finally(() => {
+    isSettled = true;
+  });
 }

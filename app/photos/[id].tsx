@@ -6,18 +6,15 @@ import { PhotoViewerSkeleton } from '@/components/photos/PhotoViewerSkeleton';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { usePhoto } from '@/hooks/photos/use-photos';
-import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';
 
 export default function PhotoScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: photo, error, refetch } = usePhoto(id);
   const isOwnerBlocked = useIsHiddenUser(photo?.ownerId);
-  // A block must not keep a photo from being reviewed.
-  const isUnderReview = useIsModerator() && (photo?.status === 'pending' || photo?.isHidden);
 
   function renderContent(): ReactNode {
-    if (photo === null || (isOwnerBlocked && !isUnderReview)) {
+    if (photo === null || isOwnerBlocked) {
       return (
         <NotFoundScreen title={t('photos.notFoundTitle')} message={t('photos.notFoundMessage')} />
       );

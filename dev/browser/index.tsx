@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import '@/lib/intl-polyfills';
+import '@/domain/time/intl-polyfills';
 
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';

@@ -1,4 +1,4 @@
-import '@/lib/intl-polyfills';
+import '@/domain/time/intl-polyfills';
 
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 

@@ -2,13 +2,15 @@ import { useMemo } from 'react';
 
 import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 
+import { useIsModerating } from '../moderation/moderating-store';
 import { useOwnAccess } from './use-member';
 
 const NO_USER_IDS: readonly string[] = [];
 
-/** Members who are blocked in either direction. */
+/** Members who are blocked in either direction. None while moderating, so no block hides a report. */
 export function useHiddenUserIds(): readonly string[] {
-  return useOwnAccess().data?.hiddenUserIds ?? NO_USER_IDS;
+  const hiddenUserIds = useOwnAccess().data?.hiddenUserIds ?? NO_USER_IDS;
+  return useIsModerating() ? NO_USER_IDS : hiddenUserIds;
 }
 
 export function useIsHiddenUser(userId: string | null | undefined): boolean {
