@@ -166,6 +166,7 @@ test('suggestion and moderation', async ({ page }) => {
   await captureScreen(page, 'place-removed');
   await tap(page, 'Restore place');
   await page.getByText('Place restored').waitFor();
+  await page.getByText('Place restored').waitFor({ state: 'hidden' });
 
   await signIn(page, member.id);
   await navigateTo(page, '/profile/suggestions');
@@ -216,7 +217,7 @@ test('new place and a rejected correction', async ({ page }) => {
 
 test('check-in with an approximate position', async ({ page }) => {
   await openApp(page, { url: '/place/oz-park', permission: 'approximate' });
-  await page.getByText('Location is approximate', { exact: true }).waitFor();
+  await page.getByText('Rough location').waitFor();
   await captureScreen(page, 'place-location-approximate');
 });
 
