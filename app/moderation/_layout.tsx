@@ -2,11 +2,15 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/ui/MessageScreen';
+import { useModeratingScope } from '@/hooks/moderation/moderating-store';
 import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/lib/i18n';
 
 /** To anyone without the role, these routes look like any unknown link. */
 export default function ModerationLayout(): ReactNode {
-  if (useIsModerator()) return <Stack screenOptions={{ headerShown: false }} />;
+  const isModerator = useIsModerator();
+  useModeratingScope(isModerator);
+
+  if (isModerator) return <Stack screenOptions={{ headerShown: false }} />;
   return <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />;
 }

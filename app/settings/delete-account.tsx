@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DeletionFooter } from '@/components/safety/DeletionFooter';
 import { DeletionSummary } from '@/components/safety/DeletionSummary';
-import { SignInRequired } from '@/components/safety/SignInRequired';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useDeleteAccount } from '@/hooks/safety/use-delete-account';
@@ -12,23 +12,19 @@ import { t } from '@/lib/i18n';
 export default function DeleteAccountScreen(): ReactNode {
   const isGuest = useUserId() === null;
   const deletion = useDeleteAccount();
-  const title = t('accountDeletion.title');
-
-  if (isGuest && !deletion.isPending) {
-    return (
-      <Screen title={title}>
-        <SignInRequired
-          title={t('accountDeletion.guestTitle')}
-          prompt={t('accountDeletion.guestPrompt')}
-        />
-      </Screen>
-    );
-  }
-  return (
-    <Screen title={title} footer={<DeletionFooter deletion={deletion} />}>
+  const screen = (
+    <Screen title={t('accountDeletion.title')} footer={<DeletionFooter deletion={deletion} />}>
       <ScrollBody>
         <DeletionSummary />
       </ScrollBody>
     </Screen>
+  );
+
+  // The gate would also stop an account without a profile, which must be able to delete itself.
+  if (!isGuest || deletion.isPending) return screen;
+  return (
+    <MemberGate title={t('accountDeletion.guestTitle')} prompt={t('accountDeletion.guestPrompt')}>
+      {screen}
+    </MemberGate>
   );
 }

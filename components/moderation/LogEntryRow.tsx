@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { type StatusTone, useStatusFill } from '@/components/ui/Tag';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ModerationLogEntry } from '@/domain/moderation/log';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useMemberName } from '@/hooks/safety/use-member-name';
@@ -32,8 +34,8 @@ export function LogEntryRow({ entry }: { entry: ModerationLogEntry }): ReactNode
   const detail = joinFacts(entry.targetType !== 'place' && ownerName, entry.summary);
   const target = t(`moderation.targetTypes.${entry.targetType}`);
 
-  return (
-    <View accessible style={styles.row}>
+  const content = (
+    <>
       <View style={[styles.disc, { backgroundColor: useStatusFill(tone) }]}>
         <Icon name={icon} tone={tone} />
       </View>
@@ -46,7 +48,22 @@ export function LogEntryRow({ entry }: { entry: ModerationLogEntry }): ReactNode
           {joinFacts(t('moderationLog.decidedBy', { name: moderatorName }), age)}
         </AppText>
       </View>
-    </View>
+    </>
+  );
+
+  if (entry.targetType !== 'place') {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  // A removed place is in no list, so this is the way to its Restore button.
+  return (
+    <Touchable onPress={() => router.push(`/place/${entry.targetId}`)} style={styles.row}>
+      {content}
+      <Icon name="chevron-right" tone="secondary" />
+    </Touchable>
   );
 }
 

@@ -26,6 +26,7 @@ export function useReportedReview(
   return useDocument(getReportedReviewSource(useFirebase(), placeId, authorId));
 }
 
+/** Live, because the photo moves to new URLs when reports hide it. */
 export function useReportedPhoto(photoId: string): UseQueryResult<Photo | null> {
-  return useDocument(getReportedPhotoSource(useFirebase(), photoId));
+  return useDocument(getReportedPhotoSource(useFirebase(), photoId), { isLive: true });
 }

@@ -6,10 +6,7 @@ import { decideReportCaseContract } from '@/domain/moderation/contracts';
 import type { ReportTarget } from '@/domain/safety/reports';
 
 import { defineCallable } from '../core/callable';
-import { getEvents } from '../core/collections';
-import type { ServerContext } from '../core/context';
 import { logModeration } from '../core/moderation-log';
-import { sendNotices } from '../events/notices';
 import { getReportCases, getReports, getSuspensions } from './collections';
 import { removeTarget } from './remove-target';
 import { prepareVisibilityChange, readTarget, refreshTargetCopies } from './targets';
@@ -29,11 +26,6 @@ async function showTarget(
   }
   const writeChange = await prepareVisibilityChange(db, transaction, target, false);
   writeChange();
-}
-
-async function sendEventNotices(context: ServerContext, eventId: string): Promise<void> {
-  const event = (await getEvents(context.db).doc(eventId).get()).data();
-  if (event) await sendNotices(context, event);
 }
 
 export const decideReportCase = defineCallable(
@@ -79,7 +71,6 @@ export const decideReportCase = defineCallable(
     });
 
     await refreshTargetCopies(context, target);
-    if (target.type === 'event') await sendEventNotices(context, target.id);
     return {};
   }
 );

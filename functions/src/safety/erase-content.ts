@@ -38,7 +38,7 @@ async function eraseHostedEvent(context: ServerContext, event: PetEvent): Promis
 
   const wasPublic = event.status === 'live' || event.wasLiveWhenCancelled;
   const hasRsvps = !(await getRsvps(db, event.id).limit(1).get()).empty;
-  if (wasPublic || hasRsvps) await eventRef.update({ hostId: null, rejectionReason: null });
+  if (wasPublic || hasRsvps) await eventRef.update({ hostId: null });
   else await db.recursiveDelete(eventRef);
 }
 

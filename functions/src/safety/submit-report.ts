@@ -25,7 +25,7 @@ export const submitReport = defineCallable(
     const reporterId = context.caller.userId;
     const caseRef = getReportCaseRef(db, target);
 
-    await db.runTransaction(async transaction => {
+    const updatedCase = await db.runTransaction(async transaction => {
       const storedCase = (await transaction.get(caseRef)).data();
       const summary = await readTarget(db, transaction, target);
       if (!summary?.isPublished) {
@@ -41,7 +41,7 @@ export const submitReport = defineCallable(
       const openReport = ownReports.docs.find(report => report.data().status === 'open');
       if (openReport) {
         transaction.update(openReport.ref, { reason, note: note || openReport.data().note });
-        return;
+        return storedCase;
       }
 
       const emptyCase: ReportCase = {
@@ -76,8 +76,10 @@ export const submitReport = defineCallable(
         status: 'open',
         createdAt: now,
       });
+      return reportCase;
     });
-    await refreshTargetCopies(context, target);
+    // Also on a repeated request, since the first may have failed after its commit.
+    if (updatedCase && isHiddenByReports(updatedCase)) await refreshTargetCopies(context, target);
     return {};
   }
 );

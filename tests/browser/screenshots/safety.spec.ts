@@ -4,21 +4,19 @@ import { expect, test } from '@playwright/test';
 
 import { insertEvent, insertMember, insertPlace } from '@/dev/inserts';
 import { seedPhoto } from '@/dev/seed/photos';
+import { setPlaceRemoved } from '@/functions/src/places/catalog';
 import { saveReview } from '@/functions/src/places/reviews';
 import { submitReport } from '@/functions/src/safety/submit-report';
 
 import { captureScreen } from '../support/capture';
+import { pressButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline } from '../support/device';
 
 const REMOTE_AREA = { lat: 44.5, lng: -100.2 };
 
 function callAs(userId, callable, input) {
-  const identity = { userId, isModerator: false, address: 'test' };
+  const identity = { userId, isModerator: userId === 'morgan', address: 'test' };
   return callable.handleRequest({ ...server, now: Date.now() }, identity, input);
-}
-
-function pressButton(container, name) {
-  return container.getByRole('button', { name, exact: true }).last().click();
 }
 
 test('report, block and unblock', async ({ page }) => {
@@ -134,4 +132,23 @@ test('reports queue, suspension and log', async ({ page }) => {
   await pressButton(page, 'Restore Victor Lund');
   await pressButton(page, 'Restore');
   await expect(page.getByText('Victor Lund can post again')).toBeVisible();
+});
+
+test('the log leads to a removed place', async ({ page }) => {
+  const place = await insertPlace(server, { ...REMOTE_AREA, name: `Kennel ${Date.now()}` });
+  await callAs('morgan', setPlaceRemoved, { placeId: place.id, isRemoved: true });
+  await openApp(page, { userId: 'morgan' });
+  await navigateTo(page, '/moderation/log');
+  await page.getByText(place.name).waitFor();
+  await captureScreen(page, 'moderation-log-place');
+
+  await page.getByText(place.name).click();
+
+  await expect(page.getByRole('button', { name: 'Restore place' })).toBeVisible();
+});
+
+test('account screens opened by a guest', async ({ page }) => {
+  await openApp(page, { url: '/settings/delete-account' });
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await captureScreen(page, 'safety-delete-account-guest');
 });

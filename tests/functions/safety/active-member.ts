@@ -27,6 +27,8 @@ async function addHostedEvents({ member, friend, moderator }) {
     await callByName(member, 'createEvent', { eventId, draft, occurrenceCount: 1 });
   }
   await callByName(moderator, 'approveEvent', { eventId: 'upcoming', revision: 1 });
+  const rejection = { eventId: 'unapproved', revision: 1, reason: `Ask ${MEMBER_NAME}` };
+  await callByName(moderator, 'rejectEvent', rejection);
   await callByName(friend, 'setRsvp', { eventId: 'upcoming', state: 'going' });
   await insertEvent(server, { id: 'past', hostId: member.id, startAt: server.now - 3 * DAY_MS });
 }

@@ -8,6 +8,7 @@ import { insertModerator } from './support';
 const CALLABLES = ENDPOINTS.filter(endpoint => 'handleRequest' in endpoint);
 
 // Written out by name, so that opening a callable to more callers fails a test.
+// A wrong owner needs a stored document, so each callable's own test file covers that.
 const GUEST_NAMES = ['countRecentCheckIns', 'releasePushToken', 'requestCode', 'verifyCode'];
 const SUSPENDED_NAMES = [
   ...GUEST_NAMES,

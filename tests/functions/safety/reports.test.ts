@@ -3,6 +3,7 @@ import { RATE_LIMITS } from '@/domain/core/rate-limits';
 import { deleteComment } from '@/functions/src/attendance/comments';
 import { setRsvp } from '@/functions/src/attendance/rsvps';
 import { getRateLimits } from '@/functions/src/core/rate-limit';
+import { sendUnsentEventNotices } from '@/functions/src/events/notices';
 import { callAs, server } from '@/tests/support/server';
 
 import {
@@ -190,6 +191,7 @@ describe('removal', () => {
     await reportAs([attendee], target);
 
     await decideAs(await insertModerator(), target, 'remove');
+    await sendUnsentEventNotices.run(server);
 
     const inbox = await readCollection(`users/${attendee.id}/notifications`);
     expect(inbox).toMatchObject([{ kind: 'cancelled', eventId: target.id }]);
