@@ -68,6 +68,21 @@ it('keeps an edit that was queued while the earlier state was being sent', async
   expect(await loadQueue(member.id)).toMatchObject([{ walk: { distanceM: 5 }, syncedWalk: walk }]);
 });
 
+it('does not write a state whose request has timed out', async () => {
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  const request = commitWalkChange(firebase, member.id, { walk, isDeleted: false });
+  const [expireRequest] = setTimeoutSpy.mock.lastCall;
+  setTimeoutSpy.mockRestore();
+
+  expireRequest();
+  await expect(request).rejects.toMatchObject({ reason: 'unreachable' });
+  // This transaction starts later, so the abandoned one has ended by the time it commits.
+  const laterWalk = { ...walk, id: 'later' };
+  await commitWalkChange(firebase, member.id, { walk: laterWalk, isDeleted: false });
+
+  expect(await readServerWalks(member)).toEqual([laterWalk]);
+});
+
 it('sends the other walks when one queued value is unreadable', async () => {
   await AsyncStorage.setItem(`outpaw.walks.${member.id}.queue.corrupt`, '{"version":');
   await enqueueWalk();
