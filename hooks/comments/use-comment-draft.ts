@@ -18,7 +18,10 @@ export interface CommentDraft {
   post: () => void;
 }
 
-/** The text stays until the server has it, and a retry sends the same id. */
+/**
+ * The text stays until the server has it, and a retry sends the same id. The thread is live, so
+ * nothing is invalidated: a refetch after an offline attempt would show the thread as failed.
+ */
 export function useCommentDraft(eventId: string, listedComments: Comment[]): CommentDraft {
   const firebase = useFirebase();
   const [text, setText] = useState('');
@@ -26,7 +29,6 @@ export function useCommentDraft(eventId: string, listedComments: Comment[]): Com
   const action = useAction({
     perform: (draft: Pick<Comment, 'id' | 'text'>) =>
       postComment(firebase, { eventId, commentId: draft.id, text: draft.text }),
-    invalidates: [['comments', eventId]],
     onSuccess(_output, { text: postedText }) {
       showToast(t('comments.posted'));
       setCommentId(createId());

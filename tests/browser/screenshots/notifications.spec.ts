@@ -46,7 +46,7 @@ test('the inbox as a guest, empty, and with every kind of entry', async ({ page 
   await page.getByText(/commented on your event/).waitFor();
   await captureScreen(page, 'inbox');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
 
