@@ -147,7 +147,11 @@ test('a block does not hide a reported event from a moderator', async ({ page })
   const author = await insertMember(server);
   const moderator = await insertMember(server, { role: 'moderator' });
   const event = await insertEvent(server, { hostId: author.id, lat: 48, lng: -100 });
-  await insertComment(server, { eventId: event.id, authorId: author.id, text: 'Cheap kibble' });
+  await insertComment(server, {
+    eventId: event.id,
+    authorId: author.id,
+    text: 'Puppies for sale here',
+  });
   await callAs(author.id, blockMember, { userId: moderator.id });
   await openApp(page, { userId: moderator.id });
 
@@ -155,5 +159,5 @@ test('a block does not hide a reported event from a moderator', async ({ page })
   await page.getByRole('button', { name: 'More options for Moderation' }).waitFor();
   await navigateTo(page, `/event/${event.id}`);
 
-  await expect(page.getByText('Cheap kibble')).toBeVisible();
+  await expect(page.getByText('Puppies for sale here')).toBeVisible();
 });
