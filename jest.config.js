@@ -47,7 +47,9 @@ module.exports = {
   forceExit: true,
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    createNodeProject('unit', ['<rootDir>/{domain,lib,theme,scripts,functions,dev}/**/*.test.ts']),
+    createNodeProject('unit', [
+      '<rootDir>/{domain,lib,locales,theme,scripts,functions,dev}/**/*.test.ts',
+    ]),
     createNodeProject('server', ['<rootDir>/tests/{rules,functions}/**/*.test.ts']),
     createPhoneProject(
       'screens',

@@ -1,7 +1,7 @@
 import type { FirebaseClients } from '@/services/firebase';
 
-import { systemClock } from './clock';
 import { createNativeCalendar } from './calendar/native';
+import { systemClock } from './clock';
 import { createNativeConnectivity } from './connectivity/native';
 import { createNativeDatePicker } from './date-picker/native';
 import { createNativeImagePicker } from './image-picker/native';
@@ -10,8 +10,8 @@ import { nativeLocation } from './location/native';
 import { nativeMap } from './map/native';
 import { createNativeMediaStore } from './media-store/native';
 import { createNativeNotifications } from './notifications/native';
-import { createNativeWalkTracker } from './walk-tracker/native';
 import type { Adapters } from './types';
+import { createNativeWalkTracker } from './walk-tracker/native';
 
 export function createNativeAdapters(firebase: FirebaseClients): Adapters {
   return {

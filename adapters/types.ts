@@ -1,5 +1,5 @@
-import type { ClockAdapter } from './clock';
 import type { CalendarAdapter } from './calendar/types';
+import type { ClockAdapter } from './clock';
 import type { ConnectivityAdapter } from './connectivity/types';
 import type { DatePickerAdapter } from './date-picker/types';
 import type { ImagePickerAdapter } from './image-picker/types';

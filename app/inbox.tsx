@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { InboxList } from '@/components/notifications/InboxList';
 import { MemberGate } from '@/components/ui/MemberGate';
 import { Screen } from '@/components/ui/Screen';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function InboxScreen(): ReactNode {
   return (

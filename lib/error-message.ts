@@ -1,6 +1,5 @@
 import { AppError } from '@/domain/core/errors';
-
-import { t } from './i18n';
+import { t } from '@/locales/translate';
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof AppError

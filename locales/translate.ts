@@ -1,6 +1,6 @@
 import { I18n } from 'i18n-js';
 
-import { translations } from './en';
+import translations from './en.json';
 
 type KeysOf<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string | { one: string; other: string }

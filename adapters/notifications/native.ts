@@ -4,8 +4,8 @@ import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
 import { type NotificationData, notificationDataSchema } from '@/domain/notifications/schemas';
-import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
+import { t } from '@/locales/translate';
 
 import type { NotificationPermission, NotificationsAdapter } from './types';
 

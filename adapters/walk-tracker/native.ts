@@ -4,8 +4,8 @@ import * as TaskManager from 'expo-task-manager';
 import { SECOND_MS } from '@/domain/time/durations';
 import { logError } from '@/lib/log';
 
-import { toPosition } from '../location/native';
 import type { SampleListener, WalkTrackerAdapter } from './types';
+import { toPosition } from '../location/native';
 
 const TASK_NAME = 'outpaw.walk';
 

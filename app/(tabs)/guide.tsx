@@ -5,7 +5,7 @@ import { ChooseCenterPrompt } from '@/components/location/ChooseCenterPrompt';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useSearchCenter } from '@/hooks/location/use-search-center';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function GuideScreen(): ReactNode {
   const center = useSearchCenter();

@@ -5,7 +5,7 @@ import { PlaceBrowser } from '@/components/places/PlaceBrowser';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useSearchCenter } from '@/hooks/location/use-search-center';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function PlacesScreen(): ReactNode {
   const center = useSearchCenter();

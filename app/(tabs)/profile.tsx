@@ -12,7 +12,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useOwnProfile } from '@/hooks/members/use-member';
 import { useUserId } from '@/hooks/session/session-store';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function ProfileScreen(): ReactNode {
   const userId = useUserId();

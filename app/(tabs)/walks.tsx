@@ -7,7 +7,7 @@ import { GuestWalks } from '@/components/walks/GuestWalks';
 import { WalkJournal } from '@/components/walks/WalkJournal';
 import { useUserId } from '@/hooks/session/session-store';
 import { useIsMember } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function WalksScreen(): ReactNode {
   const userId = useUserId();

@@ -8,7 +8,7 @@ import { WelcomeLayout } from '@/components/auth/WelcomeLayout';
 import { Button } from '@/components/ui/Button';
 import { useAppConfig } from '@/hooks/core/use-dependencies';
 import { useSignInPromptStore } from '@/hooks/session/sign-in-prompt-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function WelcomeScreen(): ReactNode {
   const { hasPhoneSignIn } = useAppConfig();

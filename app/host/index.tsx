@@ -9,7 +9,7 @@ import {
 } from '@/components/hosting/EventFormLoaders';
 import { MemberGate } from '@/components/ui/MemberGate';
 import { coordinatesSchema } from '@/domain/geo/coordinates';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 type HostParams = Partial<Record<'eventId' | 'copyOf' | 'placeId' | 'lat' | 'lng', string>>;
 

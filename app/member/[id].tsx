@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { useMember } from '@/hooks/members/use-member';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function MemberScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

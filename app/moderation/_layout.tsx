@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { NotFoundScreen } from '@/components/ui/MessageScreen';
 import { useModeratingScope } from '@/hooks/moderation/moderating-store';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** To anyone without the role, these routes look like any unknown link. */
 export default function ModerationLayout(): ReactNode {

@@ -5,7 +5,7 @@ import { MODERATION_TABS, ModerationTabs } from '@/components/moderation/Moderat
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function ModerationScreen(): ReactNode {
   const params = useLocalSearchParams<{ tab?: string }>();

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useModerationLog } from '@/hooks/moderation/use-moderation-log';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function ModerationLogScreen(): ReactNode {
   return (

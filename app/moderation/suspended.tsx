@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useSuspensions } from '@/hooks/moderation/use-suspensions';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function SuspendedMembersScreen(): ReactNode {
   return (

@@ -6,7 +6,7 @@ import { PhotoViewerSkeleton } from '@/components/photos/PhotoViewerSkeleton';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { usePhoto } from '@/hooks/photos/use-photos';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function PhotoScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,7 +4,7 @@ import { AddPlaceForm } from '@/components/place-editor/AddPlaceForm';
 import { SuggestionForm } from '@/components/place-editor/SuggestionForm';
 import { MemberGate } from '@/components/ui/MemberGate';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function NewPlaceScreen(): ReactNode {
   const isModerator = useIsModerator();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CheckInRow } from '@/components/places/CheckInRow';
 import { PlaceHistoryScreen } from '@/components/places/PlaceHistoryScreen';
 import { useOwnCheckIns } from '@/hooks/check-ins/use-check-ins';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function OwnCheckInsScreen(): ReactNode {
   return (

@@ -11,7 +11,7 @@ import {
 import { MemberGate } from '@/components/ui/MemberGate';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 export default function OwnEventsScreen(): ReactNode {

@@ -4,7 +4,7 @@ import { PlaceHistoryScreen } from '@/components/places/PlaceHistoryScreen';
 import { OwnReviewRow } from '@/components/reviews/OwnReviewRow';
 import { Divider } from '@/components/ui/Divider';
 import { useOwnReviews } from '@/hooks/reviews/use-reviews';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function OwnReviewsScreen(): ReactNode {
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PlaceHistoryScreen } from '@/components/places/PlaceHistoryScreen';
 import { SavedPlaceRow } from '@/components/places/SavedPlaceRow';
 import { useSavedPlaces } from '@/hooks/places/use-saved-places';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function SavedPlacesScreen(): ReactNode {
   return (

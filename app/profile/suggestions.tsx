@@ -4,7 +4,7 @@ import { OwnSuggestionRow } from '@/components/places/OwnSuggestionRow';
 import { PlaceHistoryScreen } from '@/components/places/PlaceHistoryScreen';
 import { Divider } from '@/components/ui/Divider';
 import { useOwnSuggestions } from '@/hooks/places/use-own-suggestions';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function OwnSuggestionsScreen(): ReactNode {
   return (

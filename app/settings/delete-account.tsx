@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useDeleteAccount } from '@/hooks/safety/use-delete-account';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function DeleteAccountScreen(): ReactNode {
   const isGuest = useUserId() === null;

@@ -6,7 +6,7 @@ import { PreferencesSection } from '@/components/settings/PreferencesSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function SettingsScreen(): ReactNode {
   const userId = useUserId();

@@ -5,7 +5,7 @@ import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { MemberGate } from '@/components/ui/MemberGate';
 import { ErrorScreen } from '@/components/ui/MessageScreen';
 import { useOwnProfile, useOwnSettings } from '@/hooks/members/use-member';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function EditProfileScreen(): ReactNode {
   const profileQuery = useOwnProfile();

@@ -7,7 +7,7 @@ import { LiveWalk } from '@/components/walks/LiveWalk';
 import { WalkGate } from '@/components/walks/WalkGate';
 import { useActiveWalk } from '@/hooks/walks/use-active-walk';
 import { useLastPresent } from '@/hooks/walks/use-last-present';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 function LiveWalkLoader(): ReactNode {
   const walk = useLastPresent(useActiveWalk());

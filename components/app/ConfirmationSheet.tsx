@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { answerConfirmation, useConfirmationStore } from '@/hooks/core/confirmation-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function ConfirmationSheet(): ReactNode {
   const request = useConfirmationStore(state => state.request);

@@ -4,8 +4,8 @@ import { type ReactNode, useEffect } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
+import { t } from '@/locales/translate';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => logError('A screen failed to render', error), [error]);

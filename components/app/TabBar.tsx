@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { WalkTabIndicator } from '@/components/walks/WalkTabIndicator';
 import { useTabBarOffset } from '@/hooks/core/use-bottom-inset';
-import { t, type TranslationKey } from '@/lib/i18n';
+import { t, type TranslationKey } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

@@ -23,8 +23,8 @@ import {
   useRemainingSeconds,
 } from '@/hooks/session/use-code-request';
 import { useCodeSignIn } from '@/hooks/session/use-sign-in';
-import { t } from '@/lib/i18n';
 import { showErrorToast, showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { StepHeading } from './StepHeading';

@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { getCountry, searchCountries } from '@/domain/auth/countries';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -12,7 +12,7 @@ import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '@/domain/auth/c
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { createFormErrorHandler } from '@/hooks/session/form-errors';
 import { type EmailMode, useEmailSignIn } from '@/hooks/session/use-sign-in';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { EMAIL_INPUT_PROPS } from './email-input-props';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 
 const DOCUMENT_NAMES = ['terms', 'rules', 'privacy'] as const;

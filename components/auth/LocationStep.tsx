@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { OnboardingLayout } from './OnboardingLayout';
 

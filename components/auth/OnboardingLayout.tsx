@@ -5,7 +5,7 @@ import { Illustration, type IllustrationName } from '@/components/ui/Illustratio
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { ONBOARDING_STEPS, type OnboardingStep } from '@/hooks/session/onboarding-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { EVENT_HUES, getTint } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

@@ -8,8 +8,8 @@ import { passwordResetSchema } from '@/domain/auth/credentials';
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { createFormErrorHandler } from '@/hooks/session/form-errors';
 import { usePasswordReset } from '@/hooks/session/use-sign-in';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 
 import { EMAIL_INPUT_PROPS } from './email-input-props';
 import { StepHeading } from './StepHeading';

@@ -4,7 +4,7 @@ import { PetFields } from '@/components/pets/PetFields';
 import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { usePetForm } from '@/hooks/pets/use-pet-form';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { OnboardingLayout } from './OnboardingLayout';
 

@@ -10,7 +10,7 @@ import { phoneFormSchema } from '@/domain/auth/phone-number';
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { createFormErrorHandler } from '@/hooks/session/form-errors';
 import { type SentCode, useCodeRequest } from '@/hooks/session/use-code-request';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { CodeForm } from './CodeForm';
 import { CountryPicker } from './CountryPicker';

@@ -8,7 +8,7 @@ import { profileFormSchema } from '@/domain/members/profile';
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { useSaveProfile } from '@/hooks/members/use-save-profile';
 import { saveOnboardingDraft, useOnboardingStore } from '@/hooks/session/onboarding-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { LegalLinks } from './LegalLinks';
 import { OnboardingLayout } from './OnboardingLayout';

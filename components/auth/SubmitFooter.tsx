@@ -3,7 +3,7 @@ import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface SubmitFooterProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

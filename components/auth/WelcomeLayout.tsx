@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

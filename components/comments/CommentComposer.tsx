@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { type Comment, MAX_COMMENT_LENGTH } from '@/domain/comments/schemas';
 import { useCommentDraft } from '@/hooks/comments/use-comment-draft';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { createStylesHook, useTheme } from '@/theme/use-theme';
 

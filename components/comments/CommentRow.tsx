@@ -17,7 +17,7 @@ import { useMember } from '@/hooks/members/use-member';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { useUserId } from '@/hooks/session/session-store';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 
 const AVATAR_SIZE = 36;

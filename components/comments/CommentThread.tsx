@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { PetEvent } from '@/domain/events/schemas';
 import { useComments } from '@/hooks/comments/use-comments';
 import { openSignIn, useIsMember } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';

@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import type { PetEvent } from '@/domain/events/schemas';
 import { useComments } from '@/hooks/comments/use-comments';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
 import { CommentRow } from './CommentRow';

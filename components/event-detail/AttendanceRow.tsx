@@ -10,7 +10,7 @@ import type { PetEvent } from '@/domain/events/schemas';
 import { hasEventEnded } from '@/domain/events/time-filter';
 import { useNow } from '@/hooks/core/use-format-context';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 function formatGoingCount(event: PetEvent, now: number): string {

@@ -11,7 +11,7 @@ import type { RsvpState } from '@/domain/rsvps/schemas';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { useAttendees } from '@/hooks/rsvps/use-rsvp';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { AttendeeRow } from './AttendeeRow';
 

@@ -15,7 +15,7 @@ import { hasAttended, isOpenForRsvps } from '@/domain/rsvps/rules';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { usePhoto } from '@/hooks/photos/use-photos';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { EventFacts } from './EventFacts';
 import { EventHeaderActions } from './EventHeaderActions';

@@ -12,7 +12,7 @@ import { useDistanceLabel } from '@/hooks/location/use-distance-label';
 import { getLocationParts } from '@/lib/format/event-location';
 import { formatEventDate, formatEventTimeRange } from '@/lib/format/event-time';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { AttendanceRow } from './AttendanceRow';

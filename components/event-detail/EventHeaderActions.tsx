@@ -6,7 +6,7 @@ import type { PetEvent } from '@/domain/events/schemas';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { useEventMenuItems } from '@/hooks/hosting/use-event-menu-items';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function EventHeaderActions({ event }: { event: PetEvent }): ReactNode {
   const { shareEvent } = useEventLinks(event);

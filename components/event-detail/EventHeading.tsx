@@ -8,7 +8,7 @@ import type { PetEvent } from '@/domain/events/schemas';
 import { hasEventEnded, isEventRunning } from '@/domain/events/time-filter';
 import { isOpenForRsvps } from '@/domain/rsvps/rules';
 import { useNow } from '@/hooks/core/use-format-context';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { EVENT_TYPE_ICONS } from '@/theme/icons';
 import { SPACE } from '@/theme/tokens';
 

@@ -9,7 +9,7 @@ import { useUpcomingHostedEvents } from '@/hooks/events/use-own-events';
 import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { useOwnRsvp } from '@/hooks/rsvps/use-rsvp';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export interface LoadedEvent {
   event: PetEvent;

@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PetEvent } from '@/domain/events/schemas';
 import { useEventLinks } from '@/hooks/events/use-event-links';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII } from '@/theme/tokens';
 
 export function EventMapSection({ event }: { event: PetEvent }): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { PetEvent } from '@/domain/events/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 const NOTICES = {
   pending: { icon: 'clock-outline', tone: 'caution' },

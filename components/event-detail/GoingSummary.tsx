@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Rsvp, RsvpState } from '@/domain/rsvps/schemas';
 import { useRsvpPets } from '@/hooks/rsvps/use-rsvp-pets';
 import { formatCompanions } from '@/lib/format/pet-names';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useMember } from '@/hooks/members/use-member';
 import { usePets } from '@/hooks/pets/use-pets';
 import { formatPetNames } from '@/lib/format/pet-names';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function HostRow({ hostId, isHost }: { hostId: string | null; isHost: boolean }): ReactNode {
   const host = useMember(hostId).data;

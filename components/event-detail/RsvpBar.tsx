@@ -13,7 +13,7 @@ import { useNow } from '@/hooks/core/use-format-context';
 import { useAskNotificationPermission } from '@/hooks/notifications/use-notification-permission';
 import { useChangeRsvp } from '@/hooks/rsvps/use-rsvp';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 
 import { GoingSummary } from './GoingSummary';

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { Rsvp } from '@/domain/rsvps/schemas';
 import { usePets } from '@/hooks/pets/use-pets';
 import { useChangeRsvp } from '@/hooks/rsvps/use-rsvp';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function RsvpPetsSheet({ rsvp, onClose }: { rsvp: Rsvp; onClose: () => void }): ReactNode {
   const [petIds, setPetIds] = useState(rsvp.petIds);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useUpcomingOwnEvents } from '@/hooks/events/use-own-events';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { OwnEventRow } from './OwnEventRow';
 import { SectionListBody } from './SectionListBody';

@@ -13,7 +13,7 @@ import { useDistanceLabel } from '@/hooks/location/use-distance-label';
 import { formatAttendance } from '@/lib/format/attendance';
 import { formatEventStart } from '@/lib/format/event-time';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 
 import { AttendeeAvatars } from './AttendeeAvatars';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { PetEvent } from '@/domain/events/schemas';
 import type { List } from '@/hooks/core/use-list';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { EventRow } from './EventRow';

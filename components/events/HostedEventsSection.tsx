@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { mergeLists } from '@/hooks/events/merge-lists';
 import { usePastHostEvents, useUpcomingEvents } from '@/hooks/events/use-public-events';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { EventRows } from './EventRows';
 import { SectionListBody } from './SectionListBody';

@@ -10,7 +10,7 @@ import {
   useHostedOwnEvents,
   useUpcomingOwnEvents,
 } from '@/hooks/events/use-own-events';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { OwnEventRow } from './OwnEventRow';
 

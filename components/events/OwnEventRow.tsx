@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { hasEventEnded } from '@/domain/events/time-filter';
 import { useNow } from '@/hooks/core/use-format-context';
 import type { OwnEvent } from '@/hooks/events/use-own-events';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { EventRow } from './EventRow';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Section } from '@/components/ui/Section';
 import { useUpcomingEvents } from '@/hooks/events/use-public-events';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { EventRows } from './EventRows';
 

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import type { List } from '@/hooks/core/use-list';
 import { getErrorMessage } from '@/lib/error-message';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface SectionListBodyProps {
   list: List<unknown>;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -5,11 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_QUESTION_LENGTH } from '@/domain/guide/schemas';
 import type { GuideThread } from '@/hooks/guide/use-guide-thread';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { createStylesHook, useTheme } from '@/theme/use-theme';
 
-export function Composer({ ask, isAsking }: Pick<GuideThread, 'ask' | 'isAsking'>): ReactNode {
+export function Composer({
+  askQuestion,
+  isAsking,
+}: Pick<GuideThread, 'askQuestion' | 'isAsking'>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const [text, setText] = useState('');
@@ -20,7 +23,7 @@ export function Composer({ ask, isAsking }: Pick<GuideThread, 'ask' | 'isAsking'
   function sendQuestion(): void {
     if (!canSend) return;
     Keyboard.dismiss();
-    ask(question, () => setText(''));
+    askQuestion(question, () => setText(''));
   }
 
   return (

@@ -15,7 +15,7 @@ import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useGuideThread } from '@/hooks/guide/use-guide-thread';
 import type { SearchCenter } from '@/hooks/location/use-search-center';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { Composer } from './Composer';
@@ -24,7 +24,7 @@ import { ThreadList } from './ThreadList';
 
 export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
   const thread = useGuideThread(center);
-  const { messages, pendingQuestion, ask } = thread;
+  const { messages, pendingQuestion, askQuestion } = thread;
   const { usesMiles } = useFormatContext();
   const bottomInset = useBottomInset();
   const isGuest = useUserId() === null;
@@ -38,7 +38,8 @@ export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
 
   function renderThread(): ReactNode {
     if (latestReply || pendingQuestion) return <ThreadList thread={thread} />;
-    if (isGuest || !(messages.isPending || messages.error)) return <GuideWelcome onAsk={ask} />;
+    if (isGuest || !(messages.isPending || messages.error))
+      return <GuideWelcome onAsk={askQuestion} />;
     return (
       <View style={styles.status}>
         {messages.error ? (
@@ -68,11 +69,11 @@ export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
           {latestReply && !pendingQuestion && (
             <ChipRow>
               {listFollowUps(latestReply, usesMiles).map(question => (
-                <Chip key={question} label={question} onPress={() => ask(question)} />
+                <Chip key={question} label={question} onPress={() => askQuestion(question)} />
               ))}
             </ChipRow>
           )}
-          <Composer ask={ask} isAsking={thread.isAsking} />
+          <Composer askQuestion={askQuestion} isAsking={thread.isAsking} />
         </View>
       </TabScreen>
     </KeyboardAvoidingView>

@@ -6,7 +6,7 @@ import { formatRadius } from '@/domain/geo/radius';
 import type { GuideMessage } from '@/domain/guide/schemas';
 import { getWiderRadiusM } from '@/domain/guide/search-plan';
 import { useFormatContext } from '@/hooks/core/use-format-context';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { GuideLine, UrgentAdvice } from './Bubbles';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { STARTER_QUESTIONS } from '@/domain/guide/follow-ups';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 export function GuideWelcome({ onAsk }: { onAsk: (text: string) => void }): ReactNode {

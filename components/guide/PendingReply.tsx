@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { parseGuideIntent } from '@/domain/guide/intent';
 import type { PendingQuestion } from '@/hooks/guide/use-guide-thread';
 import { getErrorMessage } from '@/lib/error-message';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { GuideLine, UrgentAdvice } from './Bubbles';
 

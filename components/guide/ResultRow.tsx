@@ -12,7 +12,7 @@ import { toPhoneUrl } from '@/domain/places/links';
 import { useLinks } from '@/hooks/core/use-links';
 import type { GuideResult } from '@/hooks/guide/use-guide-results';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 interface ResultRowProps {

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { StaleBanner } from '@/components/ui/StaleBanner';
 import type { GuideMessage } from '@/domain/guide/schemas';
 import type { GuideThread } from '@/hooks/guide/use-guide-thread';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { QuestionBubble } from './Bubbles';
@@ -22,7 +22,7 @@ const MAX_VISIBLE_QUESTION_HEIGHT = 88;
  * because a reply can be taller than the screen and its first lines matter most.
  */
 export function ThreadList({
-  thread: { messages, pendingQuestion, ask },
+  thread: { messages, pendingQuestion, askQuestion },
 }: {
   thread: GuideThread;
 }): ReactNode {
@@ -105,7 +105,9 @@ export function ThreadList({
           <QuestionBubble text={pendingQuestion?.text ?? latestQuestion?.text ?? ''} />
         </View>
         {pendingQuestion && <PendingReply {...pendingQuestion} />}
-        {latestReply && <GuideReply key={latestReply.id} message={latestReply} onAsk={ask} />}
+        {latestReply && (
+          <GuideReply key={latestReply.id} message={latestReply} onAsk={askQuestion} />
+        )}
         {latestReply && messages.error && <StaleBanner onRetry={messages.refetch} />}
       </View>
     </ScrollView>

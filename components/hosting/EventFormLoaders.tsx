@@ -20,8 +20,8 @@ import { useSearchCenter } from '@/hooks/location/use-search-center';
 import { usePhoto } from '@/hooks/photos/use-photos';
 import { usePlace } from '@/hooks/places/use-place';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 import { RADII, SIZES } from '@/theme/tokens';
 
 import { EventFormScreen } from './EventFormScreen';

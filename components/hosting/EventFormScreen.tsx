@@ -24,7 +24,7 @@ import type { EventFormValues } from '@/domain/hosting/form';
 import { isRejectedWithSeries } from '@/domain/hosting/resubmission';
 import { type EventForm, useEventForm } from '@/hooks/hosting/use-event-form';
 import { useRejectionReason } from '@/hooks/hosting/use-rejection-reason';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { EVENT_TYPE_ICONS } from '@/theme/icons';
 import { SPACE } from '@/theme/tokens';
 

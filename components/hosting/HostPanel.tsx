@@ -11,7 +11,7 @@ import { canApplyAction } from '@/domain/hosting/transitions';
 import { useNow } from '@/hooks/core/use-format-context';
 import { openEditEvent, openHostAgain } from '@/hooks/hosting/navigation';
 import { useRejectionReason } from '@/hooks/hosting/use-rejection-reason';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
 import { RADII, SPACE } from '@/theme/tokens';
 

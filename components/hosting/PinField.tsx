@@ -11,7 +11,7 @@ import { hasPinMoved, isPinAtPlace } from '@/domain/hosting/pin';
 import type { EventForm } from '@/hooks/hosting/use-event-form';
 import { usePlace } from '@/hooks/places/use-place';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -10,7 +10,7 @@ import { addWeeks } from '@/domain/hosting/schedule';
 import type { LocalTime } from '@/domain/time/local-time';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDay, formatMinuteOfDay } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 interface RepeatFieldProps {

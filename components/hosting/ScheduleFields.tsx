@@ -10,7 +10,7 @@ import { type LocalTime, toInstant, toLocalTime } from '@/domain/time/local-time
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import type { EventForm } from '@/hooks/hosting/use-event-form';
 import { formatZoneLabel } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { RepeatField } from './RepeatField';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { hasLocationAccess, usePositionStore } from '@/hooks/location/position-store';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { SearchCenterSheet } from './SearchCenterSheet';
 

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import type { City } from '@/domain/cities/catalog';
 import { searchCities } from '@/domain/cities/search';
 import { useSearchStore } from '@/hooks/location/search-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface CitySearchProps {
   onSelect: (city: City) => void;

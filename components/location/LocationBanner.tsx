@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { hasLocationAccess, usePositionStore } from '@/hooks/location/position-store';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
 import { useSearchCenter } from '@/hooks/location/use-search-center';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** Says why the search centre is not the device's exact position, and offers the way forward. */
 export function LocationBanner(): ReactNode {

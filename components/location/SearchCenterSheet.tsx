@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { clearSearchedCity, selectCity } from '@/hooks/location/search-store';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { CitySearch } from './CitySearch';
 

@@ -13,7 +13,7 @@ import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapContent } from '@/hooks/map/use-map-content';
 import { usePinSelection } from '@/hooks/map/use-pin-selection';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { MapEmptyState } from './MapEmptyState';
 import { MapOverlay } from './MapOverlay';

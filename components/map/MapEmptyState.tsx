@@ -6,7 +6,7 @@ import { ErrorView } from '@/components/ui/ErrorView';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { clearMapFilters, useMapFilterStore } from '@/hooks/map/filter-store';
 import type { MapContent } from '@/hooks/map/use-map-content';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface MapEmptyStateProps {
   content: MapContent;

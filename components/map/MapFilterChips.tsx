@@ -13,7 +13,7 @@ import {
   toggleTimeFilter,
   useMapFilterStore,
 } from '@/hooks/map/filter-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { CATEGORY_ICONS, EVENT_TYPE_ICONS } from '@/theme/icons';
 import { useTheme } from '@/theme/use-theme';
 

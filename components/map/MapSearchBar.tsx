@@ -9,7 +9,7 @@ import { findNearestCity } from '@/domain/cities/nearest';
 import { getRegionBounds, isInBounds, type Region } from '@/domain/geo/bounds';
 import { getMapDetail } from '@/domain/map/viewport';
 import { useSearchStore } from '@/hooks/location/search-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -10,7 +10,7 @@ import { useMapFilterStore } from '@/hooks/map/filter-store';
 import type { MapContent } from '@/hooks/map/use-map-content';
 import { formatMapCounts, formatMapTitle } from '@/lib/format/map-summary';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

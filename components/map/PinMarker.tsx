@@ -8,7 +8,7 @@ import { arePinsEqual, isEvent, type Pin } from '@/domain/map/pins';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { getTimeBadge, type TimeBadge } from '@/lib/format/event-time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { CATEGORY_ICONS, EVENT_TYPE_ICONS } from '@/theme/icons';
 import { CATEGORY_FILLS, FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';

@@ -16,7 +16,7 @@ import { type Coordinates, wrapLongitude } from '@/domain/geo/coordinates';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { usePlacesNearPin } from '@/hooks/hosting/use-places-near-pin';
 import { useDevicePosition } from '@/hooks/location/position-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { CenterPin } from './CenterPin';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { getItemKey, isEvent, type MapItem } from '@/domain/map/pins';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

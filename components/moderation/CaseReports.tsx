@@ -14,7 +14,7 @@ import { useMemberName } from '@/hooks/safety/use-member-name';
 import { getErrorMessage } from '@/lib/error-message';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 function ReportLine({ report }: { report: Report }): ReactNode {

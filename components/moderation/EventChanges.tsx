@@ -10,7 +10,7 @@ import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDistance } from '@/lib/format/distance';
 import { formatEventTimeRange } from '@/lib/format/event-time';
 import { type FormatContext, formatDay } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 

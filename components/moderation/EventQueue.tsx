@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useEventQueue } from '@/hooks/moderation/use-event-queue';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { EventQueueCard } from './EventQueueCard';

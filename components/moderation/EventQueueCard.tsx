@@ -17,7 +17,7 @@ import { useRemoveEvent } from '@/hooks/hosting/use-remove-event';
 import { useMember } from '@/hooks/members/use-member';
 import { useEventReview, useHostRecord } from '@/hooks/moderation/use-event-queue';
 import { usePhoto } from '@/hooks/photos/use-photos';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { EventSummary } from './EventSummary';

@@ -12,7 +12,7 @@ import { DAY_MS } from '@/domain/time/durations';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useRejectionReason } from '@/hooks/hosting/use-rejection-reason';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { EventChanges, formatSchedule, formatVenue } from './EventChanges';

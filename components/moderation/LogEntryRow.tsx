@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/core/use-format-context';
 import { useMemberName } from '@/hooks/safety/use-member-name';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 

@@ -6,7 +6,7 @@ import { useEventQueueCount } from '@/hooks/moderation/use-event-queue';
 import { usePhotoQueueCount } from '@/hooks/moderation/use-photo-queue';
 import { usePlaceQueueCount } from '@/hooks/moderation/use-place-queue';
 import { useReportQueueCount } from '@/hooks/moderation/use-report-queue';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { EventQueue } from './EventQueue';

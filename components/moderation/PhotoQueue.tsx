@@ -5,7 +5,7 @@ import { PendingPhotoCard } from '@/components/photos/PendingPhotoCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { usePhotoQueue } from '@/hooks/moderation/use-photo-queue';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 export function PhotoQueue(): ReactNode {

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { usePlaceQueue } from '@/hooks/moderation/use-place-queue';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** Members' pending suggestions, oldest first. */
 export function PlaceQueue(): ReactNode {

@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { MAX_REJECTION_REASON_LENGTH, rejectionSchema } from '@/domain/hosting/contracts';
 import { useZodForm } from '@/hooks/core/use-zod-form';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 const COMMON_REASONS = ['notPets', 'unclear', 'location', 'advert'] as const;
 

@@ -8,7 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Tag } from '@/components/ui/Tag';
 import { isHiddenByReports, type ReportCase } from '@/domain/moderation/report-cases';
 import { useReportDecision } from '@/hooks/moderation/use-report-queue';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { CaseReports } from './CaseReports';

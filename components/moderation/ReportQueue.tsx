@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useReportQueue } from '@/hooks/moderation/use-report-queue';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { ReportCard } from './ReportCard';
 

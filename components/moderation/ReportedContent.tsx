@@ -17,7 +17,7 @@ import {
 } from '@/hooks/moderation/use-reported-content';
 import { usePlace } from '@/hooks/places/use-place';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { EVENT_TYPE_ICONS } from '@/theme/icons';
 import { RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

@@ -7,7 +7,7 @@ import { useMember } from '@/hooks/members/use-member';
 import { useSuspensionMenuItem } from '@/hooks/moderation/use-suspension-menu-item';
 import { useIsSuspended } from '@/hooks/moderation/use-suspensions';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** The member behind a reported item, with the menu that suspends or restores them. */
 export function ReportedOwnerRow({ userId }: { userId: string }): ReactNode {

@@ -10,7 +10,7 @@ import { useRestoreMember } from '@/hooks/moderation/use-suspensions';
 import { useMemberName } from '@/hooks/safety/use-member-name';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function SuspensionRow({ suspension }: { suspension: Suspension }): ReactNode {
   const name = useMemberName(suspension.id);

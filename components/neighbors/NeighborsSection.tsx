@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Neighbor } from '@/domain/neighbors/contracts';
 import { useNeighbors } from '@/hooks/neighbors/use-neighbors';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 const AVATAR_SIZE = 56;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUnreadEntries } from '@/hooks/notifications/use-inbox';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

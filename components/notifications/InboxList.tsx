@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useInbox } from '@/hooks/notifications/use-inbox';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { InboxRow } from './InboxRow';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';

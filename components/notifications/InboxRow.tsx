@@ -13,7 +13,7 @@ import { useMember } from '@/hooks/members/use-member';
 import { formatNotificationBody } from '@/lib/format/notification';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
 import { FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';

@@ -5,7 +5,7 @@ import {
   useEnableNotifications,
   useNotificationPermission,
 } from '@/hooks/notifications/use-notification-permission';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** Renders nothing while notifications are allowed. */
 export function NotificationPermissionBanner(): ReactNode {

@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { suggestBreeds } from '@/domain/pets/breeds';
 import { MAX_BREED_LENGTH } from '@/domain/pets/schemas';
 import type { PetForm } from '@/hooks/pets/use-pet-form';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 /** Free text, with one line of suggestions that stays visible above the keyboard. */

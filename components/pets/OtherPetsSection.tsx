@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { Pet } from '@/domain/pets/schemas';
 import { usePets } from '@/hooks/pets/use-pets';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
 import { formatBreed } from './format-pet';

@@ -13,7 +13,7 @@ import {
   MAX_PERSONALITY_TAG_LENGTH,
   type Species,
 } from '@/domain/pets/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 function CustomTagForm({ onSubmit }: { onSubmit: (text: string) => void }): ReactNode {
   const [text, setText] = useState('');

@@ -5,7 +5,7 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { MAX_BIO_LENGTH, MAX_PET_NAME_LENGTH, MAX_PET_PHOTO_COUNT } from '@/domain/pets/schemas';
 import type { PetForm } from '@/hooks/pets/use-pet-form';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { BreedField } from './BreedField';
 import { PersonalityField } from './PersonalityField';

@@ -6,9 +6,9 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { Pet } from '@/domain/pets/schemas';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { usePetForm } from '@/hooks/pets/use-pet-form';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 
 import { PetFields } from './PetFields';
 

@@ -7,7 +7,7 @@ import { PhotoStatusBadge } from '@/components/photos/PhotoStatusBadge';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Pet } from '@/domain/pets/schemas';
 import type { Photo } from '@/domain/photos/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { MemberGate } from '@/components/ui/MemberGate';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function PetMemberGate({ children }: { children: ReactNode }): ReactNode {
   return (

@@ -13,7 +13,7 @@ import { usePets } from '@/hooks/pets/use-pets';
 import { useUserId } from '@/hooks/session/session-store';
 import { openSignIn } from '@/hooks/session/use-member-action';
 import { getErrorMessage } from '@/lib/error-message';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 
 import { PET_CARD_MIN_HEIGHT, PET_CARD_WIDTH, PetCard } from './PetCard';

@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { Illustration } from '@/components/ui/Illustration';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPECIES, type Species } from '@/domain/pets/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

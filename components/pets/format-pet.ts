@@ -1,5 +1,5 @@
 import type { Pet } from '@/domain/pets/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** The breed, or the species when the owner gave none. */
 export function formatBreed({ breed, species }: Pet): string {

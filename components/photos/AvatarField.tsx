@@ -10,7 +10,7 @@ import { useOwnProfile } from '@/hooks/members/use-member';
 import { useDeletePhotos } from '@/hooks/photos/use-delete-photos';
 import { usePhotoUploads } from '@/hooks/photos/use-photo-uploads';
 import { useOwnAvatarPhotos } from '@/hooks/photos/use-photos';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { PhotoSourceSheet } from './PhotoSourceSheet';

@@ -17,7 +17,7 @@ import { usePhotoSubjectName } from '@/hooks/photos/use-photo-subject';
 import { useMemberName } from '@/hooks/safety/use-member-name';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

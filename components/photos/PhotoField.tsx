@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { type PhotoFieldOptions, usePhotoField } from '@/hooks/photos/use-photo-field';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { AddTile } from './AddTile';
 import { PhotoFieldTile } from './PhotoFieldTile';

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import type { PhotoFieldState } from '@/hooks/photos/use-photo-field';
 import { usePhoto } from '@/hooks/photos/use-photos';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { PhotoTile } from './PhotoTile';
 

@@ -10,8 +10,8 @@ import { usePhotoUploads } from '@/hooks/photos/use-photo-uploads';
 import { useGalleryPhotos } from '@/hooks/photos/use-photos';
 import { useMemberAction } from '@/hooks/session/use-member-action';
 import { getErrorMessage } from '@/lib/error-message';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { RADII } from '@/theme/tokens';
 
 import { openPhoto } from './open-photo';

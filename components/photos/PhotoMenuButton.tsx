@@ -7,8 +7,8 @@ import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useDeletePhotos } from '@/hooks/photos/use-delete-photos';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 
 /** Delete for the owner of `photo`; Report and Block for anyone else. */
 export function PhotoMenuButton({ photo }: { photo: Photo }): ReactNode {

@@ -11,8 +11,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Photo } from '@/domain/photos/schemas';
 import type { List } from '@/hooks/core/use-list';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { SIZES, SPACE } from '@/theme/tokens';
 

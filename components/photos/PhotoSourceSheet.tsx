@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ImageSource } from '@/adapters/image-picker/types';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface PhotoSourceSheetProps {
   maxCount: number;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Photo } from '@/domain/photos/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
 import { FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PhotoUploads, Upload } from '@/hooks/photos/use-photo-uploads';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 

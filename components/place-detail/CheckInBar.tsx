@@ -11,7 +11,7 @@ import { useRequestLocation } from '@/hooks/location/use-request-location';
 import { formatDistance } from '@/lib/format/distance';
 import { joinFacts } from '@/lib/format/text';
 import { type FormatContext, formatTime, formatZoneLabel } from '@/lib/format/time';
-import { t, type TranslationKey } from '@/lib/i18n';
+import { t, type TranslationKey } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 /** The label of the button that replaces Check in while the position cannot be used. */

@@ -5,7 +5,7 @@ import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { isPlaceFeature } from '@/domain/places/schemas';
 import { formatKnownFor } from '@/lib/format/place';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FEATURE_ICONS } from '@/theme/icons';
 
 export function KnownForSection({ knownFor }: { knownFor: string[] }): ReactNode {

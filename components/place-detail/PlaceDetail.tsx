@@ -19,7 +19,7 @@ import { isPublicPhoto } from '@/domain/photos/schemas';
 import type { Place } from '@/domain/places/schemas';
 import { useLinks } from '@/hooks/core/use-links';
 import { useGalleryPhotos } from '@/hooks/photos/use-photos';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { CheckInBar } from './CheckInBar';
 import { KnownForSection } from './KnownForSection';

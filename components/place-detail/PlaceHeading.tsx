@@ -9,7 +9,7 @@ import { useRecentCheckInCount } from '@/hooks/check-ins/use-check-ins';
 import { useDistanceLabel } from '@/hooks/location/use-distance-label';
 import { formatRating } from '@/lib/format/place';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { PlaceHours } from './PlaceHours';

@@ -10,7 +10,7 @@ import type { Place } from '@/domain/places/schemas';
 import { getWeekdayIndex, toLocalTime } from '@/domain/time/local-time';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatZoneLabel } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

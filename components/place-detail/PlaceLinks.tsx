@@ -8,7 +8,7 @@ import { toPhoneUrl, toWebsiteUrl } from '@/domain/places/links';
 import type { Place } from '@/domain/places/schemas';
 import { useLinks } from '@/hooks/core/use-links';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Photo } from '@/domain/photos/schemas';
 import type { Place } from '@/domain/places/schemas';
 import { useLinks } from '@/hooks/core/use-links';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { MOTION_MS } from '@/theme/tokens';
 
 /** The header: `photo`, or the map for a place without one. */

@@ -6,7 +6,7 @@ import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useSetPlaceRemoved } from '@/hooks/places/use-place-editing';
 import { useIsModerator } from '@/hooks/session/session-store';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function usePlaceMenu(place: Place): MenuItem[] {
   const { id, name } = place;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAddPlace } from '@/hooks/places/use-place-editing';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { PlaceForm } from './PlaceForm';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Place } from '@/domain/places/schemas';
 import { getSuggestedDraft, type PlaceSuggestion } from '@/domain/places/suggestion';
 import { useApproveSuggestion } from '@/hooks/moderation/use-place-queue';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { PlaceForm } from './PlaceForm';
 

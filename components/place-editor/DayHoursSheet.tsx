@@ -16,7 +16,7 @@ import {
 import { parseDayHours } from '@/domain/places/opening-hours';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatWeekday } from '@/lib/format/day-hours';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { IntervalFields } from './IntervalFields';
 

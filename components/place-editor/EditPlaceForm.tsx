@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Place } from '@/domain/places/schemas';
 import { useEditPlace } from '@/hooks/places/use-place-editing';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { PlaceForm } from './PlaceForm';
 

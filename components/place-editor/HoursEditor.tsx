@@ -10,7 +10,7 @@ import { DEFAULT_INTERVAL, getWeekdayIndexes, serializeDayHours } from '@/domain
 import { DAYS_PER_WEEK } from '@/domain/time/durations';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDayHours, formatWeekday } from '@/lib/format/day-hours';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -12,7 +12,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import type { PlaceFormOutput, PlaceFormValues } from '@/domain/places/form';
 import { PLACE_CATEGORIES } from '@/domain/places/schemas';
 import { useSearchCenter } from '@/hooks/location/use-search-center';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { CATEGORY_ICONS } from '@/theme/icons';
 import { useTheme } from '@/theme/use-theme';
 

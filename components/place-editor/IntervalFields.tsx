@@ -10,7 +10,7 @@ import { MINUTES_PER_DAY } from '@/domain/time/durations';
 import { toEpochDay } from '@/domain/time/local-time';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatInterval } from '@/lib/format/day-hours';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 interface IntervalFieldsProps {

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { FeatureChips } from '@/components/places/FeatureChips';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { HoursEditor } from './HoursEditor';
 import type { PlaceFieldsProps } from './IdentityFields';

@@ -18,8 +18,8 @@ import {
 import { isEmptyCorrection } from '@/domain/places/suggestion';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { useZodForm } from '@/hooks/core/use-zod-form';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 
 import { IdentityFields } from './IdentityFields';
 import { OptionalFields } from './OptionalFields';

@@ -9,7 +9,7 @@ import type { PlaceChanges, PlaceDraft } from '@/domain/places/draft';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDistance } from '@/lib/format/distance';
 import { formatKnownFor } from '@/lib/format/place';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface SuggestedChangesProps {
   changes: PlaceChanges;

@@ -17,7 +17,7 @@ import { useApproveSuggestion, useRejectSuggestion } from '@/hooks/moderation/us
 import { usePlace } from '@/hooks/places/use-place';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { SuggestedChanges } from './SuggestedChanges';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipRow';
 import { PLACE_FEATURES, type PlaceFeature } from '@/domain/places/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FEATURE_ICONS } from '@/theme/icons';
 
 interface FeatureChipsProps {

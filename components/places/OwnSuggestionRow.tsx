@@ -9,7 +9,7 @@ import type { PlaceSuggestion } from '@/domain/places/suggestion';
 import { useNow } from '@/hooks/core/use-format-context';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 
 const STATUS_TONES = { pending: 'caution', approved: 'positive', rejected: 'text' } as const;

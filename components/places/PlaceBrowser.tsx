@@ -6,7 +6,7 @@ import type { PlaceFilters } from '@/domain/places/search';
 import type { SearchCenter } from '@/hooks/location/use-search-center';
 import { usePlaceSearch } from '@/hooks/places/use-place-search';
 import { useSearchRadius } from '@/hooks/places/use-search-radius';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { PlaceChips } from './PlaceChips';

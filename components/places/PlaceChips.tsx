@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { PLACE_CATEGORIES } from '@/domain/places/schemas';
 import type { PlaceFilters } from '@/domain/places/search';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { CATEGORY_ICONS } from '@/theme/icons';
 import { useTheme } from '@/theme/use-theme';
 

@@ -5,11 +5,11 @@ import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
+import { formatRadius } from '@/domain/geo/radius';
 import type { PlaceFeature } from '@/domain/places/schemas';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import type { SearchRadius } from '@/hooks/places/use-search-radius';
-import { formatRadius } from '@/domain/geo/radius';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { FeatureChips } from './FeatureChips';
 

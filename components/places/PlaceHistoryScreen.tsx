@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import type { List } from '@/hooks/core/use-list';
 import { useLoadedPlaces } from '@/hooks/places/use-loaded-places';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
 
 import { AttributionNote } from './AttributionNote';
-import { MemberGate } from '@/components/ui/MemberGate';
 import { PlaceDivider } from './PlaceDivider';
 
 interface PlaceHistoryScreenProps<Item> {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import type { Place } from '@/domain/places/schemas';
 import { usePlace } from '@/hooks/places/use-place';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
-import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { RemovedPlaceScreen } from './RemovedPlaceScreen';
 
 interface PlaceLoaderProps {

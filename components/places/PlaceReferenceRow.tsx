@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Place } from '@/domain/places/schemas';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { PLACE_ROW_TEXT_INSET } from './PlaceRow';

@@ -10,7 +10,7 @@ import type { PlaceSummary } from '@/domain/places/schemas';
 import { useDistanceLabel } from '@/hooks/location/use-distance-label';
 import { formatKnownFor, formatRating } from '@/lib/format/place';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { OpenStatusLine } from './OpenStatusLine';

@@ -7,8 +7,8 @@ import type { Place } from '@/domain/places/schemas';
 import { expireTileAt } from '@/hooks/places/tile-store';
 import { useSetPlaceRemoved } from '@/hooks/places/use-place-editing';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 
 export function RemovedPlaceScreen({ place }: { place: Place }): ReactNode {
   const isModerator = useIsModerator();

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { Place } from '@/domain/places/schemas';
 import { useSavedState } from '@/hooks/places/use-saved-places';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface SaveButtonProps {
   place: Place;

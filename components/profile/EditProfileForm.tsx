@@ -10,9 +10,9 @@ import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { useOwnAccess } from '@/hooks/members/use-member';
 import { useSaveProfile } from '@/hooks/members/use-save-profile';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 
 import { ProfileFields } from './ProfileFields';
 import { RestrictionBanner } from './RestrictionBanner';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { EVENT_HUES, getTint } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { findNearestCity } from '@/domain/cities/nearest';
 import { type Home, roundHome } from '@/domain/members/profile';
 import { useDevicePosition } from '@/hooks/location/position-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -13,7 +13,7 @@ import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { joinFacts } from '@/lib/format/text';
 import { formatDay } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { ProfileHeader } from './ProfileHeader';
 

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { useMember } from '@/hooks/members/use-member';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
 interface MemberRowProps {

@@ -14,7 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Member } from '@/domain/members/schemas';
 import { useOwnAvatarPhotos } from '@/hooks/photos/use-photos';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { ProfileHeader } from './ProfileHeader';

@@ -3,7 +3,7 @@ import { type Control, Controller } from 'react-hook-form';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { ProfileDraft, ProfileInput } from '@/domain/members/profile';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { HomeField } from './HomeField';
 

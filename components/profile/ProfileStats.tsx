@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useEventCounts } from '@/hooks/events/use-event-counts';
 import { usePlaceCounts } from '@/hooks/places/use-place-counts';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

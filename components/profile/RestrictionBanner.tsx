@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useOwnAccess, useOwnProfile } from '@/hooks/members/use-member';
 import { useSupport } from '@/hooks/session/use-support';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** Tells a member that they are suspended or that their profile is hidden. */
 export function RestrictionBanner(): ReactNode {

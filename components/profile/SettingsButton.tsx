@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function SettingsButton(): ReactNode {
   return (

@@ -5,7 +5,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
 import { usePlace } from '@/hooks/places/use-place';
 import { useDeleteReview } from '@/hooks/reviews/use-review-actions';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function OwnReviewMenu({ placeId }: { placeId: string }): ReactNode {
   const place = usePlace(placeId).data;

@@ -6,7 +6,7 @@ import { RowSkeletons } from '@/components/ui/Skeleton';
 import type { Review } from '@/domain/reviews/schemas';
 import { usePlace } from '@/hooks/places/use-place';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
 import { OwnReviewMenu } from './OwnReviewMenu';

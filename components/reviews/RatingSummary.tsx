@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { getDisplayedRating } from '@/domain/places/rating';
 import type { Place } from '@/domain/places/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -15,9 +15,9 @@ import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { useSaveReview } from '@/hooks/reviews/use-review-actions';
 import { joinFacts } from '@/lib/format/text';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 
 import { StarPicker } from './StarPicker';

@@ -8,7 +8,7 @@ import type { Review } from '@/domain/reviews/schemas';
 import { useNow } from '@/hooks/core/use-format-context';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { Stars } from './Stars';

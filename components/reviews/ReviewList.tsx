@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import type { Place } from '@/domain/places/schemas';
 import { usePlaceReviews } from '@/hooks/reviews/use-reviews';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { RatingSummary } from './RatingSummary';
 import { ReviewRow } from './ReviewRow';

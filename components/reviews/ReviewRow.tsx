@@ -7,7 +7,7 @@ import type { Review } from '@/domain/reviews/schemas';
 import { useMember } from '@/hooks/members/use-member';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { OwnReviewMenu } from './OwnReviewMenu';
 import { ReviewLayout } from './ReviewLayout';

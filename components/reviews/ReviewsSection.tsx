@@ -11,7 +11,7 @@ import type { Place } from '@/domain/places/schemas';
 import { REVIEW_PREVIEW_COUNT } from '@/domain/reviews/schemas';
 import { useOwnReview, usePlaceReviews } from '@/hooks/reviews/use-reviews';
 import { useMemberAction } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { STAR_VALUES } from '@/domain/reviews/schemas';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function Stars({ count }: { count: number }): ReactNode {
   return (

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useBlocks } from '@/hooks/safety/use-blocks';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { BlockedMemberRow } from './BlockedMemberRow';
 

@@ -9,7 +9,7 @@ import { useMember } from '@/hooks/members/use-member';
 import { useUnblockMember } from '@/hooks/safety/use-blocks';
 import { useMemberName } from '@/hooks/safety/use-member-name';
 import { formatTimeAgo } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function BlockedMemberRow({ block }: { block: Block }): ReactNode {
   const name = useMemberName(block.blockedId);

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { hasErrorReason } from '@/domain/core/errors';
 import type { AccountDeletion } from '@/hooks/safety/use-delete-account';
 import { getErrorMessage } from '@/lib/error-message';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** After most failures the device cannot know whether the server began the deletion. */
 function getFailureMessage(error: Error): string {

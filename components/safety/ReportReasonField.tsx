@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { REPORT_REASONS } from '@/domain/safety/reports';
 import type { ReportForm } from '@/hooks/safety/use-report-form';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

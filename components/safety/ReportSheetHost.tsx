@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { getTargetPath, MAX_REPORT_NOTE_LENGTH, type ReportTarget } from '@/domain/safety/reports';
 import { useReportStore } from '@/hooks/safety/report-store';
 import { useReportForm } from '@/hooks/safety/use-report-form';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { ReportReasonField } from './ReportReasonField';
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { SupportRow } from './SupportRow';
 

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useIsMember } from '@/hooks/session/use-member-action';
 import { useSignOut } from '@/hooks/session/use-sign-out';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 function SignOutRow(): ReactNode {
   const signOut = useSignOut();

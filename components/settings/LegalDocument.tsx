@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
-import { translations } from '@/locales/en';
+import translations from '@/locales/en.json';
 
 import { SupportRow } from './SupportRow';
 

@@ -8,7 +8,7 @@ import { RowSkeletons } from '@/components/ui/Skeleton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useOwnSettings } from '@/hooks/members/use-member';
 import { useSavePreferences } from '@/hooks/members/use-save-profile';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
 import { ReminderRow } from './ReminderRow';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { REMINDER_LEAD_MINUTES } from '@/domain/reminders/reminders';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
 function formatLeadTime(minutes: number): string {

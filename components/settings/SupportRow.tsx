@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useSupport } from '@/hooks/session/use-support';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function SupportRow(): ReactNode {
   const { supportEmail, contactSupport } = useSupport();

@@ -10,8 +10,8 @@ import type { LocalTime } from '@/domain/time/local-time';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDay, formatMinuteOfDay } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
 import { showErrorToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { hasErrorReason } from '@/domain/core/errors';
 import { getErrorMessage } from '@/lib/error-message';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { EmptyState } from './EmptyState';
 

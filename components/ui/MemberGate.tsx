@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { openSignIn, useIsMember } from '@/hooks/session/use-member-action';
+import { t } from '@/locales/translate';
+
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
-import { openSignIn, useIsMember } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
 
 interface MemberGateProps {
   title: string;

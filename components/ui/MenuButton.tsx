@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { IconButton } from './IconButton';
 import { type MenuItem, MenuSheet } from './MenuSheet';

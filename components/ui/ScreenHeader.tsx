@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 
 import { AppText } from './AppText';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { createStylesHook, useTheme } from '@/theme/use-theme';
 

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

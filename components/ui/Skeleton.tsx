@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 

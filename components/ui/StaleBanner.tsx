@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { Banner } from './Banner';
 

@@ -14,7 +14,7 @@ import type { Action } from '@/hooks/core/use-action';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDuration } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface EndTimeSheetProps {
   walk: ActiveWalk;

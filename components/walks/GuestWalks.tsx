@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { openSignIn } from '@/hooks/session/use-member-action';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { EVENT_HUES, getTint } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 

@@ -8,7 +8,7 @@ import { usePositionStore } from '@/hooks/location/position-store';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
 import { useActiveWalkStore } from '@/hooks/walks/active-walk-store';
 import { syncTracker } from '@/hooks/walks/sync-tracker';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 function TimeOnlyBanner(): ReactNode {
   const adapters = useAdapters();

@@ -12,8 +12,8 @@ import { useDevicePosition } from '@/hooks/location/position-store';
 import { useActiveRoute, useWalkControls } from '@/hooks/walks/use-active-walk';
 import { useWalkPets } from '@/hooks/walks/use-walk-pets';
 import { formatCompanions } from '@/lib/format/pet-names';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

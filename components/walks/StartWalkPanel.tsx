@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import type { Walk } from '@/domain/walks/schemas';
 import { useStartWalk } from '@/hooks/walks/use-active-walk';
 import { useDefaultPetIds } from '@/hooks/walks/use-walk-pets';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 interface StartWalkPanelProps {

@@ -9,7 +9,7 @@ import { toLocalDate } from '@/domain/time/local-time';
 import type { Streak } from '@/domain/walks/streak';
 import type { Journal } from '@/hooks/walks/use-journal';
 import { formatDay } from '@/lib/format/time';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { DARK_THEME, FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';

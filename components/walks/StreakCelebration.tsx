@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Illustration } from '@/components/ui/Illustration';
 import type { Streak } from '@/domain/walks/streak';
 import { useJournal } from '@/hooks/walks/use-journal';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS, getTint } from '@/theme/themes';
 import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
 

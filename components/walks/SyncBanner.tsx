@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/core/use-action';
 import { useIsOnline } from '@/hooks/core/use-connection';
 import { setRefusalReason } from '@/hooks/walks/queue-store';
 import { formatSyncStatus } from '@/lib/format/walk';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 /** Online, a change waits only for a moment, and a banner would make the screen jump. */
 export function SyncBanner({ change }: { change: WalkChange }): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useUnreadableWalks } from '@/hooks/walks/use-unreadable-walks';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function UnreadableWalksBanner({ userId }: { userId: string }): ReactNode {
   const { count, discard } = useUnreadableWalks(userId);

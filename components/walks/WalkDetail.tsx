@@ -19,8 +19,8 @@ import { useDeleteWalk } from '@/hooks/walks/use-delete-walk';
 import { useWalkRoute } from '@/hooks/walks/use-journal';
 import { useWalkPets } from '@/hooks/walks/use-walk-pets';
 import { formatWalkStart, formatWalkTitle } from '@/lib/format/walk';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
 import { RouteMap } from './RouteMap';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatPace, formatStopwatch, getUnitName, toDeviceUnit } from '@/lib/format/walk';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

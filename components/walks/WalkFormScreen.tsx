@@ -15,7 +15,7 @@ import { useFormatContext } from '@/hooks/core/use-format-context';
 import { usePets } from '@/hooks/pets/use-pets';
 import { useWalkForm } from '@/hooks/walks/use-walk-form';
 import { getUnitName } from '@/lib/format/walk';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 interface WalkFormScreenProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { MemberGate } from '@/components/ui/MemberGate';
 import { useUserId } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export function WalkGate({ children }: { children: (userId: string) => ReactNode }): ReactNode {
   const userId = useUserId();

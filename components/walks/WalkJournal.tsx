@@ -10,7 +10,7 @@ import { usePets } from '@/hooks/pets/use-pets';
 import { useActiveWalk } from '@/hooks/walks/use-active-walk';
 import { useJournal } from '@/hooks/walks/use-journal';
 import { selectWalkPets } from '@/hooks/walks/use-walk-pets';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { ActiveWalkCard } from './ActiveWalkCard';

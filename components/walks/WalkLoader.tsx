@@ -5,7 +5,7 @@ import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import type { JournalWalk } from '@/domain/walks/queue';
 import { useWalk } from '@/hooks/walks/use-journal';
 import { useLastPresent } from '@/hooks/walks/use-last-present';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 interface WalkLoaderProps {
   walkId: string;

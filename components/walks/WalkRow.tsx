@@ -16,7 +16,7 @@ import {
   formatWalkDuration,
   formatWalkStart,
 } from '@/lib/format/walk';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import type { ActiveWalk } from '@/domain/walks/active-walk';
 import { useActiveWalk, useElapsedSec } from '@/hooks/walks/use-active-walk';
 import { formatStopwatch } from '@/lib/format/walk';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import type { WalkWeek } from '@/domain/walks/weeks';
 import { formatDay, formatDuration } from '@/lib/format/time';
 import { formatWeekTitle } from '@/lib/format/walk';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 

@@ -1,10 +1,9 @@
-import type { CSSProperties, ReactNode } from 'react';
-
 import type { DatePickerAdapter, InlinePickerProps } from '@/adapters/date-picker/types';
 import { toEpochDay, toLocalDate } from '@/domain/time/local-time';
 import { formatMinuteOfDay } from '@/lib/format/time';
 import { RADII, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
+import type { CSSProperties, ReactNode } from 'react';
 
 function BrowserPicker({
   mode,

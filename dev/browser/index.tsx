@@ -1,6 +1,12 @@
 import '@expo/metro-runtime';
 import '@/domain/time/intl-polyfills';
 
+import type { LocationPermission } from '@/adapters/location/types';
+import { createNativeMediaStore } from '@/adapters/media-store/native';
+import { AppRoot } from '@/components/app/AppRoot';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
+import { showToast } from '@/lib/toast';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { initializeApp } from 'firebase/app';
@@ -8,13 +14,6 @@ import { browserLocalPersistence, initializeAuth, signInWithEmailAndPassword } f
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { ReactNode } from 'react';
-
-import type { LocationPermission } from '@/adapters/location/types';
-import { createNativeMediaStore } from '@/adapters/media-store/native';
-import { AppRoot } from '@/components/app/AppRoot';
-import type { Coordinates } from '@/domain/geo/coordinates';
-import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
-import { showToast } from '@/lib/toast';
 
 import { DEMO_POSITIONS } from '../demo-positions';
 import { connectToEmulators, DEV_CONFIG, getEmulatorOptions } from '../emulator-clients';

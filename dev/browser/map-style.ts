@@ -1,6 +1,5 @@
-import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
-
 import type { Theme } from '@/theme/themes';
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
 import { MAJOR_ROAD_CLASSES, PARK_CLASSES } from './map-classes';
 

@@ -1,6 +1,11 @@
 // A stand-in for react-native-maps that draws the app's own pins over sample tiles.
 import 'maplibre-gl/dist/maplibre-gl.css';
 
+import type { MapAdapter, MapMarkerProps, MapRouteProps, MapViewProps } from '@/adapters/map/types';
+import { getRegionBounds, type Region } from '@/domain/geo/bounds';
+import { wrapLongitude } from '@/domain/geo/coordinates';
+import { MOTION_MS } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
 import { type LngLatBoundsLike, Map as LibreMap, Marker, setWorkerUrl } from 'maplibre-gl';
 import {
   createContext,
@@ -13,12 +18,6 @@ import {
   useState,
 } from 'react';
 import { createPortal } from 'react-dom';
-
-import type { MapAdapter, MapMarkerProps, MapRouteProps, MapViewProps } from '@/adapters/map/types';
-import { getRegionBounds, type Region } from '@/domain/geo/bounds';
-import { wrapLongitude } from '@/domain/geo/coordinates';
-import { MOTION_MS } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
 
 import { getMapStyle } from './map-style';
 

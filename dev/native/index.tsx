@@ -1,13 +1,12 @@
 import '@/domain/time/intl-polyfills';
 
-import { registerRootComponent } from 'expo';
-import type { ReactNode } from 'react';
-
 import type { LocationAdapter } from '@/adapters/location/types';
 import { createNativeAdapters } from '@/adapters/native';
 import { AppRoot } from '@/components/app/AppRoot';
 import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
 import { createFirebaseClients } from '@/services/create-clients';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
 
 import { connectToEmulators, DEV_CONFIG, getEmulatorOptions } from '../emulator-clients';
 import { createDevClock } from '../fakes/clock';

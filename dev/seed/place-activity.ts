@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import type { ServerContext } from '@/functions/src/core/context';
 import { getCheckIns, getPlaceSuggestions } from '@/functions/src/places/collections';
 
-import { insertReview } from '../insert-review';
+import { insertReview } from '../review-inserts';
 import type { SeedUserId } from './members';
 import { REVIEWS } from './review-rows';
 

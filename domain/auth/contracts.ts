@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { defineContract, emptySchema } from '../core/contract';
 import { codeSchema } from './phone-code';
 import { phoneNumberSchema } from './phone-number';
+import { defineContract, emptySchema } from '../core/contract';
 
 export const requestCodeContract = defineContract({
   name: 'requestCode',

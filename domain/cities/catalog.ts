@@ -1,9 +1,5 @@
 import { z } from 'zod';
 
-import cityData from '../../data/cities.json';
-import countryNames from '../../data/country-names.json';
-import { coordinatesSchema } from '../geo/coordinates';
-import { getTimeZoneAt } from '../geo/time-zone';
 import {
   getImpliedName,
   PACKED_WIDTH,
@@ -12,6 +8,10 @@ import {
   UNITS_PER_DEGREE,
   unpackNumbers,
 } from './format';
+import cityData from '../../data/cities.json';
+import countryNames from '../../data/country-names.json';
+import { coordinatesSchema } from '../geo/coordinates';
+import { getTimeZoneAt } from '../geo/time-zone';
 
 export const citySchema = coordinatesSchema.extend({
   name: z.string(),

@@ -1,7 +1,7 @@
 import { maxBy, minBy } from 'es-toolkit';
 
-import { type Coordinates, getDistanceM } from '../geo/coordinates';
 import { type City, getCitiesInCell } from './catalog';
+import { type Coordinates, getDistanceM } from '../geo/coordinates';
 
 const CELL_OFFSETS = [-1, 0, 1];
 

@@ -1,5 +1,5 @@
-import regionCodes from '../../data/region-codes.json';
 import type { City } from './catalog';
+import regionCodes from '../../data/region-codes.json';
 
 const COUNTRY_ALIASES: Record<string, string[]> = { GB: ['uk'], US: ['usa'], AE: ['uae'] };
 const regionCodesByCountry: Record<string, Record<string, string>> = regionCodes;

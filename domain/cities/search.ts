@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '../core/text';
 import {
   type City,
   iterateCitiesByKey,
@@ -7,6 +6,7 @@ import {
 } from './catalog';
 import { toCityKey } from './key';
 import { getQualifierAliases } from './qualifier-aliases';
+import { normalizeSearchText } from '../core/text';
 
 const MAX_RESULT_COUNT = 10;
 const MAX_QUERY_LENGTH = 100;

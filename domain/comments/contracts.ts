@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { MAX_COMMENT_LENGTH } from './schemas';
 import { defineContract, emptySchema } from '../core/contract';
 import { createTextSchema, idSchema } from '../core/schemas';
-import { MAX_COMMENT_LENGTH } from './schemas';
 
 const commentPathSchema = z.object({ eventId: idSchema, commentId: idSchema });
 export type CommentPath = z.infer<typeof commentPathSchema>;

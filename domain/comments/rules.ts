@@ -1,5 +1,5 @@
-import type { PetEvent } from '../events/schemas';
 import type { Comment } from './schemas';
+import type { PetEvent } from '../events/schemas';
 
 /** `isParticipant` is true for the host and RSVP holders, who can still talk during screening. */
 export function canComment(event: PetEvent, isParticipant: boolean): boolean {

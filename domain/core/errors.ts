@@ -1,4 +1,4 @@
-import type { translations } from '../../locales/en';
+import type translations from '../../locales/en.json';
 
 /** A reason is valid exactly when the locale has a message for it. */
 export type ErrorReason = keyof (typeof translations)['errors'];

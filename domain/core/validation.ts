@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import { translations } from '../../locales/en';
 import { AppError, type ErrorParams, type ErrorReason } from './errors';
+import translations from '../../locales/en.json';
 
 export function isErrorReason(value: unknown): value is ErrorReason {
   return typeof value === 'string' && Object.hasOwn(translations.errors, value);

@@ -1,6 +1,6 @@
+import { type EventTiming, MAX_EVENT_DURATION_MS } from './schemas';
 import { DAY_MS, DAYS_PER_WEEK } from '../time/durations';
 import { getWeekdayIndex, toLocalTime, WEEKDAYS } from '../time/local-time';
-import { type EventTiming, MAX_EVENT_DURATION_MS } from './schemas';
 
 export const TIME_FILTERS = ['now', 'today', 'weekend', 'week'] as const;
 export type TimeFilter = (typeof TIME_FILTERS)[number];

@@ -1,5 +1,5 @@
-import { t } from '../../locales/translate';
 import { METERS_PER_MILE } from './coordinates';
+import { t } from '../../locales/translate';
 
 /** A search radius in words: "3 miles" or "5 km". */
 export function formatRadius(radiusM: number, { usesMiles }: { usesMiles: boolean }): string {

@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 
-import type { EventContent } from '../events/schemas';
-import { toLocalTime } from '../time/local-time';
 import { hasPinMoved } from './pin';
 import type { DraftSchedule } from './schedule';
+import type { EventContent } from '../events/schemas';
+import { toLocalTime } from '../time/local-time';
 
 const PLAIN_FIELDS = ['title', 'type', 'description', 'meetingPoint', 'capacity'] as const;
 

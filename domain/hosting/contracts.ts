@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { eventDraftSchema, occurrenceCountSchema } from './draft';
 import { defineContract, emptySchema } from '../core/contract';
 import { countSchema, createTextSchema, idSchema } from '../core/schemas';
 import { EVENT_STATUSES } from '../events/schemas';
-import { eventDraftSchema, occurrenceCountSchema } from './draft';
 
 export const MAX_REJECTION_REASON_LENGTH = 300;
 

@@ -1,11 +1,11 @@
 // The event after each action that ends a review or the event itself.
 import { uniqBy } from 'es-toolkit';
 
+import { type EventAction, getNextStatus } from './transitions';
 import { isEventFull } from '../events/capacity';
 import { queueNotice } from '../events/notices';
 import type { PetEvent } from '../events/schemas';
 import { hasEventEnded } from '../events/time-filter';
-import { type EventAction, getNextStatus } from './transitions';
 
 function closeReview(event: PetEvent, action: EventAction, now: number): PetEvent {
   const status = getNextStatus(event, action, now);

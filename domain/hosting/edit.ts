@@ -1,9 +1,9 @@
-import { isEventFull } from '../events/capacity';
-import { queueNotice } from '../events/notices';
-import { type EventContent, eventContentSchema, type PetEvent } from '../events/schemas';
 import { listChanges } from './changes';
 import { DraftError } from './schedule';
 import { getNextStatus } from './transitions';
+import { isEventFull } from '../events/capacity';
+import { queueNotice } from '../events/notices';
+import { type EventContent, eventContentSchema, type PetEvent } from '../events/schemas';
 
 export type EventCoverFields = Pick<PetEvent, 'coverPhotoId' | 'coverUrl' | 'coverThumbnailUrl'>;
 

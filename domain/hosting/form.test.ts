@@ -1,5 +1,3 @@
-import { buildEvent } from '../../dev/builders';
-import { toLocalDate } from '../time/local-time';
 import {
   createEventFormSchema,
   getCopyFormValues,
@@ -7,6 +5,8 @@ import {
   getNewFormValues,
   toEventDraft,
 } from './form';
+import { buildEvent } from '../../dev/builders';
+import { toLocalDate } from '../time/local-time';
 
 const NOW = Date.parse('2027-03-01T12:00Z');
 const VALUES = { ...getNewFormValues({ lat: 41.92, lng: -87.65 }, null, NOW), title: 'Puppy hour' };

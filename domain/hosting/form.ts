@@ -1,11 +1,5 @@
 import { z } from 'zod';
 
-import { describeIssue } from '../core/schemas';
-import type { PetEvent } from '../events/schemas';
-import type { Coordinates } from '../geo/coordinates';
-import { getTimeZoneAt } from '../geo/time-zone';
-import { MINUTES_PER_DAY, DAYS_PER_WEEK } from '../time/durations';
-import { toLocalTime } from '../time/local-time';
 import {
   type EventDraft,
   eventDraftSchema,
@@ -22,6 +16,12 @@ import {
   resolveOccurrences,
   toEpochMinute,
 } from './schedule';
+import { describeIssue } from '../core/schemas';
+import type { PetEvent } from '../events/schemas';
+import type { Coordinates } from '../geo/coordinates';
+import { getTimeZoneAt } from '../geo/time-zone';
+import { MINUTES_PER_DAY, DAYS_PER_WEEK } from '../time/durations';
+import { toLocalTime } from '../time/local-time';
 
 const DEFAULT_START_MINUTE = 10 * 60;
 const DEFAULT_END_MINUTE = 11 * 60;

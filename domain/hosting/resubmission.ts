@@ -1,8 +1,8 @@
 import { zipWith } from 'es-toolkit';
 
+import { type DraftSchedule, resolveOccurrences } from './schedule';
 import type { EventTiming, PetEvent } from '../events/schemas';
 import { DAY_MS, DAYS_PER_WEEK } from '../time/durations';
-import { type DraftSchedule, resolveOccurrences } from './schedule';
 
 const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 

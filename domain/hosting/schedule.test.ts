@@ -1,7 +1,7 @@
-import { buildEvent } from '../../dev/builders';
-import { toEpochDay } from '../time/local-time';
 import { getEventDraft } from './draft';
 import { addMinutes, resolveEditedTiming, resolveOccurrences } from './schedule';
+import { buildEvent } from '../../dev/builders';
+import { toEpochDay } from '../time/local-time';
 
 const LONDON = { lat: 51.51, lng: -0.13 };
 const NEW_YORK = { lat: 40.71, lng: -74.01 };

@@ -1,12 +1,12 @@
 import { isEqual, range } from 'es-toolkit';
 
+import type { EventDraft } from './draft';
+import { hasPinMoved } from './pin';
 import { AppError, type ErrorParams, type ErrorReason } from '../core/errors';
 import { type EventContent, type EventTiming, MAX_EVENT_DURATION_MS } from '../events/schemas';
 import { getTimeZoneAt } from '../geo/time-zone';
 import { DAY_MS, DAYS_PER_WEEK, MINUTES_PER_DAY } from '../time/durations';
 import { type LocalTime, toInstant, toLocalTime } from '../time/local-time';
-import type { EventDraft } from './draft';
-import { hasPinMoved } from './pin';
 
 export const MAX_LEAD_DAY_COUNT = 180;
 

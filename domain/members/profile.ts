@@ -1,9 +1,9 @@
 import { round } from 'es-toolkit';
 import { z } from 'zod';
 
+import { displayNameSchema, type MemberSettings } from './schemas';
 import { describeIssue } from '../core/schemas';
 import { coordinatesSchema } from '../geo/coordinates';
-import { displayNameSchema, type MemberSettings } from './schemas';
 
 /** 0.01°, or about a kilometre. */
 const HOME_DECIMAL_COUNT = 2;

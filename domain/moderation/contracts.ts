@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { REPORT_DECISIONS } from './report-cases';
 import { defineContract, emptySchema } from '../core/contract';
 import { idSchema } from '../core/schemas';
-import { REPORT_DECISIONS } from './report-cases';
 
 export const decideReportCaseContract = defineContract({
   name: 'decideReportCase',

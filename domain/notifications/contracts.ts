@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { pushTokenSchema } from './schemas';
 import { defineContract, emptySchema } from '../core/contract';
 import { instantSchema } from '../core/schemas';
-import { pushTokenSchema } from './schemas';
 
 export const markInboxReadContract = defineContract({
   name: 'markInboxRead',

@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
 
+import type { Species } from './schemas';
 import breedsBySpecies from '../../data/breeds.json';
 import { normalizeSearchText } from '../core/text';
-import type { Species } from './schemas';
 
 const MAX_SUGGESTION_COUNT = 6;
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { MAX_PHOTO_BASE64_LENGTH, MAX_PHOTO_KILOBYTES } from './limits';
+import { photoSchema } from './schemas';
 import { defineContract, emptySchema } from '../core/contract';
 import { describeIssue, idSchema } from '../core/schemas';
 import { SECOND_MS } from '../time/durations';
-import { MAX_PHOTO_BASE64_LENGTH, MAX_PHOTO_KILOBYTES } from './limits';
-import { photoSchema } from './schemas';
 
 const urlSchema = z.string().max(500);
 

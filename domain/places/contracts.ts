@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { defineContract, emptySchema } from '../core/contract';
-import { describeIssue, idSchema } from '../core/schemas';
 import { placeChangesSchema, placeDraftSchema } from './draft';
 import { isEmptyCorrection, suggestionNoteSchema } from './suggestion';
+import { defineContract, emptySchema } from '../core/contract';
+import { describeIssue, idSchema } from '../core/schemas';
 
 export const addPlaceContract = defineContract({
   name: 'addPlace',

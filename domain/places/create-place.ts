@@ -1,5 +1,5 @@
-import { getTimeZoneAt } from '../geo/time-zone';
 import type { Place, PlaceDetails } from './schemas';
+import { getTimeZoneAt } from '../geo/time-zone';
 
 type NewPlace = PlaceDetails & Pick<Place, 'id' | 'externalId' | 'attribution'>;
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../time/durations';
 import type { HoursInterval } from './opening-hours';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../time/durations';
 
 export const ALL_DAY_HOURS = '00:00-24:00';
 

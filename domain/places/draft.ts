@@ -1,12 +1,12 @@
 import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 
-import { createTextSchema, describeIssue } from '../core/schemas';
-import { coordinatesSchema } from '../geo/coordinates';
-import { DAYS_PER_WEEK } from '../time/durations';
 import { toPhoneUrl, toWebsiteUrl } from './links';
 import { parseDayHours } from './opening-hours';
 import { PLACE_CATEGORIES } from './schemas';
+import { createTextSchema, describeIssue } from '../core/schemas';
+import { coordinatesSchema } from '../geo/coordinates';
+import { DAYS_PER_WEEK } from '../time/durations';
 
 export const MAX_PLACE_TEXT_LENGTHS = {
   name: 120,

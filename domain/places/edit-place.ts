@@ -1,8 +1,8 @@
 import { union } from 'es-toolkit';
 
-import { getTimeZoneAt } from '../geo/time-zone';
 import { getChangedFields, type PlaceChanges } from './draft';
 import type { Place } from './schemas';
+import { getTimeZoneAt } from '../geo/time-zone';
 
 /** Applies a moderator's `changes`, and records them in `editedFields` so an import keeps them. */
 export function applyPlaceChanges(place: Place, changes: PlaceChanges): Place {

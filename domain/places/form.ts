@@ -1,8 +1,6 @@
 import { partition, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
-import { describeIssue } from '../core/schemas';
-import { coordinatesSchema } from '../geo/coordinates';
 import {
   getPlaceChanges,
   MAX_KNOWN_FOR_COUNT,
@@ -13,6 +11,8 @@ import {
 } from './draft';
 import { isPlaceFeature, PLACE_FEATURES } from './schemas';
 import { suggestionNoteSchema } from './suggestion';
+import { describeIssue } from '../core/schemas';
+import { coordinatesSchema } from '../geo/coordinates';
 
 const MAX_OTHER_KNOWN_FOR_COUNT = MAX_KNOWN_FOR_COUNT - PLACE_FEATURES.length;
 

@@ -1,8 +1,8 @@
 import { memoize } from 'es-toolkit';
 
+import type { PlaceSummary } from './schemas';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../time/durations';
 import { getWeekdayIndex, toLocalTime } from '../time/local-time';
-import type { PlaceSummary } from './schemas';
 
 /** Minutes from the start of a day. `end` exceeds one day when the interval passes midnight. */
 export interface HoursInterval {

@@ -1,5 +1,5 @@
-import { METERS_PER_DEGREE } from '../geo/coordinates';
 import { searchPlaces } from './search';
+import { METERS_PER_DEGREE } from '../geo/coordinates';
 
 const CENTER = { lat: 41.92, lng: -87.65 };
 const CHICAGO_11_PM = Date.parse('2027-01-12T05:00:00Z');

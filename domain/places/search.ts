@@ -1,7 +1,7 @@
-import { normalizeSearchText } from '../core/text';
-import { type Coordinates, getDistanceM, METERS_PER_MILE } from '../geo/coordinates';
 import { createOpenChecker } from './opening-hours';
 import type { PlaceCategory, PlaceFeature, PlaceSummary } from './schemas';
+import { normalizeSearchText } from '../core/text';
+import { type Coordinates, getDistanceM, METERS_PER_MILE } from '../geo/coordinates';
 
 export interface PlaceFilters {
   category?: PlaceCategory | null;

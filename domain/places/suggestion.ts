@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, instantSchema } from '../core/schemas';
 import { placeChangesSchema, type PlaceDraft, placeDraftSchema } from './draft';
+import { createTextSchema, idSchema, instantSchema } from '../core/schemas';
 
 export const MAX_SUGGESTION_NOTE_LENGTH = 500;
 

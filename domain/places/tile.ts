@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema } from '../core/schemas';
 import { PLACE_CATEGORIES, type PlaceSummary, placeSummarySchema } from './schemas';
+import { idSchema } from '../core/schemas';
 
 /**
  * `placeTiles/{tileId}`. Each entry is a JSON string keyed by place id: Firestore's wire format

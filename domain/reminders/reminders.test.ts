@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 
 import { buildEvent } from '@/dev/builders';
 
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import { getReminderKey, isReminderKeyOfEvent, planLocalReminders } from './reminders';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 const NOW = Date.parse('2027-01-16T12:00:00Z');
 

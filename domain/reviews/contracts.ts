@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { reviewDraftSchema } from './schemas';
 import { defineContract, emptySchema } from '../core/contract';
 import { idSchema } from '../core/schemas';
-import { reviewDraftSchema } from './schemas';
 
 export const saveReviewContract = defineContract({
   name: 'saveReview',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { RSVP_STATES } from './schemas';
 import { defineContract, emptySchema } from '../core/contract';
 import { idSchema } from '../core/schemas';
-import { RSVP_STATES } from './schemas';
 
 export const MAX_RSVP_PET_COUNT = 20;
 

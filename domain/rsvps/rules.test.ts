@@ -1,5 +1,5 @@
-import { buildEvent } from '../../dev/builders';
 import { assertRsvpChange, hasAttended, opensSpot } from './rules';
+import { buildEvent } from '../../dev/builders';
 
 const NOW = 1_000_000;
 const UPCOMING = { startAt: NOW + 1, endAt: NOW + 2 };

@@ -1,8 +1,8 @@
+import type { RsvpState } from './schemas';
 import { AppError } from '../core/errors';
 import { isEventFull } from '../events/capacity';
 import type { PetEvent } from '../events/schemas';
 import { hasEventEnded } from '../events/time-filter';
-import type { RsvpState } from './schemas';
 
 /** Null stands for "None". */
 export interface RsvpChange {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { REPORT_REASONS, reportNoteSchema, reportTargetSchema } from './reports';
 import { defineContract, emptySchema } from '../core/contract';
 import { idSchema } from '../core/schemas';
 import { SECOND_MS } from '../time/durations';
-import { REPORT_REASONS, reportNoteSchema, reportTargetSchema } from './reports';
 
 export const submitReportContract = defineContract({
   name: 'submitReport',

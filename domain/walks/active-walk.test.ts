@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 
 import { buildSample, buildStraightWalk } from '@/dev/walk-samples';
 
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import {
   addSamples,
   completeWalk,
@@ -15,6 +14,7 @@ import {
 import { computeWalkDistance } from './distance';
 import { findEndError } from './form';
 import { MAX_ROUTE_POINT_COUNT, simplifyRoute } from './route';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 const walk = createActiveWalk({ id: 'walk', userId: 'member', petIds: [] }, 0, 'UTC');
 

@@ -1,12 +1,12 @@
 import { clamp, sortBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { countSchema, instantSchema } from '../core/schemas';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
-import { toLocalDate, toLocalTime } from '../time/local-time';
 import { advanceOdometer, createOdometer, odometerSchema, type WalkSample } from './distance';
 import { roundCoordinates, type RoutePoint, routePointSchema } from './route';
 import { MAX_WALK_DISTANCE_M, MAX_WALK_DURATION_SEC, type Walk, walkSchema } from './schemas';
+import { countSchema, instantSchema } from '../core/schemas';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
+import { toLocalDate, toLocalTime } from '../time/local-time';
 
 const OVERDUE_AFTER_MS = 3 * HOUR_MS;
 /** A stop of this length suggests that the walk was over. */

@@ -1,5 +1,5 @@
-import { toEpochDay } from '../time/local-time';
 import { createWalkFormSchema, toFormValues } from './form';
+import { toEpochDay } from '../time/local-time';
 
 const NOW = Date.parse('2027-03-15T12:00-04:00');
 const TODAY = toEpochDay('2027-03-15');

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { type ActiveWalk, getElapsedMs } from './active-walk';
+import { MAX_WALK_DISTANCE_M, MAX_WALK_DURATION_SEC, type Walk, walkSchema } from './schemas';
 import type { ErrorParams, ErrorReason } from '../core/errors';
 import { describeIssue } from '../core/schemas';
 import { METERS_PER_MILE } from '../geo/coordinates';
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
 import { type LocalTime, toInstant, toLocalDate, toLocalTime } from '../time/local-time';
-import { type ActiveWalk, getElapsedMs } from './active-walk';
-import { MAX_WALK_DISTANCE_M, MAX_WALK_DURATION_SEC, type Walk, walkSchema } from './schemas';
 
 const MAX_MINUTES = MAX_WALK_DURATION_SEC / 60;
 

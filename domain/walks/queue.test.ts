@@ -1,6 +1,6 @@
-import { toEpochDay } from '../time/local-time';
 import { applyChanges, mergeQualifyingDates } from './queue';
 import { getRecentWeeks, getWeekStart, groupByWeek } from './weeks';
+import { toEpochDay } from '../time/local-time';
 
 const walk = {
   id: 'walk',

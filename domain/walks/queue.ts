@@ -1,10 +1,10 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { ErrorReason } from '../core/errors';
-import { isErrorReason } from '../core/validation';
 import { type Walk, walkSchema } from './schemas';
 import { getQualifyingDates, updateQualifyingDates } from './streak';
+import type { ErrorReason } from '../core/errors';
+import { isErrorReason } from '../core/validation';
 
 /** The last state of a walk that the server does not have yet. */
 export const walkChangeSchema = z.object({

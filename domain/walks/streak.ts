@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-import { toEpochDay } from '../time/local-time';
 import type { Walk } from './schemas';
+import { toEpochDay } from '../time/local-time';
 
 export const MIN_STREAK_WALK_SEC = 300;
 /** Time zones differ by up to 26 hours, so a walk's date can be this far ahead of the viewer's. */

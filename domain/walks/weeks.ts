@@ -1,8 +1,8 @@
 import { groupBy, range, sumBy } from 'es-toolkit';
 
+import type { Walk } from './schemas';
 import { DAYS_PER_WEEK } from '../time/durations';
 import { getWeekdayIndex, toEpochDay } from '../time/local-time';
-import type { Walk } from './schemas';
 
 export const RECENT_WEEK_COUNT = 6;
 export const WALK_PAGE_SIZE = 50;

@@ -1,10 +1,10 @@
-import type { ContextFactory, Endpoint } from './core/context';
-import { deleteExpiredRateLimits } from './core/rate-limit';
-import { serveMedia } from './media/serve-media';
 import { accountEndpoints } from './accounts';
 import { attendanceEndpoints } from './attendance';
+import type { ContextFactory, Endpoint } from './core/context';
+import { deleteExpiredRateLimits } from './core/rate-limit';
 import { eventEndpoints } from './events';
 import { guideEndpoints } from './guide';
+import { serveMedia } from './media/serve-media';
 import { notificationEndpoints } from './notifications';
 import { photoEndpoints } from './photos';
 import { placeEndpoints } from './places';

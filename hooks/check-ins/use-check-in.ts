@@ -4,11 +4,12 @@ import { getNextCheckInAt, isWithinCheckInRadius } from '@/domain/check-ins/rule
 import { type Coordinates, getDistanceM } from '@/domain/geo/coordinates';
 import type { Place } from '@/domain/places/schemas';
 import { playSuccessHaptic } from '@/lib/haptics';
-import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { createCheckIn, getLastCheckInSource } from '@/services/check-ins';
 
+import { usePositionWatch } from './use-position-watch';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useNow } from '../core/use-format-context';
@@ -16,7 +17,6 @@ import { useList } from '../core/use-list';
 import { usePositionStore } from '../location/position-store';
 import { useUserId } from '../session/session-store';
 import { useMemberAction } from '../session/use-member-action';
-import { usePositionWatch } from './use-position-watch';
 
 export type CheckInStatus =
   | { kind: 'here' | 'locating' | 'noFix' | 'locationOff' | 'approximate' }

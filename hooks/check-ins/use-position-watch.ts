@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { noop } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAdapters } from '../core/use-dependencies';

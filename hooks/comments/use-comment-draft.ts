@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { wouldReplaceComment } from '@/domain/comments/rules';
 import type { Comment } from '@/domain/comments/schemas';
-import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { postComment } from '@/services/comments';
 
 import { useAction } from '../core/use-action';

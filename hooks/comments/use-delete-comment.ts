@@ -1,6 +1,6 @@
 import type { Comment } from '@/domain/comments/schemas';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { deleteComment } from '@/services/comments';
 
 import { confirmAction } from '../core/confirmation-store';

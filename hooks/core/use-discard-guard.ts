@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { confirmAction } from './confirmation-store';
 

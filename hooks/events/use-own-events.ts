@@ -11,6 +11,7 @@ import {
 } from '@/services/events';
 import { getPastRsvpsSource, getUpcomingRsvpsSource } from '@/services/rsvps';
 
+import { mergeLists } from './merge-lists';
 import type { SourceOptions } from '../core/query-options';
 import { useFirebase } from '../core/use-dependencies';
 import { useDocuments } from '../core/use-document';
@@ -18,7 +19,6 @@ import { useNow } from '../core/use-format-context';
 import { type List, useList } from '../core/use-list';
 import { useHiddenUserIds } from '../members/use-hidden-users';
 import { useUserId } from '../session/session-store';
-import { mergeLists } from './merge-lists';
 
 export interface OwnEvent {
   event: PetEvent;

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { ResultRef } from '@/domain/guide/schemas';
 import type { PetEvent } from '@/domain/events/schemas';
+import type { ResultRef } from '@/domain/guide/schemas';
 import type { Place } from '@/domain/places/schemas';
 import type { DocumentSource } from '@/services/document-source';
 import { getEventSource } from '@/services/events';

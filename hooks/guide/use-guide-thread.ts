@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { parseGuideIntent } from '@/domain/guide/intent';
 import { getReplyId, type GuideMessage } from '@/domain/guide/schemas';
-import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
+import { t } from '@/locales/translate';
 import { askGuide, clearGuideHistory, getGuideThreadSource } from '@/services/guide';
 
 import { confirmAction } from '../core/confirmation-store';
@@ -33,7 +33,7 @@ export interface GuideThread {
   pendingQuestion: PendingQuestion | null;
   isAsking: boolean;
   /** `onAccepted` runs when the question enters the thread, which for a guest is after sign-in. */
-  ask: (text: string, onAccepted?: () => void) => void;
+  askQuestion: (text: string, onAccepted?: () => void) => void;
   clearHistory: () => void;
 }
 
@@ -74,7 +74,7 @@ export function useGuideThread(center: SearchCenter): GuideThread {
   // A guest with an emergency reads the advice to phone before being asked to sign in.
   const sendUrgentAsMember = useMemberAction(t('guide.urgentSignInPrompt'), sendQuestion);
 
-  function ask(text: string, onAccepted?: () => void): void {
+  function askQuestion(text: string, onAccepted?: () => void): void {
     const send = parseGuideIntent(text).isUrgent ? sendUrgentAsMember : sendAsMember;
     send(text, onAccepted);
   }
@@ -106,7 +106,7 @@ export function useGuideThread(center: SearchCenter): GuideThread {
           }
         : null,
     isAsking: sendAction.isPending,
-    ask,
+    askQuestion,
     clearHistory,
   };
 }

@@ -6,10 +6,10 @@ import { Keyboard } from 'react-native';
 import type { PetEvent } from '@/domain/events/schemas';
 import { isReschedule } from '@/domain/hosting/changes';
 import { createEventFormSchema, type EventFormValues, toEventDraft } from '@/domain/hosting/form';
-import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { createEvent, updateEvent } from '@/services/hosting';
 
 import { confirmAction } from '../core/confirmation-store';

@@ -1,17 +1,17 @@
 import type { PetEvent } from '@/domain/events/schemas';
 import { canApplyAction } from '@/domain/hosting/transitions';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { cancelEvent } from '@/services/hosting';
 import type { IconName } from '@/theme/icons';
 
+import { openEditEvent, openHostAgain } from './navigation';
+import { useRemoveEvent } from './use-remove-event';
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useNow } from '../core/use-format-context';
 import { useIsModerator, useUserId } from '../session/session-store';
-import { openEditEvent, openHostAgain } from './navigation';
-import { useRemoveEvent } from './use-remove-event';
 
 interface EventMenuItem {
   title: string;

@@ -1,6 +1,6 @@
 import type { PetEvent } from '@/domain/events/schemas';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { removeEvent } from '@/services/hosting';
 
 import { confirmAction } from '../core/confirmation-store';

@@ -1,8 +1,8 @@
 import { type Coordinates, getDistanceM } from '@/domain/geo/coordinates';
 import { formatDistance } from '@/lib/format/distance';
 
-import { useFormatContext } from '../core/use-format-context';
 import { useDevicePosition } from './position-store';
+import { useFormatContext } from '../core/use-format-context';
 
 /** Past this the member is browsing another city, where their own distance says nothing. */
 const MAX_LABELED_DISTANCE_M = 100_000;

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useAdapters } from '../core/use-dependencies';
 import { refreshPosition } from './position-store';
+import { useAdapters } from '../core/use-dependencies';
 
 /** Reads the position on start and on each return to the foreground. */
 export function usePositionSync(): void {

@@ -1,9 +1,9 @@
 import type { LocationPermission } from '@/adapters/location/types';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
+import { refreshPosition } from './position-store';
 import { confirmAction } from '../core/confirmation-store';
 import { useAdapters } from '../core/use-dependencies';
-import { refreshPosition } from './position-store';
 
 interface LocationRequest {
   /** The screen has already said why, so the system prompt opens directly. */

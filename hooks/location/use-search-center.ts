@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { findNearestCity } from '@/domain/cities/nearest';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
-import { useOwnProfile, useOwnSettings } from '../members/use-member';
 import { useDevicePosition } from './position-store';
 import { useSearchStore } from './search-store';
+import { useOwnProfile, useOwnSettings } from '../members/use-member';
 
 export interface SearchCenter extends Coordinates {
   source: 'city' | 'device' | 'home' | 'lastView';

@@ -12,13 +12,13 @@ import type { EventArea } from '@/domain/map/event-area';
 import { assertOnline, ERROR_REFETCH_INTERVAL_MS } from '@/lib/query-client';
 import { type AreaEvents, fetchAreaEvents } from '@/services/area-events';
 
-import { useAdapters, useFirebase } from '../core/use-dependencies';
 import {
   AREA_EVENTS_MAX_AGE_MS,
   findCoveringArea,
   getAreaKey,
   subscribeToEventReads,
 } from './area-events-cache';
+import { useAdapters, useFirebase } from '../core/use-dependencies';
 
 /** The result can hold more than `requestedArea` asks for, so filter it. Memoize the area. */
 export function useAreaEvents(requestedArea: EventArea | null): UseQueryResult<AreaEvents> {

@@ -15,12 +15,12 @@ import {
 import { extendTileIds, getMapDetail, type MapDetail } from '@/domain/map/viewport';
 import type { PlaceSummary } from '@/domain/places/schemas';
 
+import { saveSnapshotEvents, saveSnapshotPlaces, useMapSnapshotStore } from './map-snapshot-store';
+import { useAreaEvents } from './use-area-events';
 import { useNow } from '../core/use-format-context';
 import { useStableValue } from '../core/use-stable-value';
 import { useUnblockedItems } from '../members/use-hidden-users';
 import { usePlaceTiles } from '../places/use-place-tiles';
-import { saveSnapshotEvents, saveSnapshotPlaces, useMapSnapshotStore } from './map-snapshot-store';
-import { useAreaEvents } from './use-area-events';
 
 /** The loaded items that match the filters. They can reach beyond the viewport. */
 export interface MapContent {

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 
-import { useIsModerating } from '../moderation/moderating-store';
 import { useOwnAccess } from './use-member';
+import { useIsModerating } from '../moderation/moderating-store';
 
 const NO_USER_IDS: readonly string[] = [];
 

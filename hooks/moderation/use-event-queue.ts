@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { hasErrorReason } from '@/domain/core/errors';
 import type { PetEvent } from '@/domain/events/schemas';
 import { collapseReviewGroups } from '@/domain/hosting/decisions';
-import { t } from '@/lib/i18n';
 import { showErrorToast, showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import {
   approveEvent,
   getEventQueueSource,

@@ -1,14 +1,14 @@
 import type { PhotoReview } from '@/domain/photos/contracts';
 import type { Photo } from '@/domain/photos/schemas';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { getPendingPhotosSource, reviewPhoto } from '@/services/photos';
 
+import { useQueueCount } from './use-queue-count';
 import { type Action, useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { type List, useList } from '../core/use-list';
 import { useIsModerator } from '../session/session-store';
-import { useQueueCount } from './use-queue-count';
 
 /** The pending photos, oldest first. It stays pending for anyone but a moderator. */
 export function usePhotoQueue(): List<Photo> {

@@ -3,8 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { PlaceChanges } from '@/domain/places/draft';
 import type { Place } from '@/domain/places/schemas';
 import type { PlaceSuggestion } from '@/domain/places/suggestion';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import {
   approveSuggestion,
   getPendingSuggestionsSource,
@@ -12,13 +12,13 @@ import {
   rejectSuggestion,
 } from '@/services/place-suggestions';
 
+import { useQueueCount } from './use-queue-count';
 import { type Action, useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useDocument } from '../core/use-document';
 import { type List, useList } from '../core/use-list';
 import { expireTileAt } from '../places/tile-store';
 import { useIsModerator } from '../session/session-store';
-import { useQueueCount } from './use-queue-count';
 
 export function usePlaceQueue(): List<PlaceSuggestion> {
   const firebase = useFirebase();

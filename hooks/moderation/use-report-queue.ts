@@ -1,18 +1,18 @@
 import type { ReportCase, ReportDecision } from '@/domain/moderation/report-cases';
 import type { Report } from '@/domain/safety/reports';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import {
   decideReportCase,
   getCaseReportsSource,
   getReportQueueSource,
 } from '@/services/moderation';
 
+import { useQueueCount } from './use-queue-count';
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { type List, useList } from '../core/use-list';
-import { useQueueCount } from './use-queue-count';
 
 const QUERY_KEYS_BY_TYPE: Record<Report['targetType'], string[][]> = {
   event: [['events']],

@@ -1,7 +1,7 @@
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
-import type { SafetyMenuItem } from '../safety/menu-item';
 import { useIsSuspended, useRestoreMember, useSuspendMember } from './use-suspensions';
+import type { SafetyMenuItem } from '../safety/menu-item';
 
 /** Suspend or Restore, whichever applies. Null, and no read, for a null `userId`. */
 export function useSuspensionMenuItem(userId: string | null, name: string): SafetyMenuItem | null {

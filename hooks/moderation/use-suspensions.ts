@@ -1,5 +1,5 @@
 import type { Suspension } from '@/domain/moderation/suspensions';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import {
   getSuspensionSource,
   getSuspensionsSource,

@@ -1,8 +1,8 @@
 import { waitForUserId } from '@/services/devices';
 
-import type { AppDependencies } from '../core/use-dependencies';
 import { cancelEventReminders } from './local-reminders';
 import { syncDevice } from './sync-device';
+import type { AppDependencies } from '../core/use-dependencies';
 
 /** Removes the reminder of a cancelled or moved event while the app is in the background. */
 export function registerNotificationTask(dependencies: AppDependencies): void {

@@ -8,9 +8,9 @@ import { releasePushToken, saveDevice } from '@/services/devices';
 import { getSettingsSource } from '@/services/members';
 import { fetchGoingEvents } from '@/services/reminders';
 
-import type { AppDependencies } from '../core/use-dependencies';
 import { type Registration, useDeviceStore } from './device-store';
 import { reconcileLocalReminders } from './local-reminders';
+import type { AppDependencies } from '../core/use-dependencies';
 
 type Dependencies = Pick<AppDependencies, 'firebase' | 'adapters'>;
 

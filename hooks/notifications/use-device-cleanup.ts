@@ -3,8 +3,8 @@ import pTimeout from 'p-timeout';
 import { hasErrorReason } from '@/domain/core/errors';
 import { logError } from '@/lib/log';
 
-import { useAdapters, useFirebase } from '../core/use-dependencies';
 import { syncDevice } from './sync-device';
+import { useAdapters, useFirebase } from '../core/use-dependencies';
 
 const CLEANUP_TIMEOUT_MS = 3000;
 

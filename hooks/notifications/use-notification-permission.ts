@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import type { NotificationPermission } from '@/adapters/notifications/types';
-import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
 import { createPersistedStore } from '@/lib/persisted-store';
+import { t } from '@/locales/translate';
 
 import { confirmAction } from '../core/confirmation-store';
 import { useAdapters } from '../core/use-dependencies';

@@ -4,12 +4,12 @@ import { useEffect } from 'react';
 
 import type { InboxEntry } from '@/domain/notifications/schemas';
 
-import { useAdapters, useFirebase } from '../core/use-dependencies';
-import { useOwnSettings } from '../members/use-member';
-import { useUserId } from '../session/session-store';
 import { syncDevice } from './sync-device';
 import { useUnreadEntries } from './use-inbox';
 import { useNotificationPermission } from './use-notification-permission';
+import { useAdapters, useFirebase } from '../core/use-dependencies';
+import { useOwnSettings } from '../members/use-member';
+import { useUserId } from '../session/session-store';
 
 /**
  * A query, so that it runs at the start, in the foreground, on reconnecting, after a failure, when

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 
 import type { Pet } from '@/domain/pets/schemas';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 import { deletePet } from '@/services/pets';
 
 import { useFirebase } from '../core/use-dependencies';

@@ -1,4 +1,4 @@
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { confirmAction } from '../core/confirmation-store';
 

@@ -1,6 +1,6 @@
-import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 
 import { type Action, useAction } from '../core/use-action';
 import { useAdapters } from '../core/use-dependencies';

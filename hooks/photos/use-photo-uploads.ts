@@ -10,8 +10,8 @@ import { logError } from '@/lib/log';
 import { assertOnline } from '@/lib/query-client';
 import { showErrorToast } from '@/lib/toast';
 
-import { useAdapters } from '../core/use-dependencies';
 import { usePickImages } from './use-pick-images';
+import { useAdapters } from '../core/use-dependencies';
 
 export interface Upload {
   photoId: string;

@@ -1,9 +1,9 @@
 import type { ImageSource } from '@/adapters/image-picker/types';
 import { AppError, hasErrorReason } from '@/domain/core/errors';
 import { getErrorMessage } from '@/lib/error-message';
-import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
 import { showErrorToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 
 import { confirmAction } from '../core/confirmation-store';
 import { useAdapters } from '../core/use-dependencies';

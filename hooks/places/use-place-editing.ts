@@ -2,15 +2,15 @@ import { useState } from 'react';
 
 import type { PlaceSubmission } from '@/domain/places/form';
 import type { Place } from '@/domain/places/schemas';
-import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { suggestCorrection, suggestPlace } from '@/services/place-suggestions';
 import { addPlace, editPlace, setPlaceRemoved } from '@/services/places';
 
+import { expireTileAt } from './tile-store';
 import { type Action, useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
-import { expireTileAt } from './tile-store';
 
 /** The output is the id of the new place. */
 export function useAddPlace(): Action<PlaceSubmission, string> {

@@ -6,9 +6,9 @@ import { getTileIds } from '@/domain/geo/tiles';
 import type { PlaceSummary } from '@/domain/places/schemas';
 import { type PlaceFilters, searchPlaces } from '@/domain/places/search';
 
+import { usePlaceTiles } from './use-place-tiles';
 import { useNow } from '../core/use-format-context';
 import type { List } from '../core/use-list';
-import { usePlaceTiles } from './use-place-tiles';
 
 const PAGE_SIZE = 20;
 

@@ -5,9 +5,9 @@ import { useMemo } from 'react';
 import type { PlaceSummary } from '@/domain/places/schemas';
 import { assertOnline } from '@/lib/query-client';
 
+import { expireTiles, getExpiredTileIds, loadTiles, useTileStore } from './tile-store';
 import { useFirebase } from '../core/use-dependencies';
 import { useNow } from '../core/use-format-context';
-import { expireTiles, getExpiredTileIds, loadTiles, useTileStore } from './tile-store';
 
 export interface PlaceTiles {
   /** The places of the requested tiles, as far as they are cached. */

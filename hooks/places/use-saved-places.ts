@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import type { SavedPlace } from '@/domain/places/saved-place';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import {
   getSavedPlaceSource,
   getSavedPlacesSource,

@@ -2,8 +2,8 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import type { Place } from '@/domain/places/schemas';
 import type { ReviewDraft } from '@/domain/reviews/schemas';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { deleteReview, saveReview } from '@/services/reviews';
 
 import { confirmAction } from '../core/confirmation-store';

@@ -1,11 +1,11 @@
 import type { Block } from '@/domain/safety/blocks';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 import { blockMember, getBlocksSource, unblockMember } from '@/services/safety';
 
+import { type ConfirmedAction, useConfirmedAction } from './use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
 import { type List, useList } from '../core/use-list';
 import { useUserId } from '../session/session-store';
-import { type ConfirmedAction, useConfirmedAction } from './use-confirmed-action';
 
 // The filter itself follows the listener on `private/access`.
 const BLOCK_QUERY_KEYS = [['blocks'], ['rsvps'], ['events'], ['neighbors']];

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { deleteAccount } from '@/services/safety';
 
 import { confirmAction } from '../core/confirmation-store';

@@ -1,4 +1,4 @@
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 import { useMember } from '../members/use-member';
 

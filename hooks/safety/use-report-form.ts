@@ -3,15 +3,15 @@ import { z } from 'zod';
 
 import { describeIssue } from '@/domain/core/schemas';
 import { REPORT_REASONS, reportNoteSchema, type ReportTarget } from '@/domain/safety/reports';
-import { t } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 import { submitReport } from '@/services/safety';
 
+import { closeReportSheet } from './report-store';
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useZodForm } from '../core/use-zod-form';
-import { closeReportSheet } from './report-store';
 
 const reportFormSchema = z.object({
   reason: z

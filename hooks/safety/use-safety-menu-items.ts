@@ -1,15 +1,15 @@
 import { compact } from 'es-toolkit';
 
 import type { ReportTarget } from '@/domain/safety/reports';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
+import type { SafetyMenuItem } from './menu-item';
+import { openReportSheet } from './report-store';
+import { useBlockMember } from './use-blocks';
 import { useMember } from '../members/use-member';
 import { useSuspensionMenuItem } from '../moderation/use-suspension-menu-item';
 import { useIsModerator, useUserId } from '../session/session-store';
 import { useMemberAction } from '../session/use-member-action';
-import type { SafetyMenuItem } from './menu-item';
-import { openReportSheet } from './report-store';
-import { useBlockMember } from './use-blocks';
 
 interface SafetyMenuOptions {
   target: ReportTarget;

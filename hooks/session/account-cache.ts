@@ -4,8 +4,8 @@ import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { logError } from '@/lib/log';
 import { createPersistOptions } from '@/lib/query-client';
 
-import { useSearchStore } from '../location/search-store';
 import { useOnboardingStore } from './onboarding-store';
+import { useSearchStore } from '../location/search-store';
 
 function isAccountQuery(query: Query): boolean {
   return !query.meta?.isPublic;

@@ -1,9 +1,9 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useOwnProfile } from '../members/use-member';
-import { setSignInPrompt } from './sign-in-prompt-store';
 import { useUserId } from './session-store';
+import { setSignInPrompt } from './sign-in-prompt-store';
+import { useOwnProfile } from '../members/use-member';
 
 /** True when signed in, unless the profile is known to be missing because onboarding is open. */
 export function useIsMember(): boolean {

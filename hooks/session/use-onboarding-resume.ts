@@ -1,7 +1,6 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useOwnProfile } from '../members/use-member';
 import {
   closeOnboarding,
   isOnboardingOpen,
@@ -10,6 +9,7 @@ import {
   useOnboardingStore,
 } from './onboarding-store';
 import { useUserId } from './session-store';
+import { useOwnProfile } from '../members/use-member';
 
 /**
  * Opens onboarding for an account that has not finished or closed it. It decides once per start or

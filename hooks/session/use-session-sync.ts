@@ -7,11 +7,11 @@ import { showErrorToast } from '@/lib/toast';
 import type { FirebaseClients } from '@/services/firebase';
 import { refreshIdToken, subscribeToSession } from '@/services/session';
 
-import { useFirebase } from '../core/use-dependencies';
-import { useOwnProfile } from '../members/use-member';
 import { clearAccountData, refreshGuestData } from './account-cache';
 import { useSessionStore } from './session-store';
 import { useSignOutStore } from './sign-out-store';
+import { useFirebase } from '../core/use-dependencies';
+import { useOwnProfile } from '../members/use-member';
 
 function switchAccount(queryClient: QueryClient, userId: string | null): void {
   const previousUserId = useSessionStore.getState().userId;

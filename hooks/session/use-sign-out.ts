@@ -1,10 +1,10 @@
 import { showErrorToast } from '@/lib/toast';
 import { endSession } from '@/services/session';
 
-import { useFirebase } from '../core/use-dependencies';
-import { useDeviceCleanup } from '../notifications/use-device-cleanup';
 import { useSessionStore } from './session-store';
 import { useSignOutStore } from './sign-out-store';
+import { useFirebase } from '../core/use-dependencies';
+import { useDeviceCleanup } from '../notifications/use-device-cleanup';
 
 /**
  * Works offline and never rejects. It does not navigate, and `useSessionSync` clears the account's

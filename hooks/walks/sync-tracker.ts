@@ -1,8 +1,8 @@
 import { Mutex } from 'es-toolkit';
 
 import type { Adapters } from '@/adapters/types';
-import { t } from '@/lib/i18n';
 import { logError } from '@/lib/log';
+import { t } from '@/locales/translate';
 
 import { updateActiveWalk, useActiveWalkStore } from './active-walk-store';
 import { runExclusively } from './walk-storage';

@@ -13,15 +13,10 @@ import type { RoutePoint } from '@/domain/walks/route';
 import { isQualifyingWalk } from '@/domain/walks/streak';
 import { readDevicePreferences } from '@/lib/device-preferences';
 import { playSuccessHaptic } from '@/lib/haptics';
-import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
+import { t } from '@/locales/translate';
 
-import { confirmAction } from '../core/confirmation-store';
-import { type Action, useAction } from '../core/use-action';
-import { useAdapters } from '../core/use-dependencies';
-import { useRequestLocation } from '../location/use-request-location';
-import { useUserId } from '../session/session-store';
 import {
   beginActiveWalk,
   discardActiveWalk,
@@ -30,6 +25,11 @@ import {
   useActiveWalkStore,
 } from './active-walk-store';
 import { useJournal } from './use-journal';
+import { confirmAction } from '../core/confirmation-store';
+import { type Action, useAction } from '../core/use-action';
+import { useAdapters } from '../core/use-dependencies';
+import { useRequestLocation } from '../location/use-request-location';
+import { useUserId } from '../session/session-store';
 
 /** The signed-in member's walk in progress. Undefined until the stored one has been read. */
 export function useActiveWalk(): ActiveWalk | null | undefined {

@@ -1,12 +1,12 @@
 import { walkSchema, type Walk } from '@/domain/walks/schemas';
-import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 
-import { confirmAction } from '../core/confirmation-store';
-import { type Action, useAction } from '../core/use-action';
 import { enqueueChange } from './queue-store';
 import { removeRoute } from './route-storage';
+import { confirmAction } from '../core/confirmation-store';
+import { type Action, useAction } from '../core/use-action';
 
 export function useDeleteWalk(shownWalk: Walk): Action<void, void> {
   async function deleteWalk(): Promise<void> {

@@ -9,13 +9,13 @@ import { computeStreakFromDates, type Streak } from '@/domain/walks/streak';
 import { coversRecentWeeks, getWeekStart } from '@/domain/walks/weeks';
 import { getWalkSource, getWalksSource, getWalkSummarySource } from '@/services/walks';
 
+import { useWalkChanges } from './queue-store';
+import { readRoute } from './route-storage';
 import { useFirebase } from '../core/use-dependencies';
 import { useDocument } from '../core/use-document';
 import { useFormatContext } from '../core/use-format-context';
 import { type List, useList } from '../core/use-list';
 import { useUserId } from '../session/session-store';
-import { useWalkChanges } from './queue-store';
-import { readRoute } from './route-storage';
 
 export interface Journal {
   /** Synced and queued walks together, newest first. */

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
+import { countUnreadableWalks, discardUnreadableWalks } from './unreadable-walks';
 import { confirmAction } from '../core/confirmation-store';
 import { type Action, useAction } from '../core/use-action';
-import { countUnreadableWalks, discardUnreadableWalks } from './unreadable-walks';
 
 export interface UnreadableWalks {
   count: number;

@@ -10,19 +10,19 @@ import {
   type WalkFormValues,
 } from '@/domain/walks/form';
 import { type Walk, walkSchema } from '@/domain/walks/schemas';
-import { t } from '@/lib/i18n';
 import { createId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { t } from '@/locales/translate';
 
+import { enqueueChange } from './queue-store';
+import { useJournal } from './use-journal';
+import { useDefaultPetIds } from './use-walk-pets';
 import { useAction } from '../core/use-action';
 import { useAdapters } from '../core/use-dependencies';
 import { useDiscardGuard } from '../core/use-discard-guard';
 import { useFormatContext } from '../core/use-format-context';
 import { useZodForm } from '../core/use-zod-form';
-import { enqueueChange } from './queue-store';
-import { useJournal } from './use-journal';
-import { useDefaultPetIds } from './use-walk-pets';
 
 export interface WalkForm {
   form: UseFormReturn<WalkFormValues, unknown, WalkFields>;

@@ -6,15 +6,15 @@ import { SECOND_MS } from '@/domain/time/durations';
 import { logError } from '@/lib/log';
 import { getWalkSummarySource } from '@/services/walks';
 
+import { loadActiveWalk, useActiveWalkStore } from './active-walk-store';
+import { drainQueue } from './drain-queue';
+import { useWalkChanges } from './queue-store';
+import { syncTracker } from './sync-tracker';
 import { useIsOnline } from '../core/use-connection';
 import { useAdapters, useFirebase } from '../core/use-dependencies';
 import { useDocument } from '../core/use-document';
 import { usePositionStore } from '../location/position-store';
 import { useUserId } from '../session/session-store';
-import { loadActiveWalk, useActiveWalkStore } from './active-walk-store';
-import { drainQueue } from './drain-queue';
-import { useWalkChanges } from './queue-store';
-import { syncTracker } from './sync-tracker';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 

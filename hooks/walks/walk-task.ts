@@ -1,9 +1,9 @@
 import { logError } from '@/lib/log';
 
-import type { AppDependencies } from '../core/use-dependencies';
-import { useSessionStore } from '../session/session-store';
 import { recordSamples, useActiveWalkStore } from './active-walk-store';
 import { syncTracker } from './sync-tracker';
+import type { AppDependencies } from '../core/use-dependencies';
+import { useSessionStore } from '../session/session-store';
 
 export function registerWalkTask({ adapters }: AppDependencies): void {
   adapters.walkTracker.setListener(async samples => {

@@ -1,8 +1,8 @@
 import { countSpotsLeft } from '@/domain/events/capacity';
 import type { PetEvent } from '@/domain/events/schemas';
 import { hasEventEnded } from '@/domain/events/time-filter';
+import { t } from '@/locales/translate';
 
-import { t } from '../i18n';
 import { joinFacts } from './text';
 
 const FEW_SPOTS_COUNT = 5;

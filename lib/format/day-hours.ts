@@ -1,8 +1,8 @@
 import { ALL_DAY_HOURS } from '@/domain/places/day-hours';
 import { type HoursInterval, parseDayHours } from '@/domain/places/opening-hours';
 import { WEEKDAYS } from '@/domain/time/local-time';
+import { t } from '@/locales/translate';
 
-import { t } from '../i18n';
 import { type FormatContext, formatMinuteOfDay } from './time';
 
 export function formatWeekday(weekdayIndex: number, form: 'weekdays' | 'weekdaysShort'): string {

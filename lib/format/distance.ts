@@ -1,7 +1,7 @@
 import { METERS_PER_MILE } from '@/domain/geo/coordinates';
+import { t } from '@/locales/translate';
 
 import type { DevicePreferences } from '../device-preferences';
-import { t } from '../i18n';
 
 const FEET_PER_METER = 3.28084;
 

@@ -1,8 +1,8 @@
 import type { EventTiming } from '@/domain/events/schemas';
 import { hasEventEnded, isEventRunning } from '@/domain/events/time-filter';
 import { toLocalTime } from '@/domain/time/local-time';
+import { t } from '@/locales/translate';
 
-import { t } from '../i18n';
 import { joinFacts } from './text';
 import {
   type FormatContext,

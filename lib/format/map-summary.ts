@@ -1,6 +1,5 @@
 import type { MapFilters } from '@/domain/map/filters';
-
-import { t } from '../i18n';
+import { t } from '@/locales/translate';
 
 export function formatMapTitle({ time, eventType, category }: MapFilters): string {
   if (category) return t(`categoryGroups.${category}`);

@@ -1,8 +1,8 @@
 import type { EventTiming } from '@/domain/events/schemas';
 import type { NotificationKind } from '@/domain/notifications/schemas';
 import { toLocalTime } from '@/domain/time/local-time';
+import { t } from '@/locales/translate';
 
-import { t } from '../i18n';
 import { type FormatContext, formatDay, formatTime, formatZoneLabel } from './time';
 
 /** "Starts Sat 16 Jan at 9:30am." The date is absolute, since the text is read later. */

@@ -1,8 +1,8 @@
 import { getOpenStatus, type StatusChange } from '@/domain/places/opening-hours';
 import type { PlaceSummary } from '@/domain/places/schemas';
 import { WEEKDAYS } from '@/domain/time/local-time';
+import { t } from '@/locales/translate';
 
-import { t } from '../i18n';
 import { type FormatContext, formatMinuteOfDay, formatZoneLabel } from './time';
 
 const CLOSES_SOON_MINUTES = 60;

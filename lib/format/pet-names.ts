@@ -1,6 +1,5 @@
 import type { Pet } from '@/domain/pets/schemas';
-
-import { t } from '../i18n';
+import { t } from '@/locales/translate';
 
 type NamedPet = Pick<Pet, 'name'>;
 

@@ -1,7 +1,6 @@
 import { getDisplayedRating } from '@/domain/places/rating';
 import { isPlaceFeature, type PlaceSummary } from '@/domain/places/schemas';
-
-import { t } from '../i18n';
+import { t } from '@/locales/translate';
 
 /** "4.8 (26)" or "4.2 (external)"; null without a rating. */
 export function formatRating(place: PlaceSummary): string | null {

@@ -3,9 +3,9 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { MINUTE_MS } from '@/domain/time/durations';
 import { getOffsetMs, toLocalDate, toLocalTime } from '@/domain/time/local-time';
+import { t } from '@/locales/translate';
 
 import type { DevicePreferences } from '../device-preferences';
-import { t } from '../i18n';
 
 /** What formatting depends on. Components get it from `useFormatContext`. */
 export interface FormatContext extends DevicePreferences {

@@ -3,8 +3,8 @@ import { toEpochDay, toLocalTime } from '@/domain/time/local-time';
 import { getUnitLengthM } from '@/domain/walks/form';
 import type { WalkChange } from '@/domain/walks/queue';
 import type { Walk } from '@/domain/walks/schemas';
+import { t } from '@/locales/translate';
 
-import { t } from '../i18n';
 import { type FormatContext, formatDay, formatDuration, formatTime } from './time';
 
 /** Below this distance a pace is mostly measurement error. */

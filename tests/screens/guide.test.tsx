@@ -16,7 +16,7 @@ async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-async function ask(text) {
+async function askQuestion(text) {
   await fillField('Ask about places or events', text);
   await pressButton('Send');
 }
@@ -50,7 +50,7 @@ it('advises phoning while offline, and finds a vet on retry', async () => {
   await screen.findByText('Ask a neighbour who knows');
   act(() => adapters.connectivity.setIsOnline(false));
 
-  await ask('my dog ate chocolate');
+  await askQuestion('my dog ate chocolate');
   await screen.findByRole('button', { name: 'Try again' });
   expect(screen.getByText('Phone a vet now')).toBeOnTheScreen();
   act(() => adapters.connectivity.setIsOnline(true));
@@ -89,7 +89,7 @@ it('asks a guest’s question after sign-in', async () => {
   const member = await insertMember(server);
   await renderApp({ url: '/guide', position: createArea() });
 
-  await ask('trainer');
+  await askQuestion('trainer');
   await pressButton('Continue with e-mail');
   await fillField('E-mail', getTestEmail(member.id));
   await fillField('Password', TEST_PASSWORD);

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildPlace } from '@/dev/builders';
-import { insertReview } from '@/dev/insert-review';
 import { insertMember, insertPlace, insertPlaces } from '@/dev/inserts';
+import { insertReview } from '@/dev/review-inserts';
 import { getAccessRef, getPlaces } from '@/functions/src/core/collections';
 import { getCheckIns } from '@/functions/src/places/collections';
 import { rejectSuggestion, suggestCorrection } from '@/services/place-suggestions';

@@ -4,7 +4,7 @@ import { AttendeeList } from '@/components/event-detail/AttendeeList';
 import { EventLoader } from '@/components/event-detail/EventLoader';
 import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { MemberGate } from '@/components/ui/MemberGate';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function AttendeesScreen(): ReactNode {
   return (

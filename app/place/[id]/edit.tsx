@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { EditPlaceForm } from '@/components/place-editor/EditPlaceForm';
 import { SuggestionForm } from '@/components/place-editor/SuggestionForm';
-import { MemberGate } from '@/components/ui/MemberGate';
 import { PlaceLoader } from '@/components/places/PlaceLoader';
+import { MemberGate } from '@/components/ui/MemberGate';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function EditPlaceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MemberGate } from '@/components/ui/MemberGate';
 import { PlaceLoader } from '@/components/places/PlaceLoader';
 import { ReviewEditor } from '@/components/reviews/ReviewEditor';
-import { t } from '@/lib/i18n';
+import { MemberGate } from '@/components/ui/MemberGate';
+import { t } from '@/locales/translate';
 
 export default function WriteReviewScreen(): ReactNode {
   const { id, stars } = useLocalSearchParams<{ id: string; stars?: string }>();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { PlaceLoader } from '@/components/places/PlaceLoader';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Screen } from '@/components/ui/Screen';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function PlaceReviewsScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

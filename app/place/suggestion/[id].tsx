@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ApprovalForm } from '@/components/place-editor/ApprovalForm';
-import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { PlaceLoader } from '@/components/places/PlaceLoader';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import { useSuggestion } from '@/hooks/moderation/use-place-queue';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function SuggestionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

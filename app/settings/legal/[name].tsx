@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { isLegalDocumentName, LegalDocument } from '@/components/settings/LegalDocument';
 import { NotFoundScreen } from '@/components/ui/MessageScreen';
-import { t } from '@/lib/i18n';
+import { t } from '@/locales/translate';
 
 export default function LegalDocumentScreen(): ReactNode {
   const { name } = useLocalSearchParams<{ name: string }>();

@@ -7,9 +7,9 @@ import { CODE_LENGTH, CODE_LIFETIME_MS } from '@/domain/auth/phone-code';
 import { AppError } from '@/domain/core/errors';
 import { t } from '@/locales/translate';
 
+import { getPhoneCodes, hashAddress, hashCode, hashPhone } from './phone-codes';
 import { defineCallable } from '../core/callable';
 import { consumeRateLimits, getRateLimits } from '../core/rate-limit';
-import { getPhoneCodes, hashAddress, hashCode, hashPhone } from './phone-codes';
 
 function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

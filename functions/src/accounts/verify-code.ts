@@ -6,9 +6,9 @@ import { verifyCodeContract } from '@/domain/auth/contracts';
 import { MAX_CODE_TRY_COUNT } from '@/domain/auth/phone-code';
 import { AppError } from '@/domain/core/errors';
 
+import { getPhoneCodes, hashCode, hashPhone, type PhoneCode } from './phone-codes';
 import { defineCallable } from '../core/callable';
 import type { ServerContext } from '../core/context';
-import { getPhoneCodes, hashCode, hashPhone, type PhoneCode } from './phone-codes';
 
 function createLockedError(): AppError {
   return new AppError('code_locked', `tryCount has reached ${MAX_CODE_TRY_COUNT}`);

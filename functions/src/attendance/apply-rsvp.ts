@@ -5,9 +5,9 @@ import type { AttendeePreview, PetEvent } from '@/domain/events/schemas';
 import type { Member } from '@/domain/members/schemas';
 import { computeRsvpCounts, opensSpot, type RsvpChange } from '@/domain/rsvps/rules';
 
+import { appendPreview, readPreviews } from './attendee-previews';
 import { getEvents, getRsvps } from '../core/collections';
 import type { ServerContext } from '../core/context';
-import { appendPreview, readPreviews } from './attendee-previews';
 
 /** `profile` is needed only for a change to Going. */
 type MemberChange = RsvpChange & { profile?: Member };

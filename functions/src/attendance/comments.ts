@@ -3,11 +3,11 @@ import { canComment } from '@/domain/comments/rules';
 import type { Comment } from '@/domain/comments/schemas';
 import { AppError } from '@/domain/core/errors';
 
+import { readEventForCaller } from './read-event';
 import { defineCallable } from '../core/callable';
 import { getComments, getRsvps } from '../core/collections';
 import { consumeRateLimits } from '../core/rate-limit';
 import { type Notice, notifyUsers } from '../notifications/notify';
-import { readEventForCaller } from './read-event';
 
 function assertAuthor(comment: Comment, userId: string): void {
   if (comment.authorId === userId) return;

@@ -3,10 +3,10 @@ import { uniq } from 'es-toolkit';
 import { deleteRsvpContract, setRsvpContract } from '@/domain/rsvps/contracts';
 import { assertRsvpChange } from '@/domain/rsvps/rules';
 
-import { type CallContext, defineCallable } from '../core/callable';
-import { getPets, getRsvps } from '../core/collections';
 import { removeRsvp, updateAttendance } from './apply-rsvp';
 import { readEventForCaller } from './read-event';
+import { type CallContext, defineCallable } from '../core/callable';
+import { getPets, getRsvps } from '../core/collections';
 
 /** Drops an id instead of refusing it, since the pet may have been deleted on another device. */
 async function filterOwnPetIds({ db, caller }: CallContext, petIds: string[]): Promise<string[]> {

@@ -2,8 +2,8 @@ import { cancelEventContract } from '@/domain/hosting/contracts';
 import { applyCancellation } from '@/domain/hosting/decisions';
 import { canApplyAction } from '@/domain/hosting/transitions';
 
-import { defineCallable } from '../core/callable';
 import { assertHost, changeEvents, readEvent, readRelatedEvents } from './store';
+import { defineCallable } from '../core/callable';
 
 export const cancelEvent = defineCallable(
   cancelEventContract,

@@ -6,11 +6,11 @@ import { createEventContract } from '@/domain/hosting/contracts';
 import { type EventDraft, getEventDraft } from '@/domain/hosting/draft';
 import { resolveOccurrences } from '@/domain/hosting/schedule';
 
+import { resolveDraft } from './resolve-draft';
+import { assertHost, changeEvents, readRelatedEvents } from './store';
 import { defineCallable } from '../core/callable';
 import { getEvents } from '../core/collections';
 import { consumeRateLimits } from '../core/rate-limit';
-import { resolveDraft } from './resolve-draft';
-import { assertHost, changeEvents, readRelatedEvents } from './store';
 
 const NEW_EVENT_FIELDS = {
   status: 'pending',

@@ -1,10 +1,10 @@
 import { applyCancellation } from '@/domain/hosting/decisions';
 import { canApplyAction } from '@/domain/hosting/transitions';
 
-import { getEvents } from '../core/collections';
-import type { ServerContext } from '../core/context';
 import { sendNotices } from './notices';
 import { changeEvents } from './store';
+import { getEvents } from '../core/collections';
+import type { ServerContext } from '../core/context';
 
 /**
  * Cancels one event and notifies its RSVP holders, without checking who asks. An event that is

@@ -10,10 +10,10 @@ import {
 } from '@/domain/hosting/contracts';
 import { applyApproval, applyRejection, applyRemoval } from '@/domain/hosting/decisions';
 
-import { type CallContext, defineCallable } from '../core/callable';
-import { getModerationLog, logModeration } from '../core/moderation-log';
 import { getRejectionRef } from './rejections';
 import { changeEvents, readEvent, readRelatedEvents } from './store';
+import { type CallContext, defineCallable } from '../core/callable';
+import { getModerationLog, logModeration } from '../core/moderation-log';
 
 const STATUS_BY_ACTION = { approve: 'live', reject: 'rejected', remove: 'removed' } as const;
 

@@ -6,10 +6,10 @@ import { applyEdit } from '@/domain/hosting/edit';
 import { isRejectedWithSeries, resolveFollowingTimings } from '@/domain/hosting/resubmission';
 import { resolveEditedTiming } from '@/domain/hosting/schedule';
 
-import { defineCallable } from '../core/callable';
-import { consumeRateLimits } from '../core/rate-limit';
 import { resolveDraft } from './resolve-draft';
 import { assertHost, changeEvents, readEvent, readRelatedEvents } from './store';
+import { defineCallable } from '../core/callable';
+import { consumeRateLimits } from '../core/rate-limit';
 
 /** The later dates that were rejected together with `event`, soonest first. */
 async function readRejectedFollowing(

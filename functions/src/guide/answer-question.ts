@@ -10,9 +10,9 @@ import { findNearbyCity, planSearch, type SearchLocation } from '@/domain/guide/
 import { getSearchRadiiM, searchPlaces } from '@/domain/places/search';
 import { t } from '@/locales/translate';
 
-import type { CallContext } from '../core/callable';
 import { findEvents } from './find-events';
 import { findPlaces, readPlacesAround } from './find-places';
+import type { CallContext } from '../core/callable';
 
 type Reply = Pick<GuideMessage, 'text' | 'resultRefs' | 'search'>;
 

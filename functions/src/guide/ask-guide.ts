@@ -8,10 +8,10 @@ import {
   type GuideSearch,
 } from '@/domain/guide/schemas';
 
+import { answerQuestion } from './answer-question';
 import { defineCallable } from '../core/callable';
 import { createConverter } from '../core/converter';
 import { consumeRateLimits } from '../core/rate-limit';
-import { answerQuestion } from './answer-question';
 
 /** Two replies, so that one question that was not understood does not end the conversation. */
 const CONTEXT_MESSAGE_COUNT = 4;

@@ -9,10 +9,10 @@ import { type GuideSearch, MAX_RESULT_COUNT } from '@/domain/guide/schemas';
 import { getWindowStartRange, matchesTimeWindow } from '@/domain/guide/time-window';
 import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 
+import type { SearchResult } from './search-result';
 import type { CallContext } from '../core/callable';
 import { getEvents } from '../core/collections';
 import { iteratePages } from '../core/paging';
-import type { SearchResult } from './search-result';
 
 const PAGE_SIZE = 20;
 

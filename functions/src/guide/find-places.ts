@@ -12,9 +12,9 @@ import { getOpenStatus } from '@/domain/places/opening-hours';
 import type { PlaceSummary } from '@/domain/places/schemas';
 import { decodeTile } from '@/domain/places/tile';
 
+import type { SearchResult } from './search-result';
 import { getPlaceTiles } from '../core/collections';
 import type { ServerContext } from '../core/context';
-import type { SearchResult } from './search-result';
 
 export async function readPlacesAround(
   db: Firestore,

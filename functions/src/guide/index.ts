@@ -1,4 +1,4 @@
-import type { Endpoint } from '../core/context';
 import { askGuide, clearGuideHistory } from './ask-guide';
+import type { Endpoint } from '../core/context';
 
 export const guideEndpoints: Endpoint[] = [askGuide, clearGuideHistory];

@@ -2,8 +2,8 @@ import { onRequest } from 'firebase-functions/https';
 
 import { idSchema } from '@/domain/core/schemas';
 
-import type { Endpoint } from '../core/context';
 import { readMediaFile } from './media-files';
+import type { Endpoint } from '../core/context';
 
 /** `private` keeps a removed photo out of shared caches; a file's bytes never change. */
 const CACHE_CONTROL = 'private, max-age=31536000, immutable';

@@ -1,7 +1,7 @@
-import type { Endpoint } from '../core/context';
 import { markInboxRead } from './mark-inbox-read';
 import { releasePushToken } from './release-push-token';
 import { sendDueReminders } from './send-reminders';
+import type { Endpoint } from '../core/context';
 
 export const notificationEndpoints: Endpoint[] = [
   markInboxRead,

@@ -1,8 +1,8 @@
 import { markInboxReadContract } from '@/domain/notifications/contracts';
 
+import { getInbox } from './collections';
 import { defineCallable } from '../core/callable';
 import { iteratePages } from '../core/paging';
-import { getInbox } from './collections';
 
 export const markInboxRead = defineCallable(
   markInboxReadContract,

@@ -8,11 +8,11 @@ import type { InboxEntry, NotificationKind } from '@/domain/notifications/schema
 import type { Rsvp } from '@/domain/rsvps/schemas';
 import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 
+import { getInbox } from './collections';
+import { pushInboxEntry } from './push';
 import { getAccessRef, getRsvps } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { iteratePages } from '../core/paging';
-import { getInbox } from './collections';
-import { pushInboxEntry } from './push';
 
 export interface Notice {
   kind: NotificationKind;

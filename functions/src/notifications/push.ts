@@ -7,9 +7,9 @@ import type { Device, InboxEntry } from '@/domain/notifications/schemas';
 import { getReminderKey } from '@/domain/reminders/reminders';
 import { t } from '@/locales/translate';
 
+import { getDevices } from './collections';
 import type { ServerContext } from '../core/context';
 import type { PushPayload } from '../gateways/push-sender';
-import { getDevices } from './collections';
 
 /** Members write their own device documents, so the count that one push reaches is bounded. */
 const MAX_DEVICE_COUNT = 10;

@@ -4,11 +4,11 @@ import { getReminder, getReminderKey, REMINDER_LEAD_MINUTES } from '@/domain/rem
 import type { Rsvp } from '@/domain/rsvps/schemas';
 import { MINUTE_MS } from '@/domain/time/durations';
 
+import { notifyUsers } from './notify';
 import { getAllRsvps, getEvents, getSettingsRef } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { defineJob } from '../core/job';
 import { iteratePages } from '../core/paging';
-import { notifyUsers } from './notify';
 
 const JOB_STATE_PATH = 'jobState/sendDueReminders';
 

@@ -3,11 +3,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Photo } from '@/domain/photos/schemas';
 import { DAY_MS } from '@/domain/time/durations';
 
+import { erasePhoto } from './delete-photo';
 import { getEvents, getPets, getPhotos } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { defineJob } from '../core/job';
 import { iteratePages } from '../core/paging';
-import { erasePhoto } from './delete-photo';
 
 /** How long a form may stay open between an upload and its save. */
 export const ORPHAN_GRACE_PERIOD_MS = DAY_MS;

@@ -4,11 +4,11 @@ import { AppError } from '@/domain/core/errors';
 import { deletePhotoContract } from '@/domain/photos/contracts';
 import type { Photo } from '@/domain/photos/schemas';
 
+import { writePhotoCopies } from './photo-copies';
 import { defineCallable } from '../core/callable';
 import { getPets, getPhotos } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { deleteMediaFile } from '../media/media-files';
-import { writePhotoCopies } from './photo-copies';
 
 /** Atomically deletes the document, the bytes, the copies of its URLs and the references to it. */
 export function erasePhoto({ db }: ServerContext, { id }: Photo): Promise<void> {

@@ -1,8 +1,8 @@
 import type { Photo } from '@/domain/photos/schemas';
 
+import { erasePhoto } from './delete-photo';
 import { getPhotos } from '../core/collections';
 import type { ServerContext } from '../core/context';
-import { erasePhoto } from './delete-photo';
 
 /** A pending `avatar` replaces only unapproved ones, so the current one shows during the review. */
 export async function eraseReplacedAvatars(context: ServerContext, avatar: Photo): Promise<void> {

@@ -2,11 +2,11 @@ import { AppError } from '@/domain/core/errors';
 import { type PhotoReview, reviewPhotoContract } from '@/domain/photos/contracts';
 import type { Photo } from '@/domain/photos/schemas';
 
+import { refreshPhotoCopies } from './photo-copies';
+import { eraseReplacedAvatars } from './replaced-avatars';
 import { type CallContext, defineCallable } from '../core/callable';
 import { getPhotos } from '../core/collections';
 import { getModerationLog, logModeration } from '../core/moderation-log';
-import { refreshPhotoCopies } from './photo-copies';
-import { eraseReplacedAvatars } from './replaced-avatars';
 
 async function isRepeatedReview(
   { db, caller }: CallContext<'moderator'>,

@@ -2,14 +2,14 @@ import { AppError } from '@/domain/core/errors';
 import { uploadPhotoContract } from '@/domain/photos/contracts';
 import type { Photo } from '@/domain/photos/schemas';
 
+import { ORPHAN_GRACE_PERIOD_MS } from './clean-up-photos';
+import { eraseReplacedAvatars } from './replaced-avatars';
+import { assertCanUpload } from './upload-access';
 import { defineCallable } from '../core/callable';
 import { getPhotos } from '../core/collections';
 import { consumeRateLimits } from '../core/rate-limit';
 import { saveMediaFile } from '../media/media-files';
 import { sanitizeJpeg } from '../media/sanitize-jpeg';
-import { ORPHAN_GRACE_PERIOD_MS } from './clean-up-photos';
-import { eraseReplacedAvatars } from './replaced-avatars';
-import { assertCanUpload } from './upload-access';
 
 export const uploadPhoto = defineCallable(
   uploadPhotoContract,

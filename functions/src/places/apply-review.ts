@@ -5,8 +5,8 @@ import type { Place } from '@/domain/places/schemas';
 import type { Review } from '@/domain/reviews/schemas';
 import { updateStarCounts } from '@/domain/reviews/star-counts';
 
-import { getPlaces, getReviews } from '../core/collections';
 import { type PlaceChange, preparePlaceWrites } from './write-places';
+import { getPlaces, getReviews } from '../core/collections';
 
 export interface ReviewChange {
   placeId: string;

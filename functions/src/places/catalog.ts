@@ -12,11 +12,11 @@ import { getChangedFields, type PlaceChanges, type PlaceDraft } from '@/domain/p
 import { applyPlaceChanges } from '@/domain/places/edit-place';
 import type { Place } from '@/domain/places/schemas';
 
+import { readListedPlace } from './read-place';
+import { type PlaceChange, writePlaces } from './write-places';
 import { type CallContext, defineCallable } from '../core/callable';
 import { getPlaces } from '../core/collections';
 import { logModeration } from '../core/moderation-log';
-import { readListedPlace } from './read-place';
-import { type PlaceChange, writePlaces } from './write-places';
 
 type ModeratorContext = CallContext<'moderator'>;
 

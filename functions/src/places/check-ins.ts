@@ -8,9 +8,9 @@ import {
 } from '@/domain/check-ins/rules';
 import { AppError } from '@/domain/core/errors';
 
-import { defineCallable } from '../core/callable';
 import { getCheckIns } from './collections';
 import { readListedPlace } from './read-place';
+import { defineCallable } from '../core/callable';
 
 export const createCheckIn = defineCallable(
   createCheckInContract,

@@ -6,12 +6,12 @@ import { approveSuggestionContract, rejectSuggestionContract } from '@/domain/pl
 import { placeDraftSchema } from '@/domain/places/draft';
 import type { PlaceSuggestion } from '@/domain/places/suggestion';
 
-import { type CallContext, defineCallable } from '../core/callable';
-import { getPlaces } from '../core/collections';
-import { logModeration } from '../core/moderation-log';
 import { writeNewPlace, writePlaceEdit } from './catalog';
 import { getPlaceSuggestions } from './collections';
 import { readListedPlace } from './read-place';
+import { type CallContext, defineCallable } from '../core/callable';
+import { getPlaces } from '../core/collections';
+import { logModeration } from '../core/moderation-log';
 
 async function readPendingSuggestion(
   db: Firestore,

@@ -3,9 +3,9 @@ import type { Place } from '@/domain/places/schemas';
 import { deleteReviewContract, saveReviewContract } from '@/domain/reviews/contracts';
 import type { Review } from '@/domain/reviews/schemas';
 
-import { defineCallable } from '../core/callable';
 import { applyReviewChange } from './apply-review';
 import { assertListed } from './read-place';
+import { defineCallable } from '../core/callable';
 
 export const saveReview = defineCallable(
   saveReviewContract,

@@ -4,10 +4,10 @@ import { AppError } from '@/domain/core/errors';
 import { suggestCorrectionContract, suggestPlaceContract } from '@/domain/places/contracts';
 import type { PlaceSuggestion } from '@/domain/places/suggestion';
 
-import { type CallContext, defineCallable } from '../core/callable';
-import { consumeRateLimits } from '../core/rate-limit';
 import { getPlaceSuggestions } from './collections';
 import { readListedPlace } from './read-place';
+import { type CallContext, defineCallable } from '../core/callable';
+import { consumeRateLimits } from '../core/rate-limit';
 
 /** A repeated request replaces the pending suggestion and does not count against the limit. */
 async function writeSuggestion(

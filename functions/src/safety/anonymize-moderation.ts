@@ -1,9 +1,9 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
 
+import { getReportCases, getReports } from './collections';
 import type { ServerContext } from '../core/context';
 import { getModerationLog } from '../core/moderation-log';
 import { iteratePages } from '../core/paging';
-import { getReportCases, getReports } from './collections';
 
 async function updateResults(query: Query, fields: DocumentData): Promise<void> {
   for await (const page of iteratePages(query)) {

@@ -3,13 +3,13 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { AppError } from '@/domain/core/errors';
 import { blockMemberContract, unblockMemberContract } from '@/domain/safety/contracts';
 
+import { getBlockRef } from './collections';
+import { readActiveMember } from './read-member';
 import { removeRsvp } from '../attendance/apply-rsvp';
 import { defineCallable } from '../core/callable';
 import { getAccessRef, getEvents, getRsvps } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { iteratePages } from '../core/paging';
-import { getBlockRef } from './collections';
-import { readActiveMember } from './read-member';
 
 /** Adds each member to, or removes them from, the other's `hiddenUserIds`. */
 function setHiddenFromEachOther(

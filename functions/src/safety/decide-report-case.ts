@@ -5,11 +5,11 @@ import { AppError } from '@/domain/core/errors';
 import { decideReportCaseContract } from '@/domain/moderation/contracts';
 import type { ReportTarget } from '@/domain/safety/reports';
 
-import { defineCallable } from '../core/callable';
-import { logModeration } from '../core/moderation-log';
 import { getReportCases, getReports, getSuspensions } from './collections';
 import { removeTarget } from './remove-target';
 import { prepareVisibilityChange, readTarget, refreshTargetCopies } from './targets';
+import { defineCallable } from '../core/callable';
+import { logModeration } from '../core/moderation-log';
 
 const STATUS_BY_DECISION = { dismiss: 'dismissed', remove: 'actioned' } as const;
 const MAX_SUMMARY_LENGTH = 120;

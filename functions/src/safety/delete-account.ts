@@ -3,12 +3,6 @@ import { logger } from 'firebase-functions';
 import { deleteAccountContract } from '@/domain/safety/contracts';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 
-import { deletePhoneRecords } from '../accounts/phone-codes';
-import { defineCallable } from '../core/callable';
-import { getAccessRef, getMembers } from '../core/collections';
-import type { ServerContext } from '../core/context';
-import { defineJob } from '../core/job';
-import { iteratePages } from '../core/paging';
 import { anonymizeModeration } from './anonymize-moderation';
 import { getAccountDeletionRef, getAccountDeletions, getSuspensions } from './collections';
 import {
@@ -19,6 +13,12 @@ import {
   eraseReviews,
   eraseRsvps,
 } from './erase-content';
+import { deletePhoneRecords } from '../accounts/phone-codes';
+import { defineCallable } from '../core/callable';
+import { getAccessRef, getMembers } from '../core/collections';
+import type { ServerContext } from '../core/context';
+import { defineJob } from '../core/job';
+import { iteratePages } from '../core/paging';
 
 const DELETION_TIMEOUT_SECONDS = 540;
 

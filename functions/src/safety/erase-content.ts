@@ -4,6 +4,7 @@ import type { Query } from 'firebase-admin/firestore';
 
 import type { PetEvent } from '@/domain/events/schemas';
 
+import { getBlockRef } from './collections';
 import { removeRsvp } from '../attendance/apply-rsvp';
 import {
   getAccessRef,
@@ -20,7 +21,6 @@ import { cancelEventById } from '../events/end-event';
 import { erasePhoto } from '../photos/delete-photo';
 import { applyReviewChange } from '../places/apply-review';
 import { getPlaceSuggestions } from '../places/collections';
-import { getBlockRef } from './collections';
 
 async function deleteResults(query: Query): Promise<void> {
   for await (const page of iteratePages(query.select())) {

@@ -1,9 +1,9 @@
-import type { Endpoint } from '../core/context';
 import { blockMember, unblockMember } from './blocks';
 import { decideReportCase } from './decide-report-case';
 import { deleteAccount, resumeAccountDeletions } from './delete-account';
 import { submitReport } from './submit-report';
 import { restoreMember, suspendMember } from './suspensions';
+import type { Endpoint } from '../core/context';
 
 export const safetyEndpoints: Endpoint[] = [
   submitReport,

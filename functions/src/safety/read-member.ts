@@ -3,8 +3,8 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { AppError, type ErrorReason } from '@/domain/core/errors';
 import type { Member } from '@/domain/members/schemas';
 
-import { getMembers } from '../core/collections';
 import { getAccountDeletionRef } from './collections';
+import { getMembers } from '../core/collections';
 
 /** Throws `reason` once deletion has begun, since a later write would leave the member's id behind. */
 export async function readActiveMember(

@@ -4,12 +4,12 @@ import { applyRemoval } from '@/domain/hosting/decisions';
 import { canApplyAction } from '@/domain/hosting/transitions';
 import type { ReportTarget } from '@/domain/safety/reports';
 
+import { readActiveMember } from './read-member';
+import { writeSuspension } from './suspensions';
 import type { CallContext } from '../core/callable';
 import { getComments, getEvents, getPhotos } from '../core/collections';
 import { readEvent } from '../events/store';
 import { applyReviewChange } from '../places/apply-review';
-import { readActiveMember } from './read-member';
-import { writeSuspension } from './suspensions';
 
 /**
  * Removes an existing target. The status then keeps it from others, so `isHidden`, which tells the

@@ -3,10 +3,10 @@ import { isHiddenByReports, type ReportCase } from '@/domain/moderation/report-c
 import { submitReportContract } from '@/domain/safety/contracts';
 import { getTargetPath } from '@/domain/safety/reports';
 
-import { defineCallable } from '../core/callable';
-import { consumeRateLimits } from '../core/rate-limit';
 import { getReportCaseRef, getReports } from './collections';
 import { prepareVisibilityChange, readTarget, refreshTargetCopies } from './targets';
+import { defineCallable } from '../core/callable';
+import { consumeRateLimits } from '../core/rate-limit';
 
 function addReport(reportCase: ReportCase, isNewReporter: boolean): ReportCase {
   return {

@@ -5,11 +5,11 @@ import type { Member } from '@/domain/members/schemas';
 import { restoreMemberContract, suspendMemberContract } from '@/domain/moderation/contracts';
 import { isHiddenByReports } from '@/domain/moderation/report-cases';
 
+import { getReportCaseRef, getSuspensions } from './collections';
+import { readActiveMember } from './read-member';
 import { type CallContext, defineCallable } from '../core/callable';
 import { getAccessRef, getMembers } from '../core/collections';
 import { logModeration } from '../core/moderation-log';
-import { getReportCaseRef, getSuspensions } from './collections';
-import { readActiveMember } from './read-member';
 
 type ModeratorContext = CallContext<'moderator'>;
 

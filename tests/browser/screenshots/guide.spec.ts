@@ -7,13 +7,13 @@ import { askGuide } from '@/functions/src/guide/ask-guide';
 import { captureScreen } from '../support/capture';
 import { openApp, server, setIsOnline } from '../support/device';
 
-function tap(page: Page, name: string | RegExp) {
+function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-async function ask(page: Page, question: string) {
+async function askQuestion(page: Page, question: string) {
   await page.getByLabel('Ask about places or events').fill(question);
-  await tap(page, 'Send');
+  await tapButton(page, 'Send');
 }
 
 function waitForText(page: Page, text: string | RegExp) {
@@ -26,29 +26,29 @@ test('conversation', async ({ page }) => {
   await waitForText(page, 'Ask a neighbour who knows');
   await captureScreen(page, 'guide-welcome');
 
-  await tap(page, 'Groomer near me');
+  await tapButton(page, 'Groomer near me');
   await waitForText(page, /^1 · /);
   await captureScreen(page, 'guide-places');
 
-  await ask(page, 'any meetups?');
+  await askQuestion(page, 'any meetups?');
   await waitForText(page, /I found .*meetup/);
   await captureScreen(page, 'guide-events');
 
-  await ask(page, 'my dog ate chocolate');
+  await askQuestion(page, 'my dog ate chocolate');
   await waitForText(page, /I found .*vet/);
   await expect(page.getByText('Phone a vet now')).toBeInViewport();
   await expect(page.getByRole('button', { name: /^Call / }).first()).toBeInViewport();
   await captureScreen(page, 'guide-urgent');
 
-  await ask(page, 'what is the capital of France');
+  await askQuestion(page, 'what is the capital of France');
   await waitForText(page, /I didn’t catch that/);
   await captureScreen(page, 'guide-not-understood');
 
-  await tap(page, 'Show earlier questions');
+  await tapButton(page, 'Show earlier questions');
   await waitForText(page, /I found .*groomer/);
   await captureScreen(page, 'guide-earlier');
 
-  await tap(page, 'Show on a map');
+  await tapButton(page, 'Show on a map');
   await page.getByRole('button', { name: /^1 · / }).first().click();
   await expect(page).toHaveURL(/\/place\//);
 });
@@ -56,26 +56,26 @@ test('conversation', async ({ page }) => {
 test('no results, offline and clearing', async ({ page }) => {
   const member = await insertMember(server);
   await openApp(page, { url: '/guide', userId: member.id, position: { lat: 44.5, lng: -100.5 } });
-  await ask(page, 'trainer');
+  await askQuestion(page, 'trainer');
   await waitForText(page, /I found no trainers/);
   await captureScreen(page, 'guide-no-results');
 
-  await tap(page, 'Search 10 miles');
+  await tapButton(page, 'Search 10 miles');
   await waitForText(page, /within 10 miles/);
   await setIsOnline(page, false);
-  await ask(page, `${'She was fine an hour ago. '.repeat(9)}Now she can’t breathe`);
+  await askQuestion(page, `${'She was fine an hour ago. '.repeat(9)}Now she can’t breathe`);
   await waitForText(page, 'Try again');
   await captureScreen(page, 'guide-offline');
 
   await setIsOnline(page, true);
-  await tap(page, 'Try again');
+  await tapButton(page, 'Try again');
   await waitForText(page, /I found no vets/);
   await captureScreen(page, 'guide-urgent-no-results');
 
-  await tap(page, /^More/);
-  await tap(page, /Clear history/);
+  await tapButton(page, /^More/);
+  await tapButton(page, /Clear history/);
   await waitForText(page, 'Clear this conversation?');
-  await tap(page, 'Clear history');
+  await tapButton(page, 'Clear history');
   await waitForText(page, 'Ask a neighbour who knows');
 });
 
@@ -100,7 +100,7 @@ test('cancelled and removed events', async ({ page }) => {
 
 test('guest with an emergency', async ({ page }) => {
   await openApp(page, { url: '/guide' });
-  await ask(page, 'my cat is bleeding');
+  await askQuestion(page, 'my cat is bleeding');
   await waitForText(page, /^Phone a vet now/);
   await captureScreen(page, 'guide-guest');
 });

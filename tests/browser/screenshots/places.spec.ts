@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { insertReview } from '@/dev/insert-review';
 import { insertMember, insertPlace } from '@/dev/inserts';
+import { insertReview } from '@/dev/review-inserts';
 
 import { captureScreen } from '../support/capture';
 import { navigateTo, openApp, server, setIsOnline, setPosition, signIn } from '../support/device';
@@ -9,7 +9,7 @@ import { navigateTo, openApp, server, setIsOnline, setPosition, signIn } from '.
 // In the Indiana countryside, away from the seeded cities.
 const REMOTE_POSITION = { lat: 40.6 + Math.random() / 2, lng: -87.2 + Math.random() / 2 };
 
-function tap(page: Page, name: string | RegExp) {
+function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
@@ -25,26 +25,26 @@ test('list', async ({ page }) => {
   await page.getByText('The Muddy Boot').waitFor();
   await captureScreen(page, 'places-list');
 
-  await tap(page, 'Open now');
-  await tap(page, 'Vets');
+  await tapButton(page, 'Open now');
+  await tapButton(page, 'Vets');
   await page.getByText('Night Owl Animal ER').waitFor();
   await captureScreen(page, 'places-open-vets');
 
-  await tap(page, 'Filters');
-  await tap(page, 'Fenced');
+  await tapButton(page, 'Filters');
+  await tapButton(page, 'Fenced');
   await captureScreen(page, 'places-filters');
-  await tap(page, 'Done');
+  await tapButton(page, 'Done');
   await captureScreen(page, 'places-no-match');
 });
 
 test('list without places', async ({ page }) => {
   await openApp(page, { url: '/places', position: { lat: 44.5, lng: -100.5 } });
-  await tap(page, 'Trainers');
+  await tapButton(page, 'Trainers');
   await page.getByText('No trainers here yet').waitFor();
   await captureScreen(page, 'places-empty');
 
   await setIsOnline(page, false);
-  await tap(page, 'Search 10 miles');
+  await tapButton(page, 'Search 10 miles');
   await captureScreen(page, 'places-offline');
 });
 
@@ -53,14 +53,14 @@ test('detail', async ({ page }) => {
   await page.getByText('Sam Okafor').waitFor();
   await captureScreen(page, 'place-detail');
 
-  await tap(page, /^(Open|Close[ds]) /);
+  await tapButton(page, /^(Open|Close[ds]) /);
   await scrollTo(page, 'Thursday');
   await captureScreen(page, 'place-hours');
   await scrollTo(page, 'Sam Okafor');
   await captureScreen(page, 'place-reviews');
   await scrollTo(page, 'Host here');
   await captureScreen(page, 'place-detail-end');
-  await tap(page, 'See all reviews');
+  await tapButton(page, 'See all reviews');
   await page.getByText('Aiko Tanaka').waitFor();
   await captureScreen(page, 'place-all-reviews');
 
@@ -95,19 +95,19 @@ test('check-in and review', async ({ page }) => {
   });
   await openApp(page, { url: `/place/${place.id}`, userId: member.id });
   await setPosition(page, REMOTE_POSITION);
-  await tap(page, /^Save /);
+  await tapButton(page, /^Save /);
   await page.getByText('Saved to your places').waitFor();
-  await tap(page, 'Check in');
+  await tapButton(page, 'Check in');
   await page.getByText('1 check-in in the last 2 hours').waitFor();
   await captureScreen(page, 'place-checked-in');
 
-  await tap(page, 'Write a review');
+  await tapButton(page, 'Write a review');
   await page.getByLabel('Your review (optional)').fill('Kind, quick and clear about costs.');
-  await tap(page, 'Post review');
+  await tapButton(page, 'Post review');
   await page.getByText('Choose from 1 to 5 stars').waitFor();
   await page.getByRole('radio', { name: '4 stars' }).last().click();
   await captureScreen(page, 'review-form');
-  await tap(page, 'Post review');
+  await tapButton(page, 'Post review');
   await page.getByText('Thanks for your review').waitFor();
 
   await insertReview(server, { placeId: place.id, authorId: member.id, isHidden: true });
@@ -120,24 +120,24 @@ test('suggestion and moderation', async ({ page }) => {
   const member = await insertMember(server);
   const name = `Sniff Trail ${Date.now() % 10_000}`;
   await openApp(page, { url: '/place/new', userId: member.id, position: REMOTE_POSITION });
-  await tap(page, 'Send suggestion');
+  await tapButton(page, 'Send suggestion');
   await page.getByText('Drop a pin where the place is').waitFor();
   await captureScreen(page, 'place-form-errors');
 
   await page.getByLabel('Name', { exact: true }).fill(name);
-  await tap(page, 'Park');
-  await tap(page, 'Drop a pin');
+  await tapButton(page, 'Park');
+  await tapButton(page, 'Drop a pin');
   await page.getByRole('dialog').getByRole('button').last().click();
   await page.getByRole('switch').click();
-  await tap(page, /^Saturday: /);
-  await tap(page, 'Add more hours');
-  await tap(page, 'Sun');
+  await tapButton(page, /^Saturday: /);
+  await tapButton(page, 'Add more hours');
+  await tapButton(page, 'Sun');
   await captureScreen(page, 'place-form-day-hours');
-  await tap(page, 'Use these hours');
-  await tap(page, 'Off-lead');
+  await tapButton(page, 'Use these hours');
+  await tapButton(page, 'Off-lead');
   await scrollTo(page, 'Friday');
   await captureScreen(page, 'place-form-hours');
-  await tap(page, 'Send suggestion');
+  await tapButton(page, 'Send suggestion');
   await page.getByText(/^Thanks!/).waitFor();
 
   await signIn(page, 'morgan');
@@ -148,23 +148,23 @@ test('suggestion and moderation', async ({ page }) => {
     .click();
   await page.getByText(name).waitFor();
   await captureScreen(page, 'moderation-places');
-  await tap(page, `More options for ${name}`);
-  await tap(page, 'Edit, then approve');
+  await tapButton(page, `More options for ${name}`);
+  await tapButton(page, 'Edit, then approve');
   await page.getByLabel('Address (optional)').fill('County Road 12');
   await captureScreen(page, 'place-form-approval');
-  await tap(page, 'Approve');
+  await tapButton(page, 'Approve');
   await page.getByText('Suggestion approved').waitFor();
 
   await navigateTo(page, '/places');
-  await tap(page, new RegExp(name));
+  await tapButton(page, new RegExp(name));
   await expect(page.getByText(/County Road 12/)).toBeVisible();
-  await tap(page, `More options for ${name}`);
-  await tap(page, 'Remove place');
+  await tapButton(page, `More options for ${name}`);
+  await tapButton(page, 'Remove place');
   await page.getByText(`Remove ${name}?`).waitFor();
-  await tap(page, 'Remove place');
+  await tapButton(page, 'Remove place');
   await page.getByText('This place was removed').waitFor();
   await captureScreen(page, 'place-removed');
-  await tap(page, 'Restore place');
+  await tapButton(page, 'Restore place');
   await page.getByText('Place restored').waitFor();
   await page.getByText('Place restored').waitFor({ state: 'hidden' });
 
@@ -187,21 +187,21 @@ test('new place and a rejected correction', async ({ page }) => {
   const member = await insertMember(server);
   const name = `Barn Door Café ${Date.now() % 10_000}`;
   await openApp(page, { url: '/places', userId: 'morgan', position: REMOTE_POSITION });
-  await tap(page, 'Add a place');
+  await tapButton(page, 'Add a place');
   await page.getByLabel('Name', { exact: true }).fill(name);
-  await tap(page, 'Café');
-  await tap(page, 'Drop a pin');
+  await tapButton(page, 'Café');
+  await tapButton(page, 'Drop a pin');
   await page.getByRole('dialog').getByRole('button').last().click();
-  await tap(page, 'Add place');
+  await tapButton(page, 'Add place');
   await page.getByText('No reviews yet').waitFor();
   await captureScreen(page, 'place-added');
 
   await signIn(page, member.id);
-  await tap(page, /^Suggest an edit/);
-  await tap(page, 'Send suggestion');
+  await tapButton(page, /^Suggest an edit/);
+  await tapButton(page, 'Send suggestion');
   await page.getByText(/^Change something above/).waitFor();
   await page.getByLabel('Note for the moderators (optional)').fill('Closed for the winter');
-  await tap(page, 'Send suggestion');
+  await tapButton(page, 'Send suggestion');
   await page.getByText(/^Thanks!/).waitFor();
 
   await signIn(page, 'morgan');
@@ -210,8 +210,8 @@ test('new place and a rejected correction', async ({ page }) => {
     .getByRole('tab', { name: /^Places/ })
     .last()
     .click();
-  await tap(page, `Reject: ${name}`);
-  await tap(page, 'Reject');
+  await tapButton(page, `Reject: ${name}`);
+  await tapButton(page, 'Reject');
   await expect(page.getByText('Suggestion rejected')).toBeVisible();
 });
 

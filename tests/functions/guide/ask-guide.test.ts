@@ -30,7 +30,7 @@ function getPointNorth(distanceKm) {
   return { ...CENTER, lat: CENTER.lat + distanceKm / 111.2 };
 }
 
-async function ask(text, overrides = {}) {
+async function askQuestion(text, overrides = {}) {
   const question = {
     questionId: randomUUID(),
     text,
@@ -64,7 +64,7 @@ describe('places', () => {
     );
     await insertPlaces(server, places);
 
-    const { ids } = await ask('fenced parks open now within 4 km');
+    const { ids } = await askQuestion('fenced parks open now within 4 km');
 
     expect(ids).toHaveLength(2);
     for (const id of ids) {
@@ -83,7 +83,7 @@ describe('places', () => {
     const places = range(7).map(index => buildPlace(getPointNorth(index / 2)));
     await insertPlaces(server, places);
 
-    expect(await ask('parks')).toMatchObject({
+    expect(await askQuestion('parks')).toMatchObject({
       text: 'I found 7 parks within 5 km. These are the closest.',
       ids: places.slice(0, 5).map(place => place.id),
     });
@@ -93,22 +93,22 @@ describe('places', () => {
     const near = await insertPlace(server, { ...CENTER, externalRating: 3 });
     const far = await insertPlace(server, { ...getPointNorth(2), externalRating: 5 });
 
-    expect((await ask('best park')).ids).toEqual([far.id, near.id]);
+    expect((await askQuestion('best park')).ids).toEqual([far.id, near.id]);
   });
 
   it('does not list a shelter as a kennel', async () => {
     const kennel = await insertPlace(server, { category: 'other', knownFor: ['boarding'] });
     await insertPlace(server, { category: 'other', knownFor: ['adoption'] });
 
-    expect((await ask('kennels')).ids).toEqual([kennel.id]);
+    expect((await askQuestion('kennels')).ids).toEqual([kennel.id]);
   });
 
   it('refines the last search across a question that was not understood', async () => {
     const park = await insertPlace(server, getPointNorth(10));
-    await ask('parks');
-    await ask('hmm');
+    await askQuestion('parks');
+    await askQuestion('hmm');
 
-    expect((await ask('search wider')).ids).toEqual([park.id]);
+    expect((await askQuestion('search wider')).ids).toEqual([park.id]);
   });
 });
 
@@ -127,14 +127,14 @@ describe('events', () => {
       differences.map(difference => insertEvent(server, { ...match, ...difference }))
     );
 
-    expect((await ask('walks on Saturday')).ids).toEqual([event.id]);
+    expect((await askQuestion('walks on Saturday')).ids).toEqual([event.id]);
   });
 
   it('includes a running event and omits an ended one', async () => {
     const running = await insertEvent(server, { startAt: WEDNESDAY_NOON - HOUR_MS });
     await insertEvent(server, { startAt: WEDNESDAY_NOON - 3 * HOUR_MS });
 
-    expect((await ask('what’s on today')).ids).toEqual([running.id]);
+    expect((await askQuestion('what’s on today')).ids).toEqual([running.id]);
   });
 
   it('reads past a page of a blocked host’s events', async () => {
@@ -147,7 +147,7 @@ describe('events', () => {
     );
     const event = await insertEvent(server, { startAt: SATURDAY_NOON + HOUR_MS });
 
-    expect((await ask('something to do this weekend')).ids).toEqual([event.id]);
+    expect((await askQuestion('something to do this weekend')).ids).toEqual([event.id]);
   });
 });
 
@@ -156,7 +156,7 @@ describe('locations', () => {
     [{ lat: 44, lng: -70.2 }, 43.7],
     [CENTER, 45.5],
   ])('from %j, finds the Portland at latitude %d', async (center, lat) => {
-    const { search } = await ask('vets in Portland', { center });
+    const { search } = await askQuestion('vets in Portland', { center });
 
     expect(search.center.lat).toBeCloseTo(lat, 0);
   });
@@ -165,13 +165,13 @@ describe('locations', () => {
     await insertPlace(server, { ...getPointNorth(9), name: 'Quillow Park' });
     const cafe = await insertPlace(server, { ...getPointNorth(10), category: 'cafe' });
 
-    expect((await ask('cafe near quillow park')).ids).toEqual([cafe.id]);
+    expect((await askQuestion('cafe near quillow park')).ids).toEqual([cafe.id]);
   });
 
   it('does not take part of a word for a place’s name', async () => {
     await insertPlace(server, { name: 'Quillow Park' });
 
-    expect((await ask('cafe near quill')).text).toMatch(/^I don’t know where “quill” is/);
+    expect((await askQuestion('cafe near quill')).text).toMatch(/^I don’t know where “quill” is/);
   });
 });
 
@@ -185,27 +185,27 @@ describe('an urgent question', () => {
       hours: OPEN_HOURS,
     });
 
-    expect(await ask('my dog ate chocolate')).toMatchObject({
+    expect(await askQuestion('my dog ate chocolate')).toMatchObject({
       ids: [open.id, unknown.id, closed.id],
       search: { isUrgent: true, radiusM: 40_000 },
     });
   });
 
   it('says whom to phone when no vet is listed', async () => {
-    expect((await ask('she is bleeding')).text).toContain('Phone your own vet');
+    expect((await askQuestion('she is bleeding')).text).toContain('Phone your own vet');
   });
 
   it('stops widening at an emergency vet without hours', async () => {
     await insertPlace(server, { ...CENTER, category: 'vet', knownFor: ['emergency_care'] });
 
-    expect((await ask('she is bleeding')).search.radiusM).toBe(5000);
+    expect((await askQuestion('she is bleeding')).search.radiusM).toBe(5000);
   });
 });
 
 it('gives examples for a question that it does not understand', async () => {
   await insertPlace(server);
 
-  expect(await ask('what is the capital of France')).toMatchObject({
+  expect(await askQuestion('what is the capital of France')).toMatchObject({
     text: expect.stringContaining('groomer near me'),
     ids: [],
   });
@@ -213,9 +213,9 @@ it('gives examples for a question that it does not understand', async () => {
 
 it('answers a repeated request once', async () => {
   const questionId = randomUUID();
-  const first = await ask('parks', { questionId });
+  const first = await askQuestion('parks', { questionId });
 
-  expect(await ask('parks', { questionId })).toEqual(first);
+  expect(await askQuestion('parks', { questionId })).toEqual(first);
   expect(await countMessages(member.id)).toBe(2);
 });
 
@@ -224,22 +224,22 @@ it('refuses a question over the hourly limit', async () => {
   await getRateLimits(server.db)
     .doc(`guide_questions:${member.id}`)
     .set({ subject: member.id, usedAts, expiresAt: server.now + HOUR_MS });
-  await ask('parks');
+  await askQuestion('parks');
 
-  await expect(ask('parks')).rejects.toMatchObject({ reason: 'limit_guide_questions' });
+  await expect(askQuestion('parks')).rejects.toMatchObject({ reason: 'limit_guide_questions' });
 });
 
 it.each([' ', 'a'.repeat(301)])('stores nothing for the invalid text %#', async text => {
-  await expect(ask(text)).rejects.toThrow();
+  await expect(askQuestion(text)).rejects.toThrow();
 
   expect(await countMessages(member.id)).toBe(0);
 });
 
 it('clears only the caller’s history', async () => {
   const otherMember = member;
-  await ask('parks');
+  await askQuestion('parks');
   member = await insertMember(server);
-  await ask('parks');
+  await askQuestion('parks');
 
   await callAs(member, clearGuideHistory, {});
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-import { insertReview } from '@/dev/insert-review';
 import { insertMember, insertPlace } from '@/dev/inserts';
+import { insertReview } from '@/dev/review-inserts';
 import { getTileId } from '@/domain/geo/tiles';
 import { getDisplayedRating } from '@/domain/places/rating';
 import { decodeTileEntry } from '@/domain/places/tile';

@@ -14,7 +14,7 @@ beforeEach(async () => {
   [blocker, blocked] = await insertMembers(2);
 });
 
-function block(member = blocker, other = blocked, overrides = {}) {
+function requestBlock(member = blocker, other = blocked, overrides = {}) {
   return callAs(member, blockMember, { userId: other.id }, overrides);
 }
 
@@ -34,8 +34,8 @@ async function insertJoinedEvent(host, attendee) {
 
 describe('blockMember', () => {
   it('hides each member from the other, once for a repeated request', async () => {
-    await block();
-    await block();
+    await requestBlock();
+    await requestBlock();
 
     expect(await readHiddenUserIds()).toEqual([[blocked.id], [blocker.id]]);
   });
@@ -44,7 +44,7 @@ describe('blockMember', () => {
     await insertJoinedEvent(blocker, blocked);
     await insertJoinedEvent(blocked, blocker);
 
-    await block();
+    await requestBlock();
 
     const expected = { goingCount: 0, attendeePreviews: [] };
     expect(await readCollection('events')).toMatchObject([expected, expected]);
@@ -54,7 +54,7 @@ describe('blockMember', () => {
   it('keeps an RSVP to an event that has ended', async () => {
     const event = await insertJoinedEvent(blocker, blocked);
 
-    await block(blocker, blocked, { now: event.endAt + DAY_MS });
+    await requestBlock(blocker, blocked, { now: event.endAt + DAY_MS });
 
     expect(await readCollection(`events/${event.id}/rsvps`)).toHaveLength(1);
   });
@@ -63,7 +63,7 @@ describe('blockMember', () => {
     ['an RSVP', setRsvp, { state: 'going' }],
     ['a comment', postComment, { commentId: 'comment', text: 'Hello' }],
   ])('makes the server refuse %s in both directions', async (_name, callable, input) => {
-    await block();
+    await requestBlock();
 
     for (const [host, visitor] of [
       [blocker, blocked],
@@ -76,17 +76,21 @@ describe('blockMember', () => {
   });
 
   it('refuses to block oneself', async () => {
-    await expect(block(blocker, blocker)).rejects.toMatchObject({ reason: 'cannot_block_self' });
+    await expect(requestBlock(blocker, blocker)).rejects.toMatchObject({
+      reason: 'cannot_block_self',
+    });
   });
 
   it('refuses an unknown member', async () => {
-    await expect(block(blocker, { id: 'unknown' })).rejects.toMatchObject({ reason: 'not_found' });
+    await expect(requestBlock(blocker, { id: 'unknown' })).rejects.toMatchObject({
+      reason: 'not_found',
+    });
   });
 });
 
 describe('unblockMember', () => {
   it('shows each member to the other again', async () => {
-    await block();
+    await requestBlock();
 
     await callAs(blocker, unblockMember, { userId: blocked.id });
 
@@ -94,8 +98,8 @@ describe('unblockMember', () => {
   });
 
   it('keeps both hidden while the other member still blocks', async () => {
-    await block();
-    await block(blocked, blocker);
+    await requestBlock();
+    await requestBlock(blocked, blocker);
 
     await callAs(blocker, unblockMember, { userId: blocked.id });
 
@@ -104,7 +108,7 @@ describe('unblockMember', () => {
   });
 
   it('does not let the blocked member lift the block', async () => {
-    await block();
+    await requestBlock();
 
     await callAs(blocked, unblockMember, { userId: blocker.id });
 

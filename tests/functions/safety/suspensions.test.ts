@@ -20,11 +20,11 @@ beforeEach(async () => {
   [member, moderator] = await Promise.all([insertMember(server), insertModerator()]);
 });
 
-function suspend(userId = member.id) {
+function requestSuspension(userId = member.id) {
   return callAs(moderator, suspendMember, { userId });
 }
 
-function restore() {
+function requestRestore() {
   return callAs(moderator, restoreMember, { userId: member.id });
 }
 
@@ -40,20 +40,21 @@ async function removeProfile() {
 }
 
 it('stops a suspended member from posting', async () => {
-  await suspend();
+  await requestSuspension();
 
   await expect(joinEvent()).rejects.toMatchObject({ reason: 'suspended' });
 });
 
 it('lets a restored member post', async () => {
-  await suspend();
-  await restore();
+  await requestSuspension();
+  await requestRestore();
 
   await expect(joinEvent()).resolves.toEqual({});
 });
 
 it('logs each change once for repeated requests', async () => {
-  for (const request of [suspend, suspend, restore, restore]) await request();
+  for (const request of [requestSuspension, requestSuspension, requestRestore, requestRestore])
+    await request();
 
   const actions = (await readCollection('moderationLog')).map(({ action }) => action);
   expect(actions.sort()).toEqual(['restore', 'suspend']);
@@ -62,21 +63,23 @@ it('logs each change once for repeated requests', async () => {
 it("keeps the member's blocks through a suspension", async () => {
   await callAs(member, blockMember, { userId: moderator.id });
 
-  await suspend();
-  await restore();
+  await requestSuspension();
+  await requestRestore();
 
   const access = await readDocument(`users/${member.id}/private/access`);
   expect(access.hiddenUserIds).toEqual([moderator.id]);
 });
 
 it('refuses to suspend a moderator', async () => {
-  await expect(suspend(moderator.id)).rejects.toMatchObject({ reason: 'cannot_suspend_moderator' });
+  await expect(requestSuspension(moderator.id)).rejects.toMatchObject({
+    reason: 'cannot_suspend_moderator',
+  });
 });
 
 it('shows a removed profile again on restoring its member', async () => {
   await removeProfile();
 
-  await restore();
+  await requestRestore();
 
   expect(await readDocument(`users/${member.id}`)).toMatchObject({ isHidden: false });
 });
@@ -91,10 +94,10 @@ it('keeps a removed profile hidden when a later report is dismissed', async () =
 });
 
 it('keeps a profile with three open reports hidden on restoring its member', async () => {
-  await suspend();
+  await requestSuspension();
   await reportAs(await insertMembers(3), { type: 'user', id: member.id });
 
-  await restore();
+  await requestRestore();
 
   expect(await readDocument(`users/${member.id}`)).toMatchObject({ isHidden: true });
 });

@@ -1,1 +1,0 @@
-export { t, type TranslationKey } from '@/locales/translate';
