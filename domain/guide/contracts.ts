@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { MAX_QUESTION_LENGTH } from './schemas';
 import { defineContract, emptySchema } from '../core/contract';
 import { createTextSchema, idSchema } from '../core/schemas';
 import { coordinatesSchema } from '../geo/coordinates';
-import { MAX_QUESTION_LENGTH } from './schemas';
 
 export const guideQuestionSchema = z.object({
   questionId: idSchema.max(100),

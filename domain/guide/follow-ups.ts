@@ -1,6 +1,6 @@
-import { t } from '../../locales/translate';
 import type { GuideMessage } from './schemas';
 import { getWiderRadiusM } from './search-plan';
+import { t } from '../../locales/translate';
 
 export const STARTER_QUESTIONS = (['weekend', 'groomer', 'park', 'vet'] as const).map(key =>
   t(`guide.starters.${key}`)

@@ -1,23 +1,13 @@
-import { uniq } from 'es-toolkit';
-
-import type { City } from '../cities/catalog';
-import type { EventType } from '../events/schemas';
-import type { PlaceCategory, PlaceFeature } from '../places/schemas';
 import { type Modifier, type Term, toTerms } from './lexicon';
 import { findLocationPhrase, isUnmistakableCity, type LocationPhrase } from './location-phrase';
 import { extractRadius } from './radius-phrase';
 import { MAX_QUESTION_LENGTH, type TimeWindow } from './schemas';
+import { dropSettings, findFeatures, findSubject, isOffTopic, type Subject } from './subject';
 import { toCorrectedStem } from './typos';
 import { assessUrgency } from './urgency';
-import { FEATURE_CATEGORIES } from './vocabulary';
 import { splitWords } from './words';
-
-interface Subject {
-  /** Absent when the question names nothing to search for. */
-  target?: 'place' | 'event';
-  category?: PlaceCategory;
-  eventType?: EventType;
-}
+import type { City } from '../cities/catalog';
+import type { PlaceFeature } from '../places/schemas';
 
 export interface GuideIntent extends Subject, Record<Modifier, boolean> {
   timeWindow?: TimeWindow;
@@ -41,7 +31,6 @@ const SUBJECT_KINDS: Term['kind'][] = [
   'bodyPart',
   'places',
 ];
-const SERVICE_CATEGORIES: (PlaceCategory | undefined)[] = ['vet', 'groomer', 'trainer'];
 
 /** A negator passes over filler to the next term, and on through a list: "not a vet or a park". */
 function dropNegatedTerms(terms: Term[]): Term[] {
@@ -58,37 +47,9 @@ function dropNegatedTerms(terms: Term[]): Term[] {
   return keptTerms;
 }
 
-/** The position of the first term of one of `kinds`, or Infinity. */
-function findKindIndex(terms: Term[], ...kinds: Term['kind'][]): number {
-  const index = terms.findIndex(term => kinds.includes(term.kind));
-  return index === -1 ? Infinity : index;
-}
-
-function findSubject(terms: Term[], features: PlaceFeature[]): Subject {
-  const [eventType] = terms.flatMap(term => (term.kind === 'eventType' ? term.value : []));
-  const [noun] = terms.flatMap(term => (term.kind === 'category' ? term.value : []));
-  const [need] = terms.flatMap(term => (term.kind === 'need' ? term.value : []));
-  const nounIndex = findKindIndex(terms, 'category');
-  const eventIndex = findKindIndex(terms, 'eventType', 'events');
-
-  // The first noun is the subject, unless the next word makes it an event: "dog park meetup".
-  if (eventIndex < nounIndex + 2) return { target: 'event', eventType };
-  if (findKindIndex(terms, 'eventHint') < nounIndex && !SERVICE_CATEGORIES.includes(noun ?? need)) {
-    return { target: 'event' };
-  }
-  // Kennels, vets and groomers can all board a pet.
-  if (!noun && features.includes('boarding')) return { target: 'place' };
-
-  const category =
-    noun ?? need ?? features.map(feature => FEATURE_CATEGORIES[feature]).find(Boolean);
-  if (category) return { target: 'place', category };
-  if (terms.some(term => term.kind === 'bodyPart')) return { target: 'place', category: 'vet' };
-  return terms.some(term => term.kind === 'places') ? { target: 'place' } : {};
-}
-
-function isEmergency(words: string[], { target, category }: Subject): boolean {
-  const urgency = assessUrgency(words.map(toCorrectedStem));
-  if (urgency === 'possible') return target === undefined || category === 'vet';
+function isEmergency(stemText: string, { target, category }: Subject): boolean {
+  const urgency = assessUrgency(stemText);
+  if (urgency === 'possible') return target ? category === 'vet' : !isOffTopic(stemText);
   return urgency === 'certain';
 }
 
@@ -112,10 +73,11 @@ export function parseGuideIntent(text: string): GuideIntent {
     return terms.some(term => term.kind === 'modifier' && term.value === modifier);
   }
 
-  const features = uniq(terms.flatMap(term => (term.kind === 'feature' ? term.value : [])));
   const [timeWindow] = terms.flatMap(term => (term.kind === 'time' ? term.value : []));
-  const subject = findSubject(terms, features);
-  const isUrgent = isEmergency(words, subject);
+  const stemText = words.map(toCorrectedStem).join(' ');
+  const request = findSubject(dropSettings(terms), stemText);
+  const subject = request.category || request.eventType ? request : findSubject(terms, stemText);
+  const isUrgent = isEmergency(stemText, request);
   const location = phrase && isUrgent && !canRelocateEmergency(phrase, terms) ? null : phrase;
   const hasConstraint =
     Boolean(timeWindow ?? location ?? radiusM) || hasKind('modifier') || hasKind('feature');
@@ -127,7 +89,7 @@ export function parseGuideIntent(text: string): GuideIntent {
     locationName: location?.name,
     cities: location?.cities ?? [],
     radiusM,
-    features,
+    features: findFeatures(terms, subject.category),
     isUrgent,
     isRefinement: hasConstraint && !hasOtherContent,
     isFollowUp: hasModifier('isFollowUp'),

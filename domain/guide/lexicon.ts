@@ -1,11 +1,11 @@
 // Turns a question into terms: phrases of the vocabulary, with their meanings, and unknown words.
 import { once } from 'es-toolkit';
 
-import type { EventType } from '../events/schemas';
-import type { PlaceCategory, PlaceFeature } from '../places/schemas';
 import type { TimeWindow } from './schemas';
 import * as vocabulary from './vocabulary';
 import { CLAUSE_BREAK, splitPhrases, toSingular, toSingularPhrase } from './words';
+import type { EventType } from '../events/schemas';
+import type { PlaceCategory, PlaceFeature } from '../places/schemas';
 
 export type Modifier = keyof typeof vocabulary.MODIFIER_PHRASES;
 

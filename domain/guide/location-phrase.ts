@@ -1,20 +1,22 @@
 // Finds the words of a question that name a city or a place.
 import { takeWhile } from 'es-toolkit';
 
-import type { City } from '../cities/catalog';
-import { findCitiesByName, matchesCityQualifier } from '../cities/search';
-import { normalizeSearchText } from '../core/text';
 import { type Term, toTerms } from './lexicon';
 import {
   AMBIGUOUS_CITY_NAMES,
+  CITY_ABBREVIATIONS,
   CITY_PREPOSITIONS,
+  DISTRICT_WORDS,
   KEYWORD_CITY_NAMES,
   NAME_PREPOSITIONS,
   NON_LOCATION_PHRASES,
   NON_NAME_WORDS,
   PLACE_PREPOSITIONS,
 } from './location-vocabulary';
-import { CLAUSE_BREAK, splitPhrases } from './words';
+import { CLAUSE_BREAK, isPrecededBy, splitPhrases } from './words';
+import type { City } from '../cities/catalog';
+import { findCitiesByName, matchesCityQualifier } from '../cities/search';
+import { normalizeSearchText } from '../core/text';
 
 export interface LocationPhrase {
   name: string;
@@ -28,6 +30,7 @@ export interface LocationPhrase {
 const MAX_NAME_WORD_COUNT = 4;
 const MIN_LARGE_CITY_POPULATION = 100_000;
 const NON_NAMES = new Set(splitPhrases(NON_NAME_WORDS));
+const DISTRICTS = new Set(splitPhrases(DISTRICT_WORDS));
 const AMBIGUOUS_NAMES = new Set(splitPhrases(AMBIGUOUS_CITY_NAMES));
 const KEYWORD_CITIES = new Set(splitPhrases(KEYWORD_CITY_NAMES));
 const SEARCH_KINDS: Term['kind'][] = ['category', 'eventType', 'events', 'modifier', 'time'];
@@ -40,11 +43,6 @@ export function isUnmistakableCity({ name, cities: [city] }: LocationPhrase): bo
 
 function hasUnknownWord(words: string[]): boolean {
   return toTerms(words).some(term => term.kind === 'unknown');
-}
-
-function isPrecededBy(prepositions: string, words: string[], start: number): boolean {
-  const precedingText = ` ${words.slice(0, start).join(' ')}`;
-  return splitPhrases(prepositions).some(preposition => precedingText.endsWith(` ${preposition}`));
 }
 
 /** Narrows "Portland" by a following "Maine" or ", ME". */
@@ -72,7 +70,7 @@ function findCityAt(words: string[], start: number): LocationPhrase | null {
     const canBeCity = hasUnknownWord(nameWords) || KEYWORD_CITIES.has(name);
     if (!canBeCity || nameWords.includes(CLAUSE_BREAK)) continue;
 
-    const cities = findCitiesByName(name);
+    const cities = findCitiesByName(CITY_ABBREVIATIONS.get(name) ?? name);
     if (cities[0]) return applyQualifier({ name: cities[0].name, cities, start, end }, words);
   }
   return null;
@@ -95,18 +93,28 @@ function endsWithCategory({ name }: LocationPhrase): boolean {
   return toTerms(name.split(' ')).at(-1)?.kind === 'category';
 }
 
+/** "North London" means London, but "North Las Vegas" is a city of its own. */
+function findCityOrDistrictAt(words: string[], start: number): LocationPhrase | null {
+  const firstWord = words[start] ?? '';
+  const city = NON_NAMES.has(firstWord) ? null : findCityAt(words, start);
+  const parentCity = DISTRICTS.has(firstWord) ? findCityAt(words, start + 1) : null;
+  if (!parentCity || !isUnmistakableCity(parentCity)) return city;
+  return city && city.end >= parentCity.end ? city : { ...parentCity, start };
+}
+
 function findAfterPreposition(words: string[], start: number): LocationPhrase | null {
-  if (NON_NAMES.has(words[start] ?? '')) return null;
   if (isPrecededBy(NON_LOCATION_PHRASES, words, start)) return null;
   const acceptsAnyName = isPrecededBy(NAME_PREPOSITIONS, words, start);
   const acceptsCity = acceptsAnyName || isPrecededBy(CITY_PREPOSITIONS, words, start);
   const acceptsPlace = acceptsAnyName || isPrecededBy(PLACE_PREPOSITIONS, words, start);
-  const city = acceptsCity ? findCityAt(words, start) : null;
+  const city = acceptsCity ? findCityOrDistrictAt(words, start) : null;
   const name = acceptsPlace ? findNameAt(words, start) : null;
 
   // "Washington Square Park" is a place, although it starts with a city.
   if (name && endsWithCategory(name) && name.end > (city?.end ?? start)) return name;
-  return city ?? (acceptsAnyName ? name : null);
+  // "In the door" and "in the mornings" name nothing; "near the Muddy Boot" can.
+  const isCommonNoun = words[start - 1] === 'in' && words[start] === 'the';
+  return city ?? (acceptsAnyName && !isCommonNoun ? name : null);
 }
 
 function isSearchTerm(term: Term | undefined): boolean {

@@ -1,11 +1,11 @@
 import { sortBy } from 'es-toolkit';
 
+import type { GuideSearch } from './schemas';
+import { isOpenDuring } from './time-window';
 import { getOpenStatus } from '../places/opening-hours';
 import { getDisplayedRating } from '../places/rating';
 import type { PlaceSummary } from '../places/schemas';
 import { searchPlaces } from '../places/search';
-import type { GuideSearch } from './schemas';
-import { isOpenDuring } from './time-window';
 
 /** Open, or an emergency vet that is not known to be closed. */
 export function canHelpNow(place: PlaceSummary, now: number): boolean {

@@ -1,7 +1,7 @@
+import { type GuideSearch, MAX_RESULT_COUNT } from './schemas';
+import { getWiderRadiusM } from './search-plan';
 import { t } from '../../locales/translate';
 import { formatRadius } from '../geo/radius';
-import { getWiderRadiusM } from './search-plan';
-import { type GuideSearch, MAX_RESULT_COUNT } from './schemas';
 
 export interface SearchOutcome {
   matchCount: number;

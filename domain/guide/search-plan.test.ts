@@ -1,7 +1,7 @@
-import { findCitiesByName } from '../cities/search';
 import { listFollowUps, STARTER_QUESTIONS } from './follow-ups';
 import { parseGuideIntent } from './intent';
 import { findNearbyCity, planSearch } from './search-plan';
+import { findCitiesByName } from '../cities/search';
 
 const OWN_LOCATION = { center: { lat: 41.92, lng: -87.65 }, locationName: null };
 const RESULT_REFS = ['a', 'b'].map(id => ({ kind: 'place', id }));

@@ -1,10 +1,10 @@
 import { clamp, minBy, uniq } from 'es-toolkit';
 
+import type { GuideIntent } from './intent';
+import type { GuideSearch } from './schemas';
 import type { City } from '../cities/catalog';
 import { type Coordinates, getDistanceM } from '../geo/coordinates';
 import { getSearchRadiiM } from '../places/search';
-import type { GuideIntent } from './intent';
-import type { GuideSearch } from './schemas';
 
 export type SearchLocation = Pick<GuideSearch, 'center' | 'locationName'>;
 

@@ -1,3 +1,4 @@
+import type { TimeWindow } from './schemas';
 import type { EventTiming } from '../events/schemas';
 import {
   getStartRange,
@@ -9,7 +10,6 @@ import { getOpenStatus } from '../places/opening-hours';
 import type { PlaceSummary } from '../places/schemas';
 import { DAY_MS, DAYS_PER_WEEK, HOUR_MS } from '../time/durations';
 import { getOffsetMs, getWeekdayIndex, toLocalTime, WEEKDAYS } from '../time/local-time';
-import type { TimeWindow } from './schemas';
 
 /** Covers a clock change, and a venue in the neighbouring time zone. */
 const ZONE_MARGIN_MS = 2 * HOUR_MS;

@@ -1,77 +1,209 @@
 // Signs of an emergency, as comma-separated phrases. A false alarm costs less than a missed one.
+import type { PhrasePair } from './patterns';
 
 /** Each is urgent by itself. */
 export const URGENT_PHRASES = [
-  'emergency, urgent, urgently, er vet, vet er, animal er, pet er, dying, life or death',
-  'poison, poisoned, poisoning, poisonous, toxic, overdose, overdosed, antifreeze, xylitol, swallowed, ingested',
-  'bleed, bleeding, bled, blood, bloody, hemorrhaging, haemorrhaging, wound, gash, deep cut, cut open, sliced, impaled, stabbed, been shot',
-  'gasping, choking, choked, choke, wheezing, suffocating, strangled, turning blue, going blue, get air, for air, drowning, drowned, no pulse, no heartbeat, heart attack, a stroke',
-  'seizure, seizing, convulsing, convulsion, having a fit, had a fit, has a fit, having fits, fitting, foaming, frothing, tremors, shaking uncontrollably, twitching',
-  'straining, blocked bladder, blockage, bloat, bloated, retching, dry heaving',
-  'hit by, run over, ran over, struck by, knocked down, knocked over, road accident, car accident, car crash, attacked, mauled, bitten by, dog fight, trampled, crushed, electrocuted, burned, burnt, scalded',
-  'collapse, collapsed, collapsing, fainted, passed out, unconscious, unresponsive, not responding, lifeless, gone limp, went limp, floppy, paralysed, paralyzed, staggering, in shock, in agony, screaming',
-  'heatstroke, heat stroke, sunstroke, overheated, overheating, hot car, hypothermia, anaphylaxis, allergic reaction, snakebite, nosebleed, bleeds, prolapse, heat exhaustion, frostbite, electric shock, asthma attack, epileptic, hypoglycemic, parvo, nothing coming out, nothing comes out, rodenticide, pesticide, insecticide, permethrin, slug killer, rat killer, ant killer, weed killer',
-  'in labor, in labour, giving birth, cant stop vomiting, wont stop vomiting, keeps vomiting',
+  'emergency, er vet, vet er, animal er, pet er, dying, life or death',
+  'poison, poisoned, poisoning, poisonous, toxic, overdose, overdosed, antifreeze, xylitol, swallowed, ingested, rodenticide, pesticide, insecticide, permethrin, ratsak, double dose',
+  'bleed, bleeding, bled, blood, bloody, nosebleed, hemorrhaging, haemorrhaging, wound, gash, gashed, laceration, deep cut, sliced, impaled, stabbed, been shot, tarry, prolapse, intestines',
+  'gasping, choking, choked, choke, wheezing, suffocating, strangled, get air, for air, drowning, drowned, no pulse, no heartbeat, heart attack, a stroke, asthma attack',
+  'seizure, seizing, convulsing, convulsion, fitting, foaming, frothing, tremors, twitching, epileptic, hypoglycemic, head pressing',
+  'straining, blockage, obstruction, bloat, bloated, gdv, torsion, retching, dry heaving, stasis, flystrike, maggots, parvo, pyometra',
+  'hit by, run over, ran over, struck by, knocked down, knocked over, knocked out, been hit, was hit, got hit, road accident, car accident, traffic accident, attacked, mauled, savaged, bitten by, kicked by, dog fight, trampled, crushed, electrocuted, electric shock, burned, burnt, scalded, snakebite, paralysis',
+  'collapse, collapsed, collapsing, fainted, passed out, keeled, unconscious, unresponsive, lifeless, floppy, paralysed, paralyzed, staggering, in shock, in agony',
+  'heatstroke, heat stroke, sunstroke, overheated, overheating, heat exhaustion, hypothermia, frostbite, anaphylaxis, allergic reaction, hives',
+  'in labor, in labour, giving birth, whelping, contractions, waters broke, egg bound, eggbound',
+  'cant stand, cant walk, cant move, cant see, not moving, isnt moving, wont move, wont stand, not standing, isnt standing, cant lift, stopped moving, stopped responding, wont respond, doesnt move',
 ].join(', ');
 
-/** A phrase from each side, anywhere in one question, is urgent. */
-export const URGENT_PAIRS: [string, string][] = [
+/** Urgent whatever the object, unless `MEAL_SEQUENCES` match: "he ate a corn cob". */
+export const INGESTION_PHRASES =
+  'ate, eaten, scoffed, gobbled, wolfed, gulped, devoured, snaffled, snarfed, scarfed, chomped, necked, snapped up, hoovered, guzzled, chowed';
+
+export const MEAL_SEQUENCES: PhrasePair[] = [
   [
-    'ate, eat, eaten, eating, licked, licking, chewed, chewing, drank, drunk, drinking, swallow, swallowing, had, got, gotten, stole, gave, given, fed, took, nibbled',
-    'chocolate, cocoa, brownie, grape, raisin, sultana, onion, garlic, gum, bleach, detergent, cleaner, lily, tulip, daffodil, mushroom, pill, tablet, meds, painkiller, ibuprofen, advil, paracetamol, acetaminophen, tylenol, aspirin, battery, bait, slug pellet, fertiliser, fertilizer, weedkiller, weed, cannabis, marijuana, edible, alcohol, macadamia, cigarette, vape, algae, toad, medication, medicine, prescription, insulin, vitamins, nicotine, drugs, coolant, petrol, gasoline, paint, glue, dough, mould, mold, moldy, mouldy, conker, acorn, sago, azalea, yew, foxglove, oleander, houseplant, essential oil, magnet, tampon',
+    `${INGESTION_PHRASES}, drank, finished off, polished off`,
+    'his food, her food, its food, the food, dog food, cat food, breakfast, dinner, lunch, kibble, biscuits, treats, chews, hay, pellets, grass, his water, her water, fine, normally',
+  ],
+  ['hasnt, havent, not, barely, hardly', 'eaten, drunk'],
+];
+
+/** Alarming in any question about a pet, and urgent with a verb of ingestion. */
+export const TOXINS = [
+  'chocolate, choc, cocoa, brownie, easter egg, grape, raisin, sultana, currant, mince pie, onion, garlic, leek, chive, avocado, macadamia, gum, sweetener, dough, coffee beans, alcohol, vodka, mould, mold, moldy, mouldy, compost',
+  'lily, tulip, daffodil, sago, azalea, yew, foxglove, oleander, poinsettia, ivy, mistletoe, pothos, monstera, aloe, plant, houseplant, bulb, berry, conker, acorn, mushroom, toadstool, algae, toad',
+  'painkiller, antidepressant, ibuprofen, nurofen, advil, aleve, naproxen, paracetamol, panadol, acetaminophen, tylenol, aspirin, adderall, syrup, birth control, melatonin, xanax, insulin, inhaler, vitamins, drugs, weed, cannabis, marijuana, thc, edible, nicotine, cigarette, vape',
+  'bleach, detergent, cleaner, laundry, dishwasher, chemical, coolant, petrol, gasoline, paint, glue, essential oil, tea tree, bait, killer, slug pellet, snail pellet, weedkiller, fertiliser, fertilizer, mothball, ant trap, rat trap, sugar free, battery, magnet, tampon, tinsel, floss, thread, ribbon, hair tie, cooked bone, chicken bone',
+].join(', ');
+const MEDICINES = 'pill, tablet, capsule, meds, medication, medicine, prescription';
+const VEHICLES =
+  'car, truck, lorry, ute, van, bus, train, bike, motorbike, motorcycle, scooter, cyclist, taxi, suv, tractor, mower, lawnmower, vehicle, driver, traffic, road, highway';
+const LIMBS = 'leg, paw, foot, back end, hind end, hindquarters, wing';
+const HEIGHTS =
+  'window, balcony, roof, stairs, cliff, height, tree, deck, ladder, floor, storey, story, wall, bridge';
+
+/** A phrase from each side, anywhere in one question, is urgent. */
+export const URGENT_PAIRS: PhrasePair[] = [
+  [
+    `${INGESTION_PHRASES}, eat, eating, licked, licking, chewed, chewing, drank, drunk, drinking, swallow, swallowing, got into, gotten into, got hold, stole, stolen, pinched, nicked, nibbled, nibbling, munching, mouthed, been at, empty, missing, wrapper`,
+    `${TOXINS}, ${MEDICINES}, glass`,
+  ],
+  ['cant, cannot, unable, wont, not, isnt, doesnt, barely, hardly', 'wake, waking'],
+  ['lily, pollen', 'cat, kitten'],
+  [
+    'dose, flea, spot on, pill, tablet, meds, medicine, medication, insulin, gave',
+    'mistake, accidentally, by accident, wrong, too many, too much, twice, on the cat, on my cat',
   ],
   [
     'breathe, breathing, breath, panting',
-    'cant, cannot, not, isnt, wont, unable, barely, hardly, stopped, struggling, struggle, trouble, difficulty, problem, hard, heavy, heavily, fast, rapid, rapidly, shallow, labored, laboured, weird, funny, strange, strangely, noisy, short, open mouth, mouth open',
+    'cant, cannot, not, isnt, wont, unable, barely, hardly, stopped, struggling, struggle, fighting, trouble, difficulty, problem, hard, heavy, heavily, fast, quick, quickly, rapid, rapidly, slow, shallow, labored, laboured, wrong, weird, funny, odd, oddly, strange, strangely, noisy, raspy, rattling, short, open mouth, mouth open, beak open',
   ],
   [
     'pee, peed, peeing, wee, weed, weeing, urinate, urinated, urinating, urine',
-    'cant, cannot, not, no, isnt, hasnt, wont, unable, stopped, struggling, trouble, difficulty, trying, nothing, crying, cries',
+    'cant, cannot, not, no, isnt, hasnt, wont, unable, stopped, struggling, trouble, difficulty, trying, tries, nothing, crying, cries, drops, blocked',
   ],
   [
-    'car, truck, lorry, van, bus, bike, motorbike, motorcycle, scooter, cyclist, taxi, suv, tractor, vehicle, driver, traffic',
-    'hit, struck, knocked, clipped, accident, crash, reversed, backed, ran into, ran in front, ran out, went under, dragged',
+    'tray, litter box, litterbox, squatting, squats, bladder, urethra',
+    'nothing, drops, dribble, in and out, yowling, howling, crying, blocked, back and forth, keeps going, no urine',
   ],
   [
-    'belly, stomach, tummy, abdomen, face, muzzle, throat, tongue, eye',
-    'swollen, swelling, swelled, distended, bulging, popped',
-  ],
-  ['gums, tongue, lips', 'blue, pale, white, grey, gray, purple'],
-  [
-    'leg, paw, bone, jaw, hip, spine, wing',
-    'broke, broken, fractured, snapped, dangling, dragging, stopped working, not working, gave out, gave way',
-  ],
-  ['fell, fallen, fall, jumped', 'window, balcony, roof, stairs, cliff, height, tree'],
-  [
-    'snake, rattlesnake, adder, scorpion, spider, bee, wasp, hornet',
-    'bit, bite, bitten, stung, sting',
+    VEHICLES,
+    'hit, struck, knocked, clipped, crash, collided, reversed, backed, ran into, ran in front, ran out, went under, dragged, got him, got her',
   ],
   [
-    'coyote, fox, hawk, eagle, owl, raccoon, bobcat, bear, alligator, badger, boar, another dog, big dog, bigger dog',
-    'grabbed, snatched, shook, attack, bit, bitten, got my, got him, got her, went for',
+    'belly, stomach, tummy, abdomen, face, muzzle, snout, lips, head, neck, throat, tongue, eye',
+    'swollen, swelling, swelled, distended, bulging, popped, puffed, puffy, ballooned, balloon, blown up, drum, rock hard, twisted',
   ],
-  ['stuck, lodged, caught', 'throat, mouth, windpipe'],
+  [
+    'eye, eyeball',
+    'socket, scratched, poked, pierced, punctured, thorn, flicking, darting, rolling, rolled, bleach, hanging',
+  ],
+  [
+    'gums, tongue',
+    'blue, bluish, pale, white, grey, gray, purple, yellow, colour, color, washed out',
+  ],
+  ['lips', 'blue, bluish, grey, gray, purple, dusky'],
+  [
+    `${LIMBS}, bone, jaw, hip, spine, pelvis, neck, ribs, shell, beak`,
+    'broke, broken, fractured, snapped, cracked open, dislocated, dangling, dragging, angle, poking, buckling, buckled, stopped working, have stopped, not working, gave out, gave way, given out',
+  ],
+  ['stitches, incision, staples', 'burst, split, opened, ripped, torn, come apart, gaping'],
+  [
+    'snake, rattlesnake, rattler, copperhead, cottonmouth, adder, scorpion, spider, redback, bee, wasp, hornet, jellyfish',
+    'bit, bite, bitten, stung, sting, struck, got, tagged',
+  ],
+  [
+    'coyote, fox, dingo, hawk, eagle, owl, raccoon, porcupine, bobcat, bear, alligator, badger, boar, kangaroo, another dog, big dog, bigger dog, loose dog, stray dog, neighbours dog, neighbors dog',
+    'grabbed, snatched, shook, attack, bit, bitten, got my, got him, got her, got hold, went for',
+  ],
+  ['stuck, lodged, wedged, jammed, caught, embedded', 'throat, mouth, jaw, windpipe, halfway'],
+  [
+    'string, thread, ribbon, hook, something pink, something red',
+    'bum, bottom, butt, anus, mouth, tongue, lip',
+  ],
+  ['pregnant, labour, labor, birth, pushing', 'stuck, hours, no puppy, no kitten, green discharge'],
+  // Rabbits, rodents and birds decline within hours of these signs.
+  [
+    'rabbit, bunny, guinea pig, chinchilla, hamster, bird, budgie, parakeet, parrot, cockatiel, hen',
+    'hasnt eaten, not eaten, not eating, isnt eating, wont eat, stopped eating, refusing, no poo, no poop, no droppings, not pooing, not pooping, stopped pooping, stopped pooing, hasnt pooed, hasnt pooped, hasnt touched, hunched, fluffed, puffed, bobbing, grinding, lethargic, cage floor, bottom of, head tilt, off food',
+  ],
+  ['newborn, week old, days old', 'cold, not feeding, not nursing, wont feed, wont nurse, weak'],
+  [
+    'hot car, locked in, left in, heat, heatwave, sun',
+    'panting, drooling, wobbly, hot car, not right',
+  ],
 ];
 
-/** One of these directly before a movement is urgent: "can't stand", "won't wake up". */
-export const INABILITY_PHRASES =
-  'cant, cannot, can not, barely, hardly, wont, doesnt, stopped, not, isnt, unable to';
-export const MOVEMENT_PHRASES =
-  'stand, standing, walk, move, moving, get up, getting up, wake, waking, respond, responding, conscious, lift, swallow, use his, use her';
+/** The second side closely follows the first: "can't get back on his feet". */
+export const URGENT_SEQUENCES: PhrasePair[] = [
+  [
+    'cant, cannot, can not, couldnt, unable, barely, hardly, wont, not, isnt, doesnt, struggling, struggles',
+    'get up, getting up, stand up, stay upright, his feet, her feet, rouse, come round, react, reacting, responding, responsive, conscious, swallow, lift his, lift her, hold his head, hold her head, water down, anything down',
+  ],
+  [
+    'cannot, can not, unable, not able, isnt able, barely, hardly, struggling',
+    'stand, standing, walk, move, moving, respond',
+  ],
+  [
+    'cant use, cannot use, wont use, unable to use, cant feel, not using, lost the use, lost use',
+    LIMBS,
+  ],
+  [
+    'gone, went, going, turned, turning, suddenly',
+    'limp, blue, purple, blind, stiff, rigid, cold all over',
+  ],
+  ['having, had, has, some kind of, some sort of', 'a fit, fits, episode, attack'],
+  [
+    'cant stop, wont stop, keeps, nonstop, non stop, constantly',
+    'vomiting, throwing up, being sick, puking, spewing, shaking, falling over',
+  ],
+  [
+    'vomiting, vomited, sick, threw up, thrown up, throwing up, puked, puking',
+    'times, nonstop, non stop, constantly, repeatedly, all night, all day',
+  ],
+  [
+    'had, got, gotten, gave, given, fed, took, bit, found, bar of, box of, bag of, packet of',
+    TOXINS,
+  ],
+  ['by a, by an, under a', `${VEHICLES}, horse, cow, bull, deer`],
+  [VEHICLES, 'into him, into her, into my, caught him, caught her, caught my, got my'],
+  [`${LIMBS}, tail`, 'bent, crooked, twisted, sticking out, hanging, wrong way'],
+  [
+    'cant, cannot, wont, not, isnt, unable',
+    'any weight, bear weight, bearing weight, put weight, putting weight',
+  ],
+  ['dropped, fell, crashed, slumped', 'to the ground, to the floor'],
+  [
+    'had, got, took, found, gave',
+    'my pill, my tablet, my meds, my medication, human, bottle of, packet of',
+  ],
+  ['belly, stomach, tummy, abdomen', 'hard, tight, huge, big, bigger, enormous, the size'],
+  ['trying, tries, straining', 'be sick, vomit, throw up'],
+  ['cant, cannot, not, isnt, struggling', 'any air, enough air, air in'],
+  ['lost, losing, in and out of', 'consciousness, balance'],
+  ['head, neck, collar', 'stuck, trapped, wedged, caught'],
+  ['reversed, drove, driven, backed', 'over my, over the, over him, over her, into my'],
+  ['chest, sides, heart', 'fast, racing, pounding, heaving, in and out'],
+  ['caught, grabbed, got', 'my bird, my budgie, my parrot, my hamster'],
+  ['peeing, weeing, pooing, pooping, vomiting, urine, vomit', 'red, black'],
+  [
+    'ripped, torn, tore, pierced, punctured',
+    `${LIMBS}, belly, chest, side, neck, throat, ear, skin`,
+  ],
+  ['nothing', 'coming out, comes out, came out, coming up, comes up'],
+  [
+    'fell, fallen, fall, falling, tumbled, plunged',
+    `${HEIGHTS}, pool, pond, bath, river, canal, ice, off, from`,
+  ],
+  ['jumped out, jumped off, jumped from, leapt, flew into, flown into', `${HEIGHTS}, fan, car`],
+  [
+    'shut, caught, trapped, stuck, slammed, tangled, was in, been in',
+    'door, the door, recliner, dryer, washing machine, wire, snare, trap, engine',
+  ],
+  ['spilled, spilt, splashed, knocked', 'boiling, hot, kettle, bleach, acid'],
+  ['bit, bitten, chewed', 'cord, cable, wire, charger'],
+  [
+    'went into, gone into, went through, gone through, sticking out, latched, clamped',
+    'chest, side, belly, neck, throat, face, eye, leg, paw',
+  ],
+  ['cut, ripped, torn, tore, split, slashed', 'open, right off, deep, artery, on glass'],
+  ['pressing, pushing', 'head against, head into'],
+  ['walking, acting, looks, seems', 'drunk'],
+];
 
 /** Alarming but ambiguous, so urgent only when the question asks for a vet or for nothing. */
 export const ALARMING_PHRASES = [
-  'ate, eaten, drank, drunk, licked, chewed, scoffed, gobbled, wolfed, gulped, devoured, inhaled, munched, snaffled, nibbled, lapped, consumed, got into, gotten into, got hold of, got at, helped himself, helped herself, raided, has had some, had some of, mouthful, has been at, got in the bin, got in the trash, tasted, sucked, crunched, polished off, finished off, downed',
-  'jerking, spasm, spasming, trembling, shaking, shivering, thrashing, paddling, stiff, rigid, drooling, gagging, heaving, panting, wobbly, wobbling, stumbling, swaying, disoriented, dazed, dizzy, weak, cold to, is limp, all limp, motionless, keeled, toppled, falling over, lying there, lying on his side, lying on her side, eyes rolling, eyes are rolling, eyes rolled, went down, gone down, yowling, howling, glazed, dilated, out cold, blacked out, barely alive, fading, delirious, circling, sudden',
-  'suddenly, all of a sudden, out of nowhere, yelping, howling in, crying, whimpering, distress, hurry, asap, sos, 911, 999, immediately, serious, seriously, badly, severe, really bad, really sick, very sick, dead, die',
-  'gushing, pouring, spurting, cut his, cut her, cut its, torn, tore, ripped, punctured, pierced, sticking out, hanging off, trapped, fell, fallen, dropped my, stepped on, stood on, kicked, slammed, squashed, stung, bitten, got bit, fight, injured, burn, fumes, smoke, chemical, splashed, sprayed in, boiling, savaged, got shot, was shot, arrow, fish hook, fishhook, quills, skewer, needle, razor, shut in, thrown, pulled out of, tangled around, wrapped around',
+  'drank, drunk, licked, chewed, inhaled, munched, nibbled, lapped, consumed, got into, gotten into, got hold of, got at, helped himself, helped herself, raided, has had some, had some of, mouthful, has been at, been in the bin, got in the bin, got in the trash, tasted, sucked, crunched, polished off, finished off, downed',
+  'too hot, trance, chattering, groaning, coffee grounds, is struggling, hes struggling, shes struggling, foam, froth, honking, funny turn, legs went, legs gave, are cold, feels cold, going grey, burning up, jerking, spasm, spasming, trembling, shaking, shaky, shivering, thrashing, paddling, rigid, drooling, gagging, heaving, panting, rasping, gurgling, pawing at, wobbly, wobbling, stumbling, swaying, unsteady, disoriented, dazed, dizzy, out of it, weak, cold to, ice cold, freezing cold, is limp, all limp, limp and, and limp, motionless, toppled, slumped, falling over, fell over, lying there, on his side and, lying on his side, lying on her side, went down, gone down, yowling, glazed, dilated, out cold, blacked out, barely alive, fading, delirious, circling, in circles, sudden',
+  'urgent, urgently, suddenly, out of nowhere, screaming, screamed, yelping, howling in, crying, whimpering, distress, panicking, hurry, asap, sos, 911, 999, immediately, serious, seriously, badly, severe, really bad, really sick, very sick, very wrong, somethings wrong, something is wrong, bad way, help my dog, help my cat, please help him, please help her, lot of pain, dead, die',
+  'wont walk, not walking, doesnt respond, inside him, inside her, cuts, caught in, stuck in, shut on, shock, pulled under, went under, hole in, fell on, gushing, pouring, spurting, cut his, cut her, cut its, torn, tore, ripped, punctured, puncture, pierced, sticking out, hanging off, hanging out of, trapped, fell, fallen, dropped my, dropped the, dropped him, dropped her, stepped on, stood on, trod on, sat on, landed on, kicked, slammed, squashed, stung, bitten, got bit, fight, an accident, injured, burn, fire, fumes, smoke, chemical, splashed, sprayed in, boiling, got shot, was shot, arrow, fish hook, fishhook, quills, skewer, needle, razor, shut in, thrown, pulled out of, tangled around, wrapped around',
 ].join(', ');
 
 /** Contain a sign and are no emergency. They are removed before the signs are looked for. */
 export const HARMLESS_PHRASES = [
-  'not an emergency, isnt an emergency, no emergency, non emergency, not urgent, isnt urgent, non urgent, nothing urgent',
-  'not bleeding, isnt bleeding, no bleeding, no blood, blood work, blood test, non toxic, bad breath',
-  'chocolate lab, chocolate labrador, floppy ear, dying to, dying for, harness fitting, collar fitting, run over to, passed out flyers',
-  'flea pill, flea tablet, flea meds, worming tablet, pee outside, stop peeing, stop weeing, pee pad, hasnt eaten, not eaten, barely eaten, shaking his head, shaking her head, we ate, i ate',
-  'cant stand other, cant stand the, cant stand being, cant walk him, cant walk her, cant walk my, wont walk on, not walk on',
+  'not an emergency, isnt an emergency, no emergency, non emergency, not urgent, isnt urgent, non urgent, nothing urgent, nothing serious, not serious',
+  'not bleeding, isnt bleeding, no bleeding, no blood, blood work, blood test, non toxic, wobbly tooth, plant based, bad breath, breathing fine, breath smells, breath stinks, a bit, bloody good',
+  'chocolate lab, chocolate labrador, floppy ear, dying to, dying for, harness fitting, collar fitting, run over to, passed out flyers, burned off, burn off, burn some, fell in love, ran out of, to train, hanging out of the',
+  'flea pill, flea tablet, flea meds, worming tablet, pee outside, wee outside, stop peeing, stop weeing, pee pad, not house trained, not potty trained, not toilet trained, shaking his head, shaking her head, we ate, i ate',
+  'cant stand other, cant stand the, cant stand being, cant walk him, cant walk her, cant walk my, cant walk past, cant move my, cant see through, cant see any, cant see past, wont stand still',
 ].join(', ');

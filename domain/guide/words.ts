@@ -25,3 +25,9 @@ export function toSingular(word: string): string {
 export function toSingularPhrase(phrase: string): string {
   return phrase.split(' ').map(toSingular).join(' ');
 }
+
+/** Whether one of `phrases` ends directly before `words[start]`. */
+export function isPrecededBy(phrases: string, words: string[], start: number): boolean {
+  const precedingText = ` ${words.slice(0, start).join(' ')}`;
+  return splitPhrases(phrases).some(phrase => precedingText.endsWith(` ${phrase}`));
+}
