@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClients } from '@/services/firebase';
@@ -15,7 +15,7 @@ export function createNodeClients(stack: Stack): FirebaseClients {
   const app = initializeApp(getEmulatorOptions(stack), randomUUID());
   const firebase = {
     auth: initializeAuth(app),
-    db: getFirestore(app),
+    db: initializeFirestore(app, { experimentalForceLongPolling: true }),
     functions: getFunctions(app),
   };
   return connectToEmulators(firebase, stack);

@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { RATE_LIMITS } from '@/domain/core/rate-limits';
 import type { ServerContext } from '@/functions/src/core/context';
 
+import { retryClosedTransactions } from './emulator-transactions';
 import { createFakePushSender, createFakeSmsSender } from './fakes/senders';
 import { getFunctionUrl, getStackEnvironment, type Stack } from './stack';
 
@@ -17,7 +18,7 @@ export function createDevContext(
   const { projectId } = stack;
   const app =
     getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
-  const db = getFirestore(app);
+  const db = retryClosedTransactions(getFirestore(app));
   return {
     db,
     auth: getAuth(app),

@@ -27,6 +27,10 @@ const stack = getStack('test');
 /** The server's view of the database that the app uses. Pass it to the functions in `dev/inserts`. */
 export const server = createDevContext(stack);
 
+// Loaded here, so that compiling the app does not count against the first test's timeout.
+const routes = getMockContext('./app');
+routes.keys().forEach(routes);
+
 const openClients = [];
 const memoryStores = new Set([
   useMapFilterStore,
@@ -89,7 +93,7 @@ export async function renderApp({
   // renderRouter would turn on fake timers, which stall the Firebase SDK.
   renderedApp = render(
     <AppProviders dependencies={dependencies}>
-      <ExpoRoot context={getMockContext('./app')} location={url} />
+      <ExpoRoot context={routes} location={url} />
     </AppProviders>
   );
   await screen.findByTestId('root-layout');

@@ -3,6 +3,12 @@
 require('@date-fns/tz');
 require('react-native-gesture-handler/jestSetup');
 
+// Firestore's phone build sends its requests through XMLHttpRequest.
+globalThis.XMLHttpRequest = require('xhr2');
+globalThis.XMLHttpRequest.nodejsSet({
+  httpAgent: new (require('node:http').Agent)({ keepAlive: false }),
+});
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -25,8 +31,14 @@ jest.mock('expo-localization', () => ({
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 
+function ignoreMessage(level, text) {
+  const log = console[level];
+  console[level] = (message, ...args) => {
+    if (!String(message).includes(text)) log(message, ...args);
+  };
+}
+
 // The app updates from real network responses, which cannot be wrapped in act().
-const logError = console.error;
-jest.spyOn(console, 'error').mockImplementation((message, ...args) => {
-  if (!String(message).includes('not wrapped in act')) logError(message, ...args);
-});
+ignoreMessage('error', 'not wrapped in act');
+// Firestore passes an empty body with each poll, and xhr2 warns about it.
+ignoreMessage('warn', 'Discarding entity body');
