@@ -1,5 +1,3 @@
-import '@/domain/time/intl-polyfills';
-
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { isKnownTimeZone } from '@/domain/time/local-time';
+
 export interface DevicePreferences {
   timeZone: string;
   usesMiles: boolean;
@@ -14,7 +16,7 @@ export function readDevicePreferences(): DevicePreferences {
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   const isMilesRegion = regionCode === 'US' || regionCode === 'GB';
   return {
-    timeZone: timeZone ?? 'UTC',
+    timeZone: timeZone && isKnownTimeZone(timeZone) ? timeZone : 'UTC',
     usesMiles: measurementSystem ? measurementSystem !== 'metric' : isMilesRegion,
     uses24HourClock: uses24hourClock ?? false,
     // expo-localization numbers Sunday as 1.

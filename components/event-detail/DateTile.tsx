@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { EventTiming } from '@/domain/events/schemas';
+import { formatDay } from '@/domain/time/format';
 import { toLocalTime } from '@/domain/time/local-time';
-import { formatDay } from '@/lib/format/time';
 import { RADII, SIZES } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 

@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MAX_OCCURRENCE_COUNT, MIN_SERIES_OCCURRENCE_COUNT } from '@/domain/hosting/draft';
 import { addWeeks } from '@/domain/hosting/schedule';
+import { formatDay, formatMinuteOfDay } from '@/domain/time/format';
 import type { LocalTime } from '@/domain/time/local-time';
 import { useFormatContext } from '@/hooks/core/use-format-context';
-import { formatDay, formatMinuteOfDay } from '@/lib/format/time';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 

@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { getTimeZoneAt } from '@/domain/geo/time-zone';
 import { addMinutes, MAX_LEAD_DAY_COUNT, toEpochMinute } from '@/domain/hosting/schedule';
+import { formatZoneLabel } from '@/domain/time/format';
 import { type LocalTime, toInstant, toLocalTime } from '@/domain/time/local-time';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import type { EventForm } from '@/hooks/hosting/use-event-form';
-import { formatZoneLabel } from '@/lib/format/time';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 

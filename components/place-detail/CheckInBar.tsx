@@ -5,12 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CHECK_IN_RADIUS_M } from '@/domain/check-ins/rules';
 import type { Place } from '@/domain/places/schemas';
+import { formatTime, formatZoneLabel } from '@/domain/time/format';
 import { type CheckInStatus, useCheckIn } from '@/hooks/check-ins/use-check-in';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
 import { formatDistance } from '@/lib/format/distance';
 import { joinFacts } from '@/lib/format/text';
-import { type FormatContext, formatTime, formatZoneLabel } from '@/lib/format/time';
+import type { FormatContext } from '@/lib/format/time';
 import { t, type TranslationKey } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 

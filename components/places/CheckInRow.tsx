@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import type { CheckIn } from '@/domain/check-ins/schemas';
+import { formatTime, formatZoneLabel } from '@/domain/time/format';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { usePlace } from '@/hooks/places/use-place';
 import { joinFacts } from '@/lib/format/text';
-import { formatRelativeDay, formatTime, formatZoneLabel } from '@/lib/format/time';
+import { formatRelativeDay } from '@/lib/format/time';
 
 import { PlaceReferenceRow } from './PlaceReferenceRow';
 

@@ -8,11 +8,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Tag } from '@/components/ui/Tag';
 import type { Member } from '@/domain/members/schemas';
+import { formatDay } from '@/domain/time/format';
 import { toLocalTime } from '@/domain/time/local-time';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { joinFacts } from '@/lib/format/text';
-import { formatDay } from '@/lib/format/time';
 import { t } from '@/locales/translate';
 
 import { ProfileHeader } from './ProfileHeader';

@@ -6,10 +6,10 @@ import type {
   InlineDatePicker,
   InlinePickerProps,
 } from '@/adapters/date-picker/types';
+import { formatDay, formatMinuteOfDay } from '@/domain/time/format';
 import type { LocalTime } from '@/domain/time/local-time';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
-import { formatDay, formatMinuteOfDay } from '@/lib/format/time';
 import { showErrorToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';

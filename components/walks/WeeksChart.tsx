@@ -5,8 +5,9 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { formatDay } from '@/domain/time/format';
 import type { WalkWeek } from '@/domain/walks/weeks';
-import { formatDay, formatDuration } from '@/lib/format/time';
+import { formatDuration } from '@/lib/format/time';
 import { formatWeekTitle } from '@/lib/format/walk';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';

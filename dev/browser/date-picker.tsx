@@ -1,6 +1,6 @@
 import type { DatePickerAdapter, InlinePickerProps } from '@/adapters/date-picker/types';
+import { formatMinuteOfDay } from '@/domain/time/format';
 import { toEpochDay, toLocalDate } from '@/domain/time/local-time';
-import { formatMinuteOfDay } from '@/lib/format/time';
 import { RADII, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import type { CSSProperties, ReactNode } from 'react';

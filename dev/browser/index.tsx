@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import '@/domain/time/intl-polyfills';
 
 import type { LocationPermission } from '@/adapters/location/types';
 import { createNativeMediaStore } from '@/adapters/media-store/native';

@@ -1,5 +1,3 @@
-import '@/domain/time/intl-polyfills';
-
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { defineCallable } from '@/functions/src/core/callable';

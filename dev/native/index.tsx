@@ -1,5 +1,3 @@
-import '@/domain/time/intl-polyfills';
-
 import type { LocationAdapter } from '@/adapters/location/types';
 import { createNativeAdapters } from '@/adapters/native';
 import { AppRoot } from '@/components/app/AppRoot';

@@ -1,4 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
+// Hermes rejects some valid time zones, so the app and the server share these bundled rules. They
+// cover five years either side of the package's release, in a sixth of an Intl polyfill's size.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS } from './durations';
 
@@ -22,34 +24,15 @@ export const WEEKDAYS = [
 
 const EPOCH_WEEKDAY_INDEX = WEEKDAYS.indexOf('thursday');
 
-// An Intl conversion costs about 0.7 ms on Hermes, so each zone converts once per UTC day.
-const dayStartOffsetsByZone = new Map<string, Map<number, number>>();
-
-function computeOffsetMs(instant: number, timeZone: string): number {
-  const offsetMinutes = tzOffset(timeZone, new Date(instant));
-  if (Number.isNaN(offsetMinutes)) throw new RangeError(`timeZone "${timeZone}" is not supported`);
-  return offsetMinutes * MINUTE_MS;
-}
-
-function getDayStartOffsetMs(utcDay: number, timeZone: string): number {
-  let offsets = dayStartOffsetsByZone.get(timeZone);
-  if (!offsets) {
-    offsets = new Map();
-    dayStartOffsetsByZone.set(timeZone, offsets);
-  }
-  let offsetMs = offsets.get(utcDay);
-  if (offsetMs === undefined) {
-    offsetMs = computeOffsetMs(utcDay * DAY_MS, timeZone);
-    offsets.set(utcDay, offsetMs);
-  }
-  return offsetMs;
+export function isKnownTimeZone(timeZone: string): boolean {
+  return moment.tz.zone(timeZone) !== null;
 }
 
 export function getOffsetMs(instant: number, timeZone: string): number {
-  const utcDay = Math.floor(instant / DAY_MS);
-  const offsetMs = getDayStartOffsetMs(utcDay, timeZone);
-  const hasTransition = offsetMs !== getDayStartOffsetMs(utcDay + 1, timeZone);
-  return hasTransition ? computeOffsetMs(instant, timeZone) : offsetMs;
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new RangeError(`timeZone "${timeZone}" is not in the bundled zone rules`);
+  // The library counts minutes west of UTC.
+  return 0 - zone.utcOffset(instant) * MINUTE_MS;
 }
 
 export function toLocalTime(instant: number, timeZone: string): LocalTime {

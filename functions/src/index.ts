@@ -1,5 +1,3 @@
-import '@/domain/time/intl-polyfills';
-
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';

@@ -1,9 +1,10 @@
 import { ALL_DAY_HOURS } from '@/domain/places/day-hours';
 import { type HoursInterval, parseDayHours } from '@/domain/places/opening-hours';
+import { formatMinuteOfDay } from '@/domain/time/format';
 import { WEEKDAYS } from '@/domain/time/local-time';
 import { t } from '@/locales/translate';
 
-import { type FormatContext, formatMinuteOfDay } from './time';
+import type { FormatContext } from './time';
 
 export function formatWeekday(weekdayIndex: number, form: 'weekdays' | 'weekdaysShort'): string {
   return t(`${form}.${WEEKDAYS[weekdayIndex] ?? 'monday'}`);

@@ -1,16 +1,11 @@
 import type { EventTiming } from '@/domain/events/schemas';
 import { hasEventEnded, isEventRunning } from '@/domain/events/time-filter';
+import { formatDay, formatTime, formatZoneLabel } from '@/domain/time/format';
 import { toLocalTime } from '@/domain/time/local-time';
 import { t } from '@/locales/translate';
 
 import { joinFacts } from './text';
-import {
-  type FormatContext,
-  formatDay,
-  formatRelativeDay,
-  formatTime,
-  formatZoneLabel,
-} from './time';
+import { type FormatContext, formatRelativeDay } from './time';
 
 export interface TimeBadge {
   kind: 'now' | 'upcoming' | 'past';

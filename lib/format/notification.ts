@@ -1,9 +1,10 @@
 import type { EventTiming } from '@/domain/events/schemas';
 import type { NotificationKind } from '@/domain/notifications/schemas';
+import { formatDay, formatTime, formatZoneLabel } from '@/domain/time/format';
 import { toLocalTime } from '@/domain/time/local-time';
 import { t } from '@/locales/translate';
 
-import { type FormatContext, formatDay, formatTime, formatZoneLabel } from './time';
+import type { FormatContext } from './time';
 
 /** "Starts Sat 16 Jan at 9:30am." The date is absolute, since the text is read later. */
 export function formatNotificationBody(

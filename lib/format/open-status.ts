@@ -1,9 +1,10 @@
 import { getOpenStatus, type StatusChange } from '@/domain/places/opening-hours';
 import type { PlaceSummary } from '@/domain/places/schemas';
+import { formatMinuteOfDay, formatZoneLabel } from '@/domain/time/format';
 import { WEEKDAYS } from '@/domain/time/local-time';
 import { t } from '@/locales/translate';
 
-import { type FormatContext, formatMinuteOfDay, formatZoneLabel } from './time';
+import type { FormatContext } from './time';
 
 const CLOSES_SOON_MINUTES = 60;
 

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { MINUTE_MS } from '@/domain/time/durations';
-import { getOffsetMs, toLocalDate, toLocalTime } from '@/domain/time/local-time';
+import { formatDay } from '@/domain/time/format';
+import { toLocalTime } from '@/domain/time/local-time';
 import { t } from '@/locales/translate';
 
 import type { DevicePreferences } from '../device-preferences';
@@ -10,29 +10,6 @@ import type { DevicePreferences } from '../device-preferences';
 /** What formatting depends on. Components get it from `useFormatContext`. */
 export interface FormatContext extends DevicePreferences {
   now: number;
-}
-
-type ClockPreference = Pick<DevicePreferences, 'uses24HourClock'>;
-
-/** "6pm", "9:30am" or "18:00". */
-export function formatMinuteOfDay(
-  minuteOfDay: number,
-  { uses24HourClock }: ClockPreference
-): string {
-  const hour = Math.floor(minuteOfDay / 60) % 24;
-  const minutes = String(minuteOfDay % 60).padStart(2, '0');
-  if (uses24HourClock) return `${String(hour).padStart(2, '0')}:${minutes}`;
-  const time = minutes === '00' ? `${hour % 12 || 12}` : `${hour % 12 || 12}:${minutes}`;
-  return t(hour < 12 ? 'time.am' : 'time.pm', { time });
-}
-
-export function formatTime(instant: number, timeZone: string, clock: ClockPreference): string {
-  return formatMinuteOfDay(toLocalTime(instant, timeZone).minuteOfDay, clock);
-}
-
-/** Formats a calendar day with a date-fns `pattern`, such as `EEE d MMM`. */
-export function formatDay(epochDay: number, pattern: string): string {
-  return format(new Date(`${toLocalDate(epochDay)}T12:00`), pattern);
 }
 
 /** "Today", "Tomorrow", "Yesterday", "Sat" up to six days ahead, otherwise "16 Jan". */
@@ -43,17 +20,6 @@ export function formatRelativeDay(instant: number, timeZone: string, now: number
   if (dayOffset === 1) return t('time.tomorrow');
   if (dayOffset === -1) return t('time.yesterday');
   return formatDay(epochDay, dayOffset > 0 && dayOffset <= 6 ? 'EEE' : 'd MMM');
-}
-
-/** "Brisbane time" when the venue's clock differs from the device's, otherwise null. */
-export function formatZoneLabel(
-  instant: number,
-  timeZone: string,
-  context: FormatContext
-): string | null {
-  if (getOffsetMs(instant, timeZone) === getOffsetMs(instant, context.timeZone)) return null;
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return t('time.zoneLabel', { city });
 }
 
 /** "Just now" or "2 days ago". */

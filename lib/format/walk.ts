@@ -1,11 +1,12 @@
 import { DAYS_PER_WEEK } from '@/domain/time/durations';
+import { formatDay, formatTime } from '@/domain/time/format';
 import { toEpochDay, toLocalTime } from '@/domain/time/local-time';
 import { getUnitLengthM } from '@/domain/walks/form';
 import type { WalkChange } from '@/domain/walks/queue';
 import type { Walk } from '@/domain/walks/schemas';
 import { t } from '@/locales/translate';
 
-import { type FormatContext, formatDay, formatDuration, formatTime } from './time';
+import { type FormatContext, formatDuration } from './time';
 
 /** Below this distance a pace is mostly measurement error. */
 const MIN_PACE_DISTANCE_M = 50;

@@ -15,5 +15,5 @@ it('offers only Interested when capacity is 1 and another member is Going', asyn
   expect(
     await screen.findByRole('button', { name: 'Interested', selected: true })
   ).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Going' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Going' })).not.toBeOnTheScreen();
 });

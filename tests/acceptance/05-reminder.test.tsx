@@ -21,7 +21,7 @@ it('reminds a Going member 60 minutes before the start, and a tap opens the even
   act(() => clock.setNow(event.startAt - 60 * MINUTE_MS));
   expect(notifications.shown).toMatchObject([{ title: 'Canal loop' }]);
 
-  expect(screen.queryByText('You’re going')).toBeNull();
+  expect(screen.queryByText('You’re going')).not.toBeOnTheScreen();
   act(() => notifications.tapNotification(notifications.shown[0].data));
   expect(await screen.findByRole('heading', { name: 'Canal loop' })).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ it("offers B no RSVP to A's event", async () => {
   await renderApp({ url: `/event/${event.id}`, member: ben });
 
   expect(await screen.findByText('This event isn’t available')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Going' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Going' })).not.toBeOnTheScreen();
 });
 
 it("refuses B's RSVP when the callable is called directly", async () => {

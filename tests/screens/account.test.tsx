@@ -37,7 +37,9 @@ it('shows nothing of the first member after another signs in', async () => {
   await signInWithEmailAndPassword(firebase.auth, getTestEmail(second.id), TEST_PASSWORD);
   await screen.findByText('Robin');
 
-  expect(screen.queryByText(/Wilhelmina|Pepper/, { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByText(/Wilhelmina|Pepper/, { includeHiddenElements: true })
+  ).not.toBeOnTheScreen();
 });
 
 it('removes the stored queries at a sign-out without a connection', async () => {
@@ -80,7 +82,7 @@ it('offers Moderation only once the role is set', async () => {
   const member = await insertMember(server, { displayName: 'Robin' });
   await renderApp({ url: '/profile', member });
   await screen.findByText('Robin');
-  expect(screen.queryByText('Moderation')).toBeNull();
+  expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();
 
   await setRole(server, getTestEmail(member.id), 'moderator');
 

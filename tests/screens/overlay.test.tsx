@@ -23,8 +23,8 @@ function createApp(overlayLabels) {
 it('shows a screen reader only the highest overlay', () => {
   render(createApp(['Lower', 'Upper']));
 
-  expect(screen.queryByText('Screen')).toBeNull();
-  expect(screen.queryByPlaceholderText('Lower')).toBeNull();
+  expect(screen.queryByText('Screen')).not.toBeOnTheScreen();
+  expect(screen.queryByPlaceholderText('Lower')).not.toBeOnTheScreen();
   expect(screen.getByPlaceholderText('Upper')).toBeVisible();
 });
 

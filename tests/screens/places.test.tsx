@@ -87,7 +87,7 @@ describe('the place detail', () => {
 
     await screen.findByRole('button', { name: 'Directions' });
 
-    expect(screen.queryByRole('button', { name: 'Website' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Website' })).not.toBeOnTheScreen();
   });
 
   it('shows a posted review in the rating and in the member’s list', async () => {
@@ -209,7 +209,7 @@ describe('a moderator', () => {
     await pressButton(`Approve: ${place.name}`);
 
     await screen.findByText('Suggestion approved');
-    await waitFor(() => expect(screen.queryByText(address)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(address)).not.toBeOnTheScreen());
     expect(await readPlace(place.id)).toMatchObject({ address });
   });
 });

@@ -111,7 +111,7 @@ it('does not reopen an onboarding that was closed', async () => {
   await pressButton('Settings');
 
   expect(await screen.findByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
-  expect(screen.queryByText('Step 1 of 3', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Step 1 of 3', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 it('keeps the number after a failed request, and signs in with the texted code', async () => {

@@ -22,7 +22,8 @@ export function callAs(member, callable, input, overrides = {}) {
 
 async function deleteResource(portName, resourcePath) {
   const url = `${getOrigin(stack, portName)}/emulator/v1/projects/${stack.projectId}/${resourcePath}`;
-  const response = await fetch(url, { method: 'DELETE' });
+  // The emulator can close a kept-alive connection just as it is reused.
+  const response = await fetch(url, { method: 'DELETE', headers: { connection: 'close' } });
   if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`);
 }
 

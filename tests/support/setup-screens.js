@@ -1,6 +1,5 @@
 /* global jest */
 // Stand-ins for native modules, each from its own package. Firebase is never mocked.
-require('@date-fns/tz');
 require('react-native-gesture-handler/jestSetup');
 
 // Firestore's phone build sends its requests through XMLHttpRequest.

@@ -1,10 +1,10 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
-import { format } from 'date-fns';
 import { uniqBy } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import type { Device, InboxEntry } from '@/domain/notifications/schemas';
 import { getReminderKey } from '@/domain/reminders/reminders';
+import { formatDay, formatTime, formatZoneLabel } from '@/domain/time/format';
+import { isKnownTimeZone, toLocalTime } from '@/domain/time/local-time';
 import { t } from '@/locales/translate';
 
 import { getDevices } from './collections';
@@ -16,13 +16,14 @@ const MAX_DEVICE_COUNT = 10;
 
 /** The venue's time, labelled when the device's clock shows another. */
 function formatStart({ eventStartAt, timeZone }: InboxEntry, device: Device): string {
-  const startDate = new TZDate(eventStartAt, timeZone);
-  const pattern12Hour = startDate.getMinutes() === 0 ? 'haaa' : 'h:mmaaa';
-  const time = format(startDate, device.uses24HourClock ? 'HH:mm' : pattern12Hour);
-  const start = t('notifications.start', { day: format(startDate, 'EEE d MMM'), time });
-  if (tzOffset(timeZone, startDate) === tzOffset(device.timeZone, startDate)) return start;
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return `${start} ${t('time.zoneLabel', { city })}`;
+  const start = t('notifications.start', {
+    day: formatDay(toLocalTime(eventStartAt, timeZone).epochDay, 'EEE d MMM'),
+    time: formatTime(eventStartAt, timeZone, device),
+  });
+  // Members write their own device documents, so the zone can be any text.
+  const deviceZone = isKnownTimeZone(device.timeZone) ? device.timeZone : 'UTC';
+  const zoneLabel = formatZoneLabel(eventStartAt, timeZone, { timeZone: deviceZone });
+  return zoneLabel ? `${start} ${zoneLabel}` : start;
 }
 
 function createPushPayload(entry: InboxEntry, device: Device): PushPayload {
