@@ -96,6 +96,10 @@ export const URGENT_PAIRS: PhrasePair[] = [
     'coyote, fox, dingo, hawk, eagle, owl, raccoon, porcupine, bobcat, bear, alligator, badger, boar, kangaroo, another dog, big dog, bigger dog, loose dog, stray dog, neighbours dog, neighbors dog',
     'grabbed, snatched, shook, attack, bit, bitten, got my, got him, got her, got hold, went for',
   ],
+  [
+    'went into, gone into, went through, gone through, speared, skewered',
+    'throat, mouth, eye, chest, belly',
+  ],
   ['stuck, lodged, wedged, jammed, caught, embedded', 'throat, mouth, jaw, windpipe, halfway'],
   [
     'string, thread, ribbon, hook, something pink, something red',

@@ -1,4 +1,4 @@
-import { getOpenStatus } from './opening-hours';
+import { createOpenChecker, getOpenStatus } from './opening-hours';
 
 const SUNDAY_NIGHT = { hours: ['', '', '', '', '', '', '18:00-02:00'], timeZone: 'UTC' };
 
@@ -35,4 +35,11 @@ it('finds the next opening in the following week', () => {
     weekdayIndex: 0,
     minuteOfDay: 480,
   });
+});
+
+it('checks equal hours separately in each time zone', () => {
+  const hours = Array(7).fill('09:00-17:00');
+  const places = ['America/New_York', 'Europe/London'].map(timeZone => ({ hours, timeZone }));
+
+  expect(places.map(createOpenChecker(Date.parse('2027-01-12T20:00Z')))).toEqual([true, false]);
 });

@@ -59,11 +59,23 @@ const parseWeekIntervals = memoize((joinedHours: string): HoursInterval[] | null
   return merged;
 });
 
+const intervalsByHours = new WeakMap<string[], HoursInterval[] | null>();
+
+/** Equal hours give the same array. A place's hours are joined into a key only once. */
+function getWeekIntervals(hours: string[]): HoursInterval[] | null {
+  let intervals = intervalsByHours.get(hours);
+  if (intervals === undefined) {
+    intervals = parseWeekIntervals(hours.join(';'));
+    intervalsByHours.set(hours, intervals);
+  }
+  return intervals;
+}
+
 export function getOpenStatus(
   { hours, timeZone }: Pick<PlaceSummary, 'hours' | 'timeZone'>,
   now: number
 ): OpenStatus {
-  const intervals = parseWeekIntervals(hours.join(';'));
+  const intervals = getWeekIntervals(hours);
   if (!intervals) return { state: 'unknown', nextChange: null };
 
   const { epochDay, minuteOfDay } = toLocalTime(now, timeZone);
@@ -91,15 +103,14 @@ export function getOpenStatus(
 export function createOpenChecker(
   now: number
 ): (place: Pick<PlaceSummary, 'hours' | 'timeZone'>) => boolean {
-  const resultsByKey = new Map<string, boolean>();
-  return function isOpen(place) {
-    if (place.hours.length === 0) return false;
-    const key = place.timeZone + place.hours.join(';');
-    let result = resultsByKey.get(key);
-    if (result === undefined) {
-      result = getOpenStatus(place, now).state === 'open';
-      resultsByKey.set(key, result);
-    }
-    return result;
+  const results = new Map<HoursInterval[], { timeZone: string; isOpen: boolean }>();
+  return function checkIsOpen(place) {
+    const intervals = place.hours.length > 0 && getWeekIntervals(place.hours);
+    if (!intervals) return false;
+    const earlierResult = results.get(intervals);
+    if (earlierResult?.timeZone === place.timeZone) return earlierResult.isOpen;
+    const isOpen = getOpenStatus(place, now).state === 'open';
+    results.set(intervals, { timeZone: place.timeZone, isOpen });
+    return isOpen;
   };
 }

@@ -1,5 +1,5 @@
 // Hermes rejects some valid time zones, so the app and the server share these bundled rules. They
-// cover five years either side of the package's release, in a sixth of an Intl polyfill's size.
+// cover five years either side of the package's release, in a fifth of an Intl polyfill's size.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS } from './durations';

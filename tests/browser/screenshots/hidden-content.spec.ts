@@ -29,7 +29,7 @@ async function insertScene() {
   const viewer = await insertMember(server, { displayName: 'Vera' });
   const author = await insertMember(server, { displayName: AUTHOR_NAME });
   const place = await insertPlace(server, { ...position, name: 'Prairie Dog Park' });
-  const venue = { lat: position.lat + 0.004, lng: position.lng, placeId: place.id };
+  const venue = { lat: position.lat + 0.008, lng: position.lng, placeId: place.id };
   const event = await insertEvent(server, { ...venue, hostId: author.id, title: 'Corgi picnic' });
   const ownEvent = await insertEvent(server, { hostId: viewer.id, lat: 48, lng: -100 });
   const pastEvent = await insertEvent(server, {
