@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -9,6 +11,9 @@ import { retryClosedTransactions } from './emulator-transactions';
 import { createFakePushSender, createFakeSmsSender } from './fakes/senders';
 import { getFunctionUrl, getStackEnvironment, type Stack } from './stack';
 
+// A busy test process can reuse a kept-alive connection that the emulator has already closed.
+const httpAgent = new Agent({ keepAlive: false });
+
 /** A server context on the emulators of `stack`, with the fake senders. */
 export function createDevContext(
   stack: Stack,
@@ -17,7 +22,8 @@ export function createDevContext(
   Object.assign(process.env, getStackEnvironment(stack));
   const { projectId } = stack;
   const app =
-    getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
+    getApps().find(({ name }) => name === projectId) ??
+    initializeApp({ projectId, httpAgent }, projectId);
   const db = retryClosedTransactions(getFirestore(app));
   return {
     db,

@@ -4,15 +4,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { createPinIndex } from '@/domain/map/pins';
+import { createPinIndex, isEvent } from '@/domain/map/pins';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import { useAdapters } from '@/hooks/core/use-dependencies';
+import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useDevicePosition } from '@/hooks/location/position-store';
 import { useMapFilterStore } from '@/hooks/map/filter-store';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapContent } from '@/hooks/map/use-map-content';
 import { usePinSelection } from '@/hooks/map/use-pin-selection';
 import { useMemberAction } from '@/hooks/session/use-member-action';
+import { getTimeBadge } from '@/lib/format/event-time';
 import { t } from '@/locales/translate';
 
 import { MapEmptyState } from './MapEmptyState';
@@ -27,6 +29,7 @@ const ZOOM_OUT_FACTOR = 3;
 export function DiscoveryMap(): ReactNode {
   const { map } = useAdapters();
   const { width } = useWindowDimensions();
+  const formatContext = useFormatContext();
   const position = useDevicePosition();
   const { mapRef, initialRegion, region, needsCenter, handleRegionChange, moveTo, recenter } =
     useMapCamera();
@@ -79,6 +82,7 @@ export function DiscoveryMap(): ReactNode {
           <PinMarker
             key={pin.key}
             pin={pin}
+            badge={isEvent(pin.firstItem) ? getTimeBadge(pin.firstItem, formatContext) : null}
             isSelected={pin.key === selectedKey}
             onPress={selectPin}
           />

@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { arePinsEqual, isEvent, type Pin } from '@/domain/map/pins';
 import { useAdapters } from '@/hooks/core/use-dependencies';
-import { useFormatContext } from '@/hooks/core/use-format-context';
-import { getTimeBadge, type TimeBadge } from '@/lib/format/event-time';
+import type { TimeBadge } from '@/lib/format/event-time';
 import { t } from '@/locales/translate';
 import { CATEGORY_ICONS, EVENT_TYPE_ICONS } from '@/theme/icons';
 import { CATEGORY_FILLS, FIXED_COLORS } from '@/theme/themes';
@@ -19,6 +18,8 @@ import { TimeBadgeLabel } from './TimeBadgeLabel';
 
 interface PinMarkerProps {
   pin: Pin;
+  /** A prop, so that a tick of the clock renders only the markers whose badge changed. */
+  badge: TimeBadge | null;
   isSelected: boolean;
   onPress: (pin: Pin) => void;
 }
@@ -36,13 +37,11 @@ function getPinLabel({ firstItem, count, isCluster }: Pin, badge: TimeBadge | nu
   return parts.filter(Boolean).join(', ');
 }
 
-function PinMarkerView({ pin, isSelected, onPress }: PinMarkerProps): ReactNode {
+function PinMarkerView({ pin, badge, isSelected, onPress }: PinMarkerProps): ReactNode {
   const { map } = useAdapters();
   const { colors } = useTheme();
-  const context = useFormatContext();
   const [displayedUrl, setDisplayedUrl] = useState<string | null>(null);
   const { firstItem: item, count, isCluster } = pin;
-  const badge = isEvent(item) ? getTimeBadge(item, context) : null;
   const isEventAtOwnPlace = count === 2 && isEvent(item) && pin.getItems()[1]?.id === item.placeId;
   const label = getPinLabel(pin, badge);
 
@@ -110,7 +109,11 @@ function PinMarkerView({ pin, isSelected, onPress }: PinMarkerProps): ReactNode 
 
 export const PinMarker = memo(
   PinMarkerView,
-  (a, b) => a.isSelected === b.isSelected && a.onPress === b.onPress && arePinsEqual(a.pin, b.pin)
+  (a, b) =>
+    a.isSelected === b.isSelected &&
+    a.onPress === b.onPress &&
+    arePinsEqual(a.pin, b.pin) &&
+    a.badge?.text === b.badge?.text
 );
 
 const styles = StyleSheet.create({

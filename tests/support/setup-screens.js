@@ -8,6 +8,14 @@ globalThis.XMLHttpRequest.nodejsSet({
   httpAgent: new (require('node:http').Agent)({ keepAlive: false }),
 });
 
+// A busy test process can reuse a kept-alive connection that the emulator has already closed.
+const fetchWithKeepAlive = globalThis.fetch;
+globalThis.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('connection', 'close');
+  return fetchWithKeepAlive(url, { ...options, headers });
+};
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>

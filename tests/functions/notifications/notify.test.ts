@@ -37,7 +37,7 @@ it('pushes the start in the venue’s time zone', async () => {
 
 it.each([
   [{ timeZone: 'Europe/London' }, 'Sat 16 Jan at 9:30am Chicago time'],
-  [{ timeZone: 'America/Winnipeg' }, 'Sat 16 Jan at 9:30am'],
+  [{ timeZone: 'America/Menominee' }, 'Sat 16 Jan at 9:30am'],
   [{ uses24HourClock: true }, 'Sat 16 Jan at 09:30'],
 ])('shows the start to a device with %j as %s', async (preferences, expectedStart) => {
   const device = await insertDevice(server, member, preferences);
