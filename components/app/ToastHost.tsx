@@ -9,10 +9,17 @@ import type { IconName } from '@/theme/icons';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
-function ToastMessage({ icon, text }: { icon: IconName; text?: string }): ReactNode {
+interface ToastMessageProps {
+  icon: IconName;
+  text?: string;
+  isVisible: boolean;
+}
+
+/** The library keeps a dismissed toast mounted off screen, where a screen reader would find it. */
+function ToastMessage({ icon, text, isVisible }: ToastMessageProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
       <Icon name={icon} size={20} tone="onAction" />
       <AppText variant="secondaryStrong" tone="onAction" style={styles.text}>
         {text}
@@ -22,8 +29,12 @@ function ToastMessage({ icon, text }: { icon: IconName; text?: string }): ReactN
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastMessage icon="check-circle" text={text1} />,
-  error: ({ text1 }) => <ToastMessage icon="alert-circle" text={text1} />,
+  success: ({ text1, isVisible }) => (
+    <ToastMessage icon="check-circle" text={text1} isVisible={isVisible} />
+  ),
+  error: ({ text1, isVisible }) => (
+    <ToastMessage icon="alert-circle" text={text1} isVisible={isVisible} />
+  ),
 };
 
 export function ToastHost(): ReactNode {

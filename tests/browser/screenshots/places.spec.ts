@@ -166,7 +166,7 @@ test('suggestion and moderation', async ({ page }) => {
   await captureScreen(page, 'place-removed');
   await tapButton(page, 'Restore place');
   await page.getByText('Place restored').waitFor();
-  await page.getByText('Place restored').waitFor({ state: 'hidden' });
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
 
   await signIn(page, member.id);
   await navigateTo(page, '/profile/suggestions');
