@@ -60,9 +60,11 @@ export function useMapCamera(): MapCamera {
   });
   // The home is a fallback, so the map waits for the device before moving there.
   const followedSource = center?.source === 'home' && isLocating ? null : center?.source;
+  // The name changes when the device travels to another city.
+  const centerName = center?.name;
   useEffect(() => {
     if (followedSource) showCenter();
-  }, [followedSource, searchedCity]);
+  }, [followedSource, searchedCity, centerName]);
 
   return {
     mapRef,

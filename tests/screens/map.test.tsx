@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { createFakeAdapters } from '@/dev/fakes/adapters';
 import { insertEvent, insertMember, insertPlace } from '@/dev/inserts';
 import { getAccessRef } from '@/functions/src/core/collections';
+import { refreshPosition } from '@/hooks/location/position-store';
 import { createArea, renderApp, server } from '@/tests/support/render-app';
 
 const HOUR_MS = 3_600_000;
@@ -144,4 +145,15 @@ it.each([
   await renderApp({ adapters });
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('follows the device to another city', async () => {
+  const bristol = { lat: 51.45, lng: -2.59 };
+  const { adapters } = await renderApp({ position: createArea() });
+  await screen.findByText('Nothing in this area');
+
+  adapters.location.setPosition(bristol);
+  await act(() => refreshPosition(adapters.location));
+
+  await waitFor(() => expect(adapters.map.getRegion()).toMatchObject(bristol));
 });
