@@ -14,6 +14,7 @@ export default defineConfig({
   outputDir: `test-results/${process.env.TEST_WORKER_INDEX ? process.ppid : process.pid}`,
   projects: [
     { name: 'flows', testDir: 'tests/browser/flows' },
+    { name: 'faults', testDir: 'tests/browser/faults' },
     { name: 'screenshots', testDir: 'tests/browser/screenshots' },
   ],
   use: {
