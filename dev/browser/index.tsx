@@ -25,6 +25,7 @@ import { syncClockWithServer } from '../menu/sync-clock';
 import { getCurrentStack } from '../stack';
 import { getTestEmail, TEST_PASSWORD } from '../test-logins';
 import { createBrowserDatePicker } from './date-picker';
+import { createFontScaleSetter } from './font-scale';
 import { createBrowserImagePicker } from './image-picker';
 import { browserMap } from './map';
 
@@ -72,6 +73,7 @@ Object.assign(globalThis, {
   device: {
     adapters,
     router,
+    setFontScale: createFontScaleSetter(),
     async signIn(userId: string) {
       await signInWithEmailAndPassword(auth, getTestEmail(userId), TEST_PASSWORD);
     },

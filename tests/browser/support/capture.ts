@@ -4,22 +4,30 @@ import sharp from 'sharp';
 
 import { setSafeAreaInsets } from './device';
 
-const OUTPUT_DIRECTORY = 'screenshots';
+const IS_LARGE_TEXT = process.env.LARGE_TEXT === '1';
+const OUTPUT_DIRECTORY = IS_LARGE_TEXT ? 'screenshots/large-text' : 'screenshots';
 const GAP = 24;
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
-const VARIANTS = [
-  { ...LARGE_PHONE, colorScheme: 'light' },
+const DEFAULT_VARIANT = { ...LARGE_PHONE, colorScheme: 'light' };
+const THEME_VARIANTS = [
+  DEFAULT_VARIANT,
   { ...LARGE_PHONE, colorScheme: 'dark' },
   { ...SMALL_PHONE, colorScheme: 'dark' },
   { ...SMALL_PHONE, colorScheme: 'light' },
 ];
+const LARGE_TEXT_VARIANTS = [
+  { ...LARGE_PHONE, colorScheme: 'light', fontScale: 2 },
+  { ...SMALL_PHONE, colorScheme: 'light', fontScale: 2 },
+];
+const VARIANTS = IS_LARGE_TEXT ? LARGE_TEXT_VARIANTS : THEME_VARIANTS;
 const MAX_SETTLE_FRAME_COUNT = 6;
 
-async function applyVariant(page, { viewport, insets, colorScheme }) {
+async function applyVariant(page, { viewport, insets, colorScheme, fontScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await setSafeAreaInsets(page, insets);
+  await page.evaluate(value => globalThis.device.setFontScale(value), fontScale);
 }
 
 // Runs in the page. An image outside the viewport loads lazily, so it may never complete.
@@ -43,7 +51,10 @@ async function takeSettledScreenshot(page) {
   return previous;
 }
 
-/** Writes `screenshots/NAME.png`: the screen in both themes at both phone sizes, side by side. */
+/**
+ * Writes `screenshots/NAME.png`: the screen in both themes at both phone sizes, side by side. With
+ * `LARGE_TEXT=1` it writes `screenshots/large-text/NAME.png`: both sizes with text at 200%.
+ */
 export async function captureScreen(page, name) {
   const layers = [];
   let left = 0;
@@ -56,7 +67,7 @@ export async function captureScreen(page, name) {
     left += size.width + GAP;
     height = Math.max(height, size.height);
   }
-  await applyVariant(page, VARIANTS[0]);
+  await applyVariant(page, DEFAULT_VARIANT);
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   await sharp({ create: { width: left - GAP, height, channels: 3, background: '#888888' } })
