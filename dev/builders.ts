@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PetEvent } from '@/domain/events/schemas';
+import { getCellIds } from '@/domain/geo/cells';
 import { getTimeZoneAt } from '@/domain/geo/time-zone';
 import {
   DEFAULT_REMINDER_MINUTES,
@@ -85,6 +86,7 @@ export function buildEvent(overrides: Partial<PetEvent> = {}): PetEvent {
     description: '',
     lat,
     lng,
+    cellIds: getCellIds({ lat, lng }),
     city: 'Chicago',
     timeZone: getTimeZoneAt({ lat, lng }),
     placeId: null,

@@ -13,6 +13,7 @@ import {
 import { eventSchema, type PetEvent } from '@/domain/events/schemas';
 import { getStartRange } from '@/domain/events/time-filter';
 import { splitAtAntimeridian } from '@/domain/geo/bounds';
+import { getCoveringCellIds } from '@/domain/geo/cells';
 import { countTiles } from '@/domain/geo/tiles';
 import type { EventArea } from '@/domain/map/event-area';
 import { MAX_VISIBLE_TILE_COUNT } from '@/domain/map/viewport';
@@ -58,18 +59,19 @@ export async function fetchAreaEvents(
     countTiles(area.bounds) <= 1.25 * MAX_VISIBLE_TILE_COUNT ? MAX_CITY_PAGE_COUNT : 1;
 
   const results = await Promise.all(
-    splitAtAntimeridian(area.bounds).map(({ south, north, west, east }) => {
+    splitAtAntimeridian(area.bounds).map(bounds => {
       const eventQuery = query(
         collection(db, 'events'),
         where('status', '==', 'live'),
         where('isHidden', '==', false),
         ...(area.eventType ? [where('type', '==', area.eventType)] : []),
+        where('cellIds', 'array-contains-any', getCoveringCellIds(bounds)),
         where('startAt', '>=', minStartAt),
         where('startAt', '<=', maxStartAt + LOOKAHEAD_MS),
-        where('lat', '>=', south),
-        where('lat', '<=', north),
-        where('lng', '>=', west),
-        where('lng', '<=', east),
+        where('lat', '>=', bounds.south),
+        where('lat', '<=', bounds.north),
+        where('lng', '>=', bounds.west),
+        where('lng', '<=', bounds.east),
         orderBy('startAt')
       );
       return fetchPages(eventQuery, maxPageCount);

@@ -50,6 +50,8 @@ export const eventSchema = eventContentSchema.extend({
   id: idSchema,
   /** Null after the host deleted their account. */
   hostId: idSchema.nullable(),
+  /** `getCellIds` of the pin. Area queries filter on it to scan only nearby index entries. */
+  cellIds: z.array(z.string()),
   seriesId: idSchema.nullable(),
   /** How many weekly dates were submitted together; 1 outside a series. */
   occurrenceCount: z.number().int().positive().default(1),

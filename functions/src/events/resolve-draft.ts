@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { findNearestCity } from '@/domain/cities/nearest';
 import { AppError } from '@/domain/core/errors';
 import type { EventContent, EventTiming, PetEvent } from '@/domain/events/schemas';
+import { getCellIds } from '@/domain/geo/cells';
 import type { EventDraft } from '@/domain/hosting/draft';
 import type { EventCoverFields } from '@/domain/hosting/edit';
 import { hasPinMoved, isPinAtPlace } from '@/domain/hosting/pin';
@@ -16,7 +17,7 @@ import { getPhotos, getPlaces } from '../core/collections';
 type Venue = Pick<EventContent, 'lat' | 'lng' | 'city' | 'placeId' | 'placeName'>;
 
 interface ResolvedDraft {
-  details: Omit<EventContent, keyof EventTiming>;
+  details: Omit<EventContent, keyof EventTiming> & Pick<PetEvent, 'cellIds'>;
   cover: EventCoverFields;
 }
 
@@ -68,5 +69,5 @@ export async function resolveDraft(
   const venue = await resolveVenue(context, transaction, draft, editedEvent);
   const cover = await resolveCover(context, transaction, draft, editedEvent);
   const texts = pick(draft, ['title', 'type', 'description', 'meetingPoint', 'capacity']);
-  return { details: { ...texts, ...venue }, cover };
+  return { details: { ...texts, ...venue, cellIds: getCellIds(venue) }, cover };
 }

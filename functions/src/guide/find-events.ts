@@ -3,6 +3,7 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import type { PetEvent } from '@/domain/events/schemas';
 import { type Bounds, getBoundsAround, splitAtAntimeridian } from '@/domain/geo/bounds';
+import { getCoveringCellIds } from '@/domain/geo/cells';
 import { getDistanceM } from '@/domain/geo/coordinates';
 import { getTimeZoneAt } from '@/domain/geo/time-zone';
 import { type GuideSearch, MAX_RESULT_COUNT } from '@/domain/guide/schemas';
@@ -29,6 +30,7 @@ function createEventQuery(
   );
   const liveEvents = getEvents(db).where('status', '==', 'live').where('isHidden', '==', false);
   return (search.eventType ? liveEvents.where('type', '==', search.eventType) : liveEvents)
+    .where('cellIds', 'array-contains-any', getCoveringCellIds(bounds))
     .where('startAt', '>=', minStartAt)
     .where('startAt', '<=', maxStartAt)
     .where('lat', '>=', bounds.south)
