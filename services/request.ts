@@ -5,10 +5,11 @@ import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
 import type { Contract } from '@/domain/core/contract';
-import { AppError, type ErrorReason } from '@/domain/core/errors';
+import { AppError, type ErrorReason, hasErrorReason } from '@/domain/core/errors';
 import { isErrorReason } from '@/domain/core/validation';
 
 import type { FirebaseClients } from './firebase';
+import { updateIdToken } from './id-token';
 
 /** Leaves time to show a message within 10 seconds of a tap. */
 const REQUEST_TIMEOUT_MS = 9000;
@@ -17,6 +18,7 @@ const REASONS_BY_CODE: Record<string, ErrorReason> = {
   unavailable: 'unreachable',
   'deadline-exceeded': 'unreachable',
   aborted: 'busy',
+  'resource-exhausted': 'busy',
   'permission-denied': 'not_allowed',
   unauthenticated: 'session_expired',
   'auth/network-request-failed': 'unreachable',
@@ -25,6 +27,7 @@ const REASONS_BY_CODE: Record<string, ErrorReason> = {
   'functions/internal': 'unreachable',
   'functions/unavailable': 'unreachable',
   'functions/deadline-exceeded': 'unreachable',
+  'functions/resource-exhausted': 'busy',
   'functions/unauthenticated': 'session_expired',
 };
 
@@ -61,15 +64,49 @@ export async function awaitRequest<Result>(
   }
 }
 
+/**
+ * Runs `send` with a valid ID token, and once more with a new one when the server refuses it.
+ * `assertPending` throws after the timeout, since a late commit could overwrite a newer write.
+ */
+function sendWithIdToken<Result>(
+  firebase: FirebaseClients,
+  description: string,
+  timeoutMs: number,
+  send: (assertPending: () => void) => Promise<Result>
+): Promise<Result> {
+  let isSettled = false;
+
+  function assertPending(): void {
+    if (isSettled) throw new Error(`${description} was abandoned after its timeout`);
+  }
+
+  // The functions SDK would send a guest's request when it cannot refresh an expired token.
+  async function sendAttempt(isForced: boolean): Promise<Result> {
+    await updateIdToken(firebase, { isForced });
+    assertPending();
+    return send(assertPending);
+  }
+
+  const request = sendAttempt(false).catch(error => {
+    const isTokenRefused = hasErrorReason(toAppError(error, description), 'session_expired');
+    if (isTokenRefused && firebase.auth.currentUser) return sendAttempt(true);
+    throw error;
+  });
+  return awaitRequest(request, description, timeoutMs).finally(() => {
+    isSettled = true;
+  });
+}
+
 export async function callFunction<Input extends z.ZodType, Output extends z.ZodType>(
-  { functions }: FirebaseClients,
+  firebase: FirebaseClients,
   { name, output, timeoutMs = REQUEST_TIMEOUT_MS }: Contract<Input, Output>,
   input: z.input<Input>
 ): Promise<z.output<Output>> {
   // The SDK encodes undefined as null, which an optional field does not accept.
   const data: unknown = JSON.parse(JSON.stringify(input));
-  const request = httpsCallable(functions, name, { timeout: timeoutMs })(data);
-  return output.parse((await awaitRequest(request, name, timeoutMs)).data);
+  const callable = httpsCallable(firebase.functions, name, { timeout: timeoutMs });
+  const response = await sendWithIdToken(firebase, name, timeoutMs, () => callable(data));
+  return output.parse(response.data);
 }
 
 /**
@@ -77,19 +114,19 @@ export async function callFunction<Input extends z.ZodType, Output extends z.Zod
  * and never shows in local queries, so a failed write changes nothing and is not sent later.
  */
 export function commitWrites<Result>(
-  { db }: FirebaseClients,
+  firebase: FirebaseClients,
   description: string,
   write: (transaction: Transaction) => Result | Promise<Result>
 ): Promise<Result> {
-  let isSettled = false;
-  async function runAttempt(transaction: Transaction): Promise<Result> {
-    const result = await write(transaction);
-    // The SDK keeps going after the timeout, and a late commit could overwrite a newer write.
-    if (isSettled) throw new Error(`${description} was abandoned after its timeout`);
-    return result;
-  }
-  const request = runTransaction(db, runAttempt, { maxAttempts: 2 });
-  return awaitRequest(request, description).finally(() => {
-    isSettled = true;
-  });
+  return sendWithIdToken(firebase, description, REQUEST_TIMEOUT_MS, assertPending =>
+    runTransaction(
+      firebase.db,
+      async transaction => {
+        const result = await write(transaction);
+        assertPending();
+        return result;
+      },
+      { maxAttempts: 2 }
+    )
+  );
 }

@@ -1,8 +1,13 @@
 import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
-/** The open overlays, from the lowest to the highest. */
-const useOverlayStore = create<{ overlayIds: string[] }>(() => ({ overlayIds: [] }));
+interface OverlayState {
+  /** The open overlays, from the lowest to the highest. */
+  overlayIds: string[];
+  suspendedIds: string[];
+}
+
+const useOverlayStore = create<OverlayState>(() => ({ overlayIds: [], suspendedIds: [] }));
 
 /** Counts the calling component as the highest overlay, until it unmounts. */
 export function useOverlayRegistration(overlayId: string): void {
@@ -16,5 +21,20 @@ export function useOverlayRegistration(overlayId: string): void {
 }
 
 export function useTopOverlayId(): string | undefined {
-  return useOverlayStore(({ overlayIds }) => overlayIds.at(-1));
+  return useOverlayStore(({ overlayIds, suspendedIds }) =>
+    overlayIds.filter(id => !suspendedIds.includes(id)).at(-1)
+  );
+}
+
+/** Hides the overlays that are open now, with their state kept, until `resumeOverlays`. */
+export function suspendOverlays(): void {
+  useOverlayStore.setState(({ overlayIds }) => ({ suspendedIds: overlayIds }));
+}
+
+export function resumeOverlays(): void {
+  useOverlayStore.setState({ suspendedIds: [] });
+}
+
+export function useIsOverlaySuspended(overlayId: string): boolean {
+  return useOverlayStore(({ suspendedIds }) => suspendedIds.includes(overlayId));
 }

@@ -1,4 +1,7 @@
-import { PERSISTED_QUERY_MAX_AGE_MS } from '@/lib/query-client';
+import { AppError } from '@/domain/core/errors';
+import { assertOnline, PERSISTED_QUERY_MAX_AGE_MS } from '@/lib/query-client';
+
+import { isSessionExpired } from './session-expiry-store';
 
 export interface SourceOptions {
   /** Follows changes through a listener while the component is mounted. */
@@ -12,4 +15,15 @@ export function getCacheOptions({ isPersisted }: SourceOptions): {
   gcTime?: number;
 } {
   return isPersisted ? { meta: { isPersisted }, gcTime: PERSISTED_QUERY_MAX_AGE_MS } : {};
+}
+
+function assertSessionActive(): void {
+  if (isSessionExpired()) throw new AppError('session_expired', 'The read has no ID token');
+}
+
+/** Without its token a member's read is refused, which must not be taken for a missing document. */
+export async function runRead<Result>(read: () => Promise<Result>): Promise<Result> {
+  assertOnline();
+  assertSessionActive();
+  return read().finally(assertSessionActive);
 }

@@ -1,16 +1,17 @@
 import { type QueryKey, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { AppError } from '@/domain/core/errors';
+import { AppError, hasErrorReason } from '@/domain/core/errors';
 import { logError } from '@/lib/log';
 import { assertOnline } from '@/lib/query-client';
+import { invalidateByPrefix } from '@/lib/query-updates';
 import { showErrorToast } from '@/lib/toast';
 
 interface ActionOptions<Input, Output> {
   perform: (input: Input) => Promise<Output>;
   /** The change is stored on the device, so it needs no connection. */
   isLocal?: boolean;
-  /** Key prefixes to read again. Also after a failure, since the server may have committed. */
+  /** Key prefixes to read again. Also after a failed request, which may have committed. */
   invalidates?: QueryKey[];
   onSuccess?: (output: Output, input: Input) => void;
   /** Replaces the error toast, for a form that shows the message under a field. */
@@ -46,8 +47,9 @@ export function useAction<Input = void, Output = unknown>({
       if (!(error instanceof AppError)) logError('An action failed unexpectedly', error);
       onError(error, input);
     },
-    onSettled: () => {
-      for (const queryKey of invalidates) void queryClient.invalidateQueries({ queryKey });
+    onSettled: (_output, error) => {
+      if (hasErrorReason(error, 'offline')) return;
+      for (const keyPrefix of invalidates) void invalidateByPrefix(queryClient, keyPrefix);
     },
   });
 

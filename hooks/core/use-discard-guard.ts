@@ -6,6 +6,16 @@ import { t } from '@/locales/translate';
 
 import { confirmAction } from './confirmation-store';
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: t('common.discardTitle'),
+    message: t('common.discardMessage'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    isDestructive: true,
+  });
+}
+
 /**
  * Asks before a screen with unsaved changes closes by a button, a swipe or Android back.
  * Returns a function to call after saving, before navigating away.
@@ -15,16 +25,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await confirmAction({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return function markSaved() {

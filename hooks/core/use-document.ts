@@ -1,38 +1,23 @@
-import {
-  skipToken,
-  useQueries,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { assertOnline } from '@/lib/query-client';
 import type { DocumentSource } from '@/services/document-source';
 
-import { getCacheOptions, type SourceOptions } from './query-options';
+import { getCacheOptions, runRead, type SourceOptions } from './query-options';
 import { useSubscription } from './use-subscription';
-
-async function fetchDocument<Model>(source: DocumentSource<Model>): Promise<Model | null> {
-  assertOnline();
-  return source.fetch();
-}
 
 /** `data` is null for a missing or unreadable document. A null `source` stays pending. */
 export function useDocument<Model>(
   source: DocumentSource<Model> | null,
   options: SourceOptions = {}
 ): UseQueryResult<Model | null> {
-  const queryClient = useQueryClient();
   const query = useQuery<Model | null>({
     queryKey: source?.key ?? ['disabled'],
-    queryFn: source ? () => fetchDocument(source) : skipToken,
+    queryFn: source ? () => runRead(source.fetch) : skipToken,
     ...getCacheOptions(options),
   });
 
-  useSubscription(
-    options.isLive ? source : null,
-    model => source && queryClient.setQueryData(source.key, model),
-    query.isError || query.data === null
+  useSubscription(options.isLive ? source : null, (queryClient, queryKey, model) =>
+    queryClient.setQueryData(queryKey, model)
   );
   return query;
 }
@@ -45,7 +30,7 @@ export function useDocuments<Model>(
   return useQueries({
     queries: sources.map(source => ({
       queryKey: source.key,
-      queryFn: () => fetchDocument(source),
+      queryFn: () => runRead(source.fetch),
       ...getCacheOptions(options),
     })),
   });

@@ -1,16 +1,19 @@
 import {
   type InfiniteData,
+  type QueryClient,
+  type QueryKey,
   skipToken,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { assertOnline } from '@/lib/query-client';
+import { waitForFetch } from '@/lib/query-updates';
 import { type Cursor, type ListSource, MAX_COUNT, type Page } from '@/services/list-source';
 
-import { getCacheOptions, type SourceOptions } from './query-options';
+import { getCacheOptions, runRead, type SourceOptions } from './query-options';
 import { useSubscription } from './use-subscription';
 
 export interface List<Model> {
@@ -27,6 +30,22 @@ export interface List<Model> {
 
 type Pages<Model> = InfiniteData<Page<Model>, Cursor | null>;
 
+function storeFirstPage<Model>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  firstPage: Page<Model>
+): void {
+  const { pages = [], pageParams = [null] } =
+    queryClient.getQueryData<Pages<Model>>(queryKey) ?? {};
+  const [storedPage, ...laterPages] = pages;
+  // The later pages start after the first page's last item, so they move with it.
+  if (laterPages.length > 0 && !isEqual(firstPage.nextCursor, storedPage?.nextCursor)) {
+    void queryClient.invalidateQueries({ queryKey, exact: true });
+  } else {
+    queryClient.setQueryData(queryKey, { pages: [firstPage, ...laterPages], pageParams });
+  }
+}
+
 /** A null `source` stays pending. `isLive` listens to the first page. */
 export function useList<Model>(
   source: ListSource<Model> | null,
@@ -36,25 +55,19 @@ export function useList<Model>(
   const queryKey = source?.key ?? ['disabled', 'list'];
   const query = useInfiniteQuery<Page<Model>, Error, Pages<Model>, typeof queryKey, Cursor | null>({
     queryKey,
-    queryFn: source
-      ? async ({ pageParam }) => {
-          assertOnline();
-          return source.fetchPage(pageParam);
-        }
-      : skipToken,
+    queryFn: source ? ({ pageParam }) => runRead(() => source.fetchPage(pageParam)) : skipToken,
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     ...getCacheOptions(options),
   });
+  useSubscription(options.isLive ? source : null, storeFirstPage);
 
-  function applyFirstPage(firstPage: Page<Model>): void {
-    const pageCount = queryClient.getQueryData<Pages<Model>>(queryKey)?.pages.length ?? 0;
-    // A change to the first page moves the boundaries of the later ones.
-    if (pageCount > 1) void query.refetch();
-    else
-      queryClient.setQueryData<Pages<Model>>(queryKey, { pages: [firstPage], pageParams: [null] });
+  async function fetchNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // A list reports its end only once, so a request during a refetch waits instead of being dropped.
+    await waitForFetch(queryClient, queryKey);
+    await query.fetchNextPage({ cancelRefetch: false });
   }
-  useSubscription(options.isLive ? source : null, applyFirstPage, query.isError);
 
   const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
   return {
@@ -63,9 +76,7 @@ export function useList<Model>(
     error: query.error,
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
-    fetchNextPage: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    fetchNextPage: () => void fetchNextPage(),
     refetch: query.refetch,
   };
 }
@@ -74,7 +85,7 @@ export function useList<Model>(
 export function useCountLabel<Model>(source: ListSource<Model> | null): string | null {
   const { data: count } = useQuery({
     queryKey: [...(source?.key ?? ['disabled']), 'count'],
-    queryFn: source ? source.fetchCount : skipToken,
+    queryFn: source ? () => runRead(source.fetchCount) : skipToken,
     ...getCacheOptions({ isPersisted: true }),
   });
   if (count === undefined) return null;

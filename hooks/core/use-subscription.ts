@@ -1,39 +1,26 @@
-import { hashKey, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { Unsubscribe } from '@/services/document-source';
+import { listenToSource, type Subscribable } from '@/lib/query-updates';
 
-import { useUserId } from '../session/session-store';
+import { useSessionStore, useUserId } from '../session/session-store';
 
-interface Subscribable<Value> {
-  key: QueryKey;
-  subscribe: (onChange: (value: Value) => void, onError: () => void) => Unsubscribe;
-}
-
-/**
- * Listens to `source` while it is not null. A Firestore listener ends at its first error, so an
- * error refetches the query, and a change of account or of `restartKey` listens again.
- */
+/** Listens to `source` while it is not null, and anew for each account. */
 export function useSubscription<Value>(
   source: Subscribable<Value> | null,
-  onChange: (value: Value) => void,
-  restartKey: boolean
+  storeValue: (queryClient: QueryClient, queryKey: QueryKey, value: Value) => void
 ): void {
   const queryClient = useQueryClient();
   const userId = useUserId();
   const keyHash = source && hashKey(source.key);
 
-  const handleChange = useEffectEvent(onChange);
-  const startListener = useEffectEvent(() =>
-    source?.subscribe(
-      value => handleChange(value),
-      () =>
-        queryClient.invalidateQueries(
-          { queryKey: source.key, exact: true },
-          { cancelRefetch: false }
-        )
-    )
-  );
+  const startListener = useEffectEvent(() => {
+    if (!source) return undefined;
+    return listenToSource(queryClient, source, value => {
+      // The cache is cleared for another account before this effect is cleaned up.
+      if (useSessionStore.getState().userId === userId) storeValue(queryClient, source.key, value);
+    });
+  });
 
-  useEffect(() => startListener(), [keyHash, userId, restartKey]);
+  useEffect(() => startListener(), [keyHash, userId]);
 }
