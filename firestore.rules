@@ -73,6 +73,29 @@ service cloud.firestore {
       return resource.data.status == 'visible' && resource.data.isHidden == false;
     }
 
+    function isPublicEvent(event) {
+      return event.isHidden == false
+        && (event.status == 'live' || (event.status == 'cancelled' && event.wasLiveWhenCancelled == true));
+    }
+
+    function isOpenToRsvpHolder(eventId, event) {
+      return isSignedIn() && event.isHidden == false && event.status != 'removed'
+        && exists(/databases/$(database)/documents/events/$(eventId)/rsvps/$(request.auth.uid));
+    }
+
+    function canReadEvent(eventId, event) {
+      return isPublicEvent(event) || isUser(event.hostId) || isOpenToRsvpHolder(eventId, event);
+    }
+
+    // This function and the next are billed a read per request, so call them after the free checks.
+    function canReadParentEvent(eventId) {
+      return canReadEvent(eventId, get(/databases/$(database)/documents/events/$(eventId)).data);
+    }
+
+    function isVisibleMember(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data.get('isHidden', false) == false;
+    }
+
     match /users/{userId} {
       function isValidProfile() {
         let profile = request.resource.data;
@@ -177,35 +200,37 @@ service cloud.firestore {
           && pet.createdAt is int;
       }
 
-      allow get: if isSignedIn();
-      allow list: if isSignedIn() && isPage();
+      function canReadPet() {
+        return isModerator() || isUser(resource.data.ownerId) || isVisibleMember(resource.data.ownerId);
+      }
+
+      allow get: if isSignedIn() && (resource == null || canReadPet());
+      allow list: if isSignedIn() && isPage() && canReadPet();
       allow create: if isValidPet();
       allow update: if isUser(resource.data.ownerId) && isValidPet();
       allow delete: if isUser(resource.data.ownerId);
     }
 
     match /events/{eventId} {
-      function isPublicEvent() {
-        return resource.data.isHidden == false
-          && (resource.data.status == 'live' || (resource.data.status == 'cancelled' && resource.data.wasLiveWhenCancelled == true));
-      }
-
-      function isRsvpHolder() {
-        return isSignedIn() && resource.data.isHidden == false && resource.data.status != 'removed'
-          && exists(/databases/$(database)/documents/events/$(eventId)/rsvps/$(request.auth.uid));
-      }
-
-      allow get: if resource == null || isPublicEvent() || isUser(resource.data.hostId) || isModerator() || isRsvpHolder();
-      allow list: if hasLimit(500) && (isPublicEvent() || isUser(resource.data.hostId) || isModerator());
+      allow get: if resource == null || isModerator() || canReadEvent(eventId, resource.data);
+      allow list: if hasLimit(500) && (isPublicEvent(resource.data) || isUser(resource.data.hostId) || isModerator());
 
       match /rsvps/{userId} {
-        allow get: if isSignedIn();
-        allow list: if isSignedIn() && isPage();
+        function canReadAttendees() {
+          return isSignedIn() && (isModerator() || canReadParentEvent(eventId));
+        }
+
+        allow get: if isUser(userId) || canReadAttendees();
+        allow list: if isPage() && canReadAttendees();
       }
 
       match /comments/{commentId} {
-        allow get: if isVisibleText() || isUser(resource.data.authorId) || isModerator();
-        allow list: if isPage() && (isVisibleText() || isUser(resource.data.authorId) || isModerator());
+        function canReadComment() {
+          return isModerator() || isUser(resource.data.authorId) || (isVisibleText() && canReadParentEvent(eventId));
+        }
+
+        allow get: if canReadComment();
+        allow list: if isPage() && canReadComment();
       }
     }
 
@@ -238,9 +263,16 @@ service cloud.firestore {
     }
 
     match /photos/{photoId} {
+      function canReadSubject(photo) {
+        return photo.context == 'place'
+          || (photo.context in ['event', 'gallery'] && canReadParentEvent(photo.contextId))
+          || (photo.context in ['avatar', 'pet'] && isVisibleMember(photo.ownerId));
+      }
+
       function canReadPhoto() {
-        return (resource.data.status == 'approved' && resource.data.isHidden == false)
-          || isUser(resource.data.ownerId) || isModerator();
+        let photo = resource.data;
+        return isModerator() || isUser(photo.ownerId)
+          || (photo.status == 'approved' && photo.isHidden == false && canReadSubject(photo));
       }
 
       allow get: if canReadPhoto();

@@ -40,18 +40,29 @@ function describeReview(status, isHidden) {
   return describeDocument('places/place-$owner/reviews/$owner', data);
 }
 
-function describePhoto(status, isHidden) {
-  return describeDocument('photos/photo-$owner', { ownerId: '$owner', status, isHidden });
+function describePhoto(status, isHidden, context = 'place') {
+  const data = { ownerId: '$owner', status, isHidden, context, contextId: 'event-$owner' };
+  return describeDocument('photos/photo-$owner', data);
 }
+
+/** `document` is tried while `parent` exists. */
+function addParent(document, parent) {
+  return { ...document, parent };
+}
+
+const LIVE_EVENT = describeEvent('live');
+const HIDDEN_PROFILE = describeDocument('users/$owner', { isHidden: true });
+const RSVP = describeDocument('events/event-$owner/rsvps/$owner', { userId: '$owner' });
+const PET_WRITES = { create: POSTING_OWNER, update: POSTING_OWNER, delete: OWNER };
 
 const EVENT_FIELDS = ['hostId', 'status', 'isHidden', 'wasLiveWhenCancelled'];
 const TEXT_FIELDS = ['authorId', 'status', 'isHidden'];
-const PHOTO_FIELDS = ['ownerId', 'status', 'isHidden'];
+const PHOTO_FIELDS = ['ownerId', 'status', 'isHidden', 'context', 'contextId'];
 
 // prettier-ignore
 export const ACCESS_CASES = [
   ['a profile', PROFILE, { get: ANYONE, create: POSTING_OWNER, update: POSTING_OWNER }],
-  ['a hidden profile', describeDocument('users/$owner', { isHidden: true }), { get: OWNER_AND_MODERATOR }],
+  ['a hidden profile', HIDDEN_PROFILE, { get: OWNER_AND_MODERATOR }],
   ['settings with the home position', SETTINGS, OWN_DOCUMENT],
   ['the access document', describeDocument('users/$owner/private/access'), { get: OWNER }],
   ['the walk summary', WALK_SUMMARY, OWN_DOCUMENT],
@@ -64,24 +75,29 @@ export const ACCESS_CASES = [
     `a document in ${name}`, describeDocument(`users/$owner/${name}/id`), allowReads(OWNER),
   ]),
   ['an unknown collection of a member', describeDocument('users/$owner/other/id'), {}],
-  ['a pet', PET, { ...allowReads(MEMBERS), create: POSTING_OWNER, update: POSTING_OWNER, delete: OWNER }],
+  ['a pet', addParent(PET, PROFILE), { ...allowReads(MEMBERS), ...PET_WRITES }, ['ownerId']],
+  ['a pet of a hidden member', addParent(PET, HIDDEN_PROFILE), { ...allowReads(OWNER_AND_MODERATOR), ...PET_WRITES }, ['ownerId']],
 
-  ['a live event', describeEvent('live'), allowReads(ANYONE), EVENT_FIELDS],
+  ['a live event', LIVE_EVENT, allowReads(ANYONE), EVENT_FIELDS],
   ['an event cancelled while live', describeEvent('cancelled', { wasLiveWhenCancelled: true }), allowReads(ANYONE), EVENT_FIELDS],
   ['a hidden event', describeEvent('live', { isHidden: true }), allowReads(OWNER_AND_MODERATOR), EVENT_FIELDS],
   ...['pending', 'rejected', 'cancelled', 'removed'].map(status => [
     `a ${status} event`, describeEvent(status), allowReads(OWNER_AND_MODERATOR), EVENT_FIELDS,
   ]),
-  ['an RSVP', describeDocument('events/event-$owner/rsvps/$owner', { userId: '$owner' }), allowReads(MEMBERS)],
+  ['an RSVP', addParent(RSVP, LIVE_EVENT), allowReads(MEMBERS)],
 
-  ['a visible comment', describeComment('visible', false), allowReads(ANYONE), TEXT_FIELDS],
-  ['a hidden comment', describeComment('visible', true), allowReads(OWNER_AND_MODERATOR), TEXT_FIELDS],
-  ['a removed comment', describeComment('removed', false), allowReads(OWNER_AND_MODERATOR), TEXT_FIELDS],
+  ['a visible comment', addParent(describeComment('visible', false), LIVE_EVENT), allowReads(ANYONE), TEXT_FIELDS],
+  ['a hidden comment', addParent(describeComment('visible', true), LIVE_EVENT), allowReads(OWNER_AND_MODERATOR), TEXT_FIELDS],
+  ['a removed comment', addParent(describeComment('removed', false), LIVE_EVENT), allowReads(OWNER_AND_MODERATOR), TEXT_FIELDS],
   ['a visible review', describeReview('visible', false), allowReads(ANYONE), TEXT_FIELDS],
   ['a hidden review', describeReview('visible', true), allowReads(OWNER_AND_MODERATOR), TEXT_FIELDS],
   ['a removed review', describeReview('removed', false), allowReads(OWNER_AND_MODERATOR), TEXT_FIELDS],
 
   ['an approved photo', describePhoto('approved', false), allowReads(ANYONE), PHOTO_FIELDS],
+  ...['avatar', 'pet'].flatMap(context => [
+    [`a photo with context ${context}`, addParent(describePhoto('approved', false, context), PROFILE), allowReads(ANYONE), PHOTO_FIELDS],
+    [`a hidden member's photo with context ${context}`, addParent(describePhoto('approved', false, context), HIDDEN_PROFILE), allowReads(OWNER_AND_MODERATOR), PHOTO_FIELDS],
+  ]),
   ['a hidden photo', describePhoto('approved', true), allowReads(OWNER_AND_MODERATOR), PHOTO_FIELDS],
   ['a pending photo', describePhoto('pending', false), allowReads(OWNER_AND_MODERATOR), PHOTO_FIELDS],
   ['a rejected photo', describePhoto('rejected', false), allowReads(OWNER_AND_MODERATOR), PHOTO_FIELDS],

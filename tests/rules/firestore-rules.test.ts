@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { dirname } from 'node:path/posix';
 
-import { isUndefined, omitBy } from 'es-toolkit';
+import { filterAsync, isUndefined, omit, omitBy, without } from 'es-toolkit';
 import {
   collection,
   collectionGroup,
@@ -37,17 +37,18 @@ async function connectActor(actor, ownerId) {
     await adminDb.doc(`users/${ownerId}/private/access`).set({ isSuspended: true });
   }
   if (actor === 'deleted') {
-    await getAccountDeletionRef(adminDb, ownerId).set({ userId: null, updatedAt: 1 });
+    await getAccountDeletionRef(adminDb, ownerId).set({ userId: ownerId, requestedAt: 1 });
   }
   return connectAs(ownerId);
 }
 
 /** Each actor gets an owner and a document of its own, so the actors run in parallel. */
-async function tryOperations(actor, { getPath, getData }, listFields) {
+async function tryOperations(actor, { getPath, getData, parent }, listFields) {
   const ownerId = randomUUID();
   const db = await connectActor(actor, ownerId);
   const [path, data] = [getPath(ownerId), getData(ownerId)];
   const filters = listFields.map(field => where(field, '==', data[field]));
+  if (parent) await adminDb.doc(parent.getPath(ownerId)).set(parent.getData(ownerId));
 
   const create = await isAllowed(setDoc(doc(db, path), data));
   await adminDb.doc(path).set(data);
@@ -153,18 +154,72 @@ describe('ownership and roles', () => {
   });
 });
 
-describe('an RSVP holder', () => {
-  it.each([
-    ['pending', false, true],
-    ['pending', true, false],
-    ['removed', false, false],
-  ])('reading a %s event with isHidden %s gets %s', async (status, isHidden, expected) => {
-    await adminDb.doc('events/edited').set({ hostId: 'host', status, isHidden });
-    await adminDb.doc('events/edited/rsvps/holder').set({ userId: 'holder' });
+const EVENT_READERS = ['guest', 'other', 'holder', 'host', 'moderator'];
+const PHOTO = { ownerId: 'author', status: 'approved', isHidden: false, contextId: 'parent' };
 
-    expect(await isAllowed(getDoc(doc(connectAs('holder'), 'events/edited')))).toBe(expected);
+// prettier-ignore
+describe.each([
+  ['live', { status: 'live' }, EVENT_READERS],
+  ['cancelled while live', { status: 'cancelled', wasLiveWhenCancelled: true }, EVENT_READERS],
+  ['cancelled while pending', { status: 'cancelled' }, ['holder', 'host', 'moderator']],
+  ['pending', { status: 'pending' }, ['holder', 'host', 'moderator']],
+  ['rejected', { status: 'rejected' }, ['holder', 'host', 'moderator']],
+  ['hidden', { status: 'live', isHidden: true }, ['host', 'moderator']],
+  ['removed', { status: 'removed' }, ['host', 'moderator']],
+])('an event that is %s', (_name, fields, expectedReaders) => {
+  beforeAll(async () => {
+    const event = { hostId: 'host', isHidden: false, wasLiveWhenCancelled: false, ...fields };
+    await adminDb.doc('events/parent').set(event);
+    await adminDb.doc('events/parent/rsvps/holder').set({ userId: 'holder' });
+  });
+
+  it('opens for exactly its readers', async () => {
+    expect(await findReaders(db => getDoc(doc(db, 'events/parent')))).toEqual(expectedReaders);
+  });
+
+  it.each([
+    ['comments', 'events/parent/comments/id', { authorId: 'author', status: 'visible', isHidden: false }],
+    ['gallery', 'photos/gallery', { ...PHOTO, context: 'gallery' }],
+    ['cover', 'photos/cover', { ...PHOTO, context: 'event' }],
+  ])('shows its %s to the same readers', async (_child, path, data) => {
+    expect(await findChildReaders(path, data)).toEqual({ get: expectedReaders, list: expectedReaders });
+  });
+
+  it('shows its RSVPs to those of them who are signed in', async () => {
+    const expectedMembers = without(expectedReaders, 'guest');
+
+    const readers = await findChildReaders('events/parent/rsvps/author', { state: 'going' });
+
+    expect(readers).toEqual({ get: expectedMembers, list: expectedMembers });
+  });
+
+  it('lets an RSVP holder read their own RSVP', async () => {
+    const request = getDoc(doc(connectAs('holder'), 'events/parent/rsvps/holder'));
+
+    expect(await isAllowed(request)).toBe(true);
   });
 });
+
+function findReaders(read) {
+  return filterAsync(EVENT_READERS, reader => {
+    const claims = reader === 'moderator' ? { role: 'moderator' } : {};
+    return isAllowed(read(connectAs(reader === 'guest' ? null : reader, claims)));
+  });
+}
+
+/** The list query leaves out the author, as the app's public queries do. */
+async function findChildReaders(path, data) {
+  await adminDb.doc(path).set(data);
+  const filters = Object.entries(omit(data, ['authorId', 'ownerId'])).map(([field, value]) =>
+    where(field, '==', value)
+  );
+  return {
+    get: await findReaders(db => getDoc(doc(db, path))),
+    list: await findReaders(db =>
+      getDocs(query(collection(db, dirname(path)), ...filters, limit(1)))
+    ),
+  };
+}
 
 describe('queries', () => {
   const LIVE_FILTERS = [where('status', '==', 'live'), where('isHidden', '==', false)];
@@ -172,7 +227,7 @@ describe('queries', () => {
   it.each([
     ['places', 100, []],
     ['placeTiles', 100, []],
-    ['pets', 100, []],
+    ['pets', 100, [where('ownerId', '==', 'member')]],
     ['events', 500, LIVE_FILTERS],
   ])('bounds a list of %s at %d', async (path, maxCount, filters) => {
     const unbounded = query(collection(connectAs('member'), path), ...filters);
@@ -184,12 +239,15 @@ describe('queries', () => {
   });
 
   it.each([
-    ['events', 'live'],
-    ['photos', 'approved'],
-    ['events/event/comments', 'visible'],
-    ['places/place/reviews', 'visible'],
-  ])('refuses a list of %s that could include hidden documents', async (path, status) => {
-    const list = query(collection(connectAs('member'), path), where('status', '==', status));
+    ['events', [where('status', '==', 'live')]],
+    ['photos', [where('status', '==', 'approved'), where('context', '==', 'place')]],
+    ['photos', [where('status', '==', 'approved'), where('isHidden', '==', false)]],
+    ['pets', []],
+    ['events/live/comments', [where('status', '==', 'visible')]],
+    ['places/place/reviews', [where('status', '==', 'visible')]],
+  ])('refuses a list of %s that could include hidden documents', async (path, filters) => {
+    await adminDb.doc('events/live').set({ status: 'live', isHidden: false });
+    const list = query(collection(connectAs('member'), path), ...filters);
 
     expect(await isAllowed(getDocs(query(list, limit(1))))).toBe(false);
   });
