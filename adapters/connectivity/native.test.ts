@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNativeConnectivity } from './native';
 
@@ -17,4 +18,14 @@ it.each([
   createNativeConnectivity().subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+it('reads the state again on a return to the foreground', () => {
+  NetInfo.refresh.mockResolvedValue({ isConnected: true });
+  createNativeConnectivity();
+  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  onAppStateChange('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -13,7 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{}],
-  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 1 }],
+  getCalendars: () => [{ timeZone: 'America/Chicago', uses24hourClock: true, firstWeekday: 1 }],
 }));
 
 const VALUE = { epochDay: toEpochDay('2027-03-14'), minuteOfDay: 150 };
@@ -49,7 +49,7 @@ if (Platform.OS === 'ios') {
   });
 } else {
   it('combines the date dialog and the time dialog', async () => {
-    answerDialog('2027-03-20T02:30Z');
+    answerDialog('2027-03-20T12:00-05:00');
     answerDialog('2027-03-14T18:00Z');
 
     const value = await picker.pickValue({ mode: 'datetime', value: VALUE });
@@ -70,7 +70,26 @@ if (Platform.OS === 'ios') {
     await picker.pickValue({ mode: 'time', value: VALUE });
 
     expect(DateTimePickerAndroid.open.mock.calls).toMatchObject([
-      [{ mode: 'time', is24Hour: true, firstDayOfWeek: 0, timeZoneName: 'UTC' }],
+      [{ mode: 'time', is24Hour: true, timeZoneName: 'UTC' }],
     ]);
+  });
+
+  it("gives the date dialog its limits in the device's zone", async () => {
+    answerDialog(null);
+
+    await picker.pickValue({ mode: 'date', value: VALUE, minEpochDay: VALUE.epochDay });
+
+    expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({
+      minimumDate: new Date('2027-03-14T12:00-05:00'),
+      timeZoneName: 'America/Chicago',
+    });
+  });
+
+  it("starts the date dialog's week on the device's first weekday", async () => {
+    answerDialog(null);
+
+    await picker.pickValue({ mode: 'date', value: VALUE });
+
+    expect(DateTimePickerAndroid.open.mock.lastCall[0].firstDayOfWeek).toBe(0);
   });
 }

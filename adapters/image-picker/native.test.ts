@@ -57,6 +57,14 @@ describe('pickImages', () => {
 
     await expect(picker.pickImages('camera', 1)).rejects.toMatchObject({ reason: 'camera_denied' });
   });
+
+  it('rejects with camera_denied when storage access is refused', async () => {
+    requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    const refusal = Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    launchCameraAsync.mockRejectedValue(refusal);
+
+    await expect(picker.pickImages('camera', 1)).rejects.toMatchObject({ reason: 'camera_denied' });
+  });
 });
 
 describe('encodeJpeg', () => {

@@ -2,8 +2,19 @@ import { Linking, Platform, Share } from 'react-native';
 
 import type { LinksAdapter } from './types';
 
+/** iOS asks before a call, and reports a cancelled call as a URL that it could not open. */
+async function isCancelledCall(url: string): Promise<boolean> {
+  return Platform.OS === 'ios' && url.startsWith('tel:') && (await Linking.canOpenURL(url));
+}
+
 export const nativeLinks: LinksAdapter = {
-  openUrl: url => Linking.openURL(url),
+  async openUrl(url) {
+    try {
+      await Linking.openURL(url);
+    } catch (error) {
+      if (!(await isCancelledCall(url))) throw error;
+    }
+  },
   openDirections: ({ lat, lng }) =>
     Linking.openURL(
       Platform.OS === 'ios'

@@ -5,7 +5,10 @@ export interface Position extends Coordinates {
   timestamp: number;
 }
 
-/** `denied` can be asked again; `blocked` can only be changed in the system settings. */
+/**
+ * `denied` can be asked again, and includes an Android device with location switched off. `blocked`
+ * can only be changed in the system settings.
+ */
 export type LocationPermission = 'undetermined' | 'granted' | 'approximate' | 'denied' | 'blocked';
 
 export interface LocationAdapter {

@@ -44,7 +44,6 @@ export function createNativeWalkTracker(): WalkTrackerAdapter {
       });
     },
     async stop() {
-      // On Android, hasStartedLocationUpdatesAsync rejects without the background permission.
       if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) {
         await TaskManager.unregisterTaskAsync(TASK_NAME);
       }
