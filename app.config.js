@@ -1,7 +1,47 @@
 const path = require('node:path');
 
+const withAccentColor = require('./plugins/with-accent-color');
+const withoutBackgroundFetch = require('./plugins/without-background-fetch');
+
 const IDENTIFIER = 'app.outpaw.mobile';
 const INK = '#0B0B0B';
+
+// Apple's reason codes for the calls that React Native and the Expo modules make.
+const REASONS_BY_API_CATEGORY = {
+  DiskSpace: ['E174.1', '85F4.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
+
+// Keep these in step with `legal.privacy` in locales/en.json.
+const COLLECTED_DATA_TYPES = [
+  'CoarseLocation',
+  'DeviceID',
+  'EmailAddress',
+  'Fitness',
+  'Name',
+  'OtherUserContent',
+  'PhoneNumber',
+  'PhotosorVideos',
+  'PreciseLocation',
+  'SearchHistory',
+  'UserID',
+];
+
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map(dataType => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+};
 
 // Absolute, because the dev entry points use this configuration from their own directories.
 function getBrandImagePath(fileName) {
@@ -19,7 +59,11 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: getBrandImagePath('icon.png'),
   experiments: { typedRoutes: true },
-  ios: { bundleIdentifier: IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests,
+  },
   android: {
     package: IDENTIFIER,
     // Walk routes must not leave the device.
@@ -36,13 +80,17 @@ module.exports = {
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
+    withoutBackgroundFetch,
+    [withAccentColor, { light: '#067647', dark: '#47CD89' }],
     ['expo-router', { sitemap: false }],
     // The text is English, so a phone in a right-to-left language must not mirror the screens.
     ['expo-localization', { supportsRTL: false }],
-    '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
       { image: getBrandImagePath('splash.png'), imageWidth: 160, backgroundColor: INK },
