@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
+import { createFirestore } from '@/services/create-firestore';
 import type { FirebaseClients } from '@/services/firebase';
 
 import { connectToEmulators, getEmulatorOptions } from './emulator-clients';
@@ -15,7 +15,7 @@ export function createNodeClients(stack: Stack): FirebaseClients {
   const app = initializeApp(getEmulatorOptions(stack), randomUUID());
   const firebase = {
     auth: initializeAuth(app),
-    db: initializeFirestore(app, { experimentalForceLongPolling: true }),
+    db: createFirestore(app, { experimentalForceLongPolling: true }),
     functions: getFunctions(app),
   };
   return connectToEmulators(firebase, stack);
