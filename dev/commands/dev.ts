@@ -31,10 +31,17 @@ function startScheduler(stack: Stack): void {
   }, MINUTE_MS);
 }
 
-function printSummary(stack: Stack): void {
+function describeTestLogins(): string {
   const logins = TEST_LOGINS.map(
     ({ userId, description }) => `  ${getTestEmail(userId).padEnd(24)}${description}`
   );
+  return `Test logins, with the password ${TEST_PASSWORD}:\n${logins.join('\n')}`;
+}
+
+const EMPTY_DATABASE_NOTE = `The database is empty, so there are no test logins. Sign up in the app, then follow
+docs/deployment.md for the first moderator and docs/importing.md for a city's places.`;
+
+function printSummary(stack: Stack, isEmpty: boolean): void {
   console.log(`
 Outpaw is running. Ctrl-C stops it.
 
@@ -43,14 +50,13 @@ Outpaw is running. Ctrl-C stops it.
   Firestore        ${getOrigin(stack, 'firestore')} (project ${stack.projectId})
   Logs             ${getBuildDirectory(stack)}
 
-Test logins, with the password ${TEST_PASSWORD}:
-${logins.join('\n')}
+${isEmpty ? EMPTY_DATABASE_NOTE : describeTestLogins()}
 `);
 }
 
 runCommand(async () => {
   const { values } = parseArgs({
-    options: { lan: { type: 'boolean' }, empty: { type: 'boolean' } },
+    options: { lan: { type: 'boolean' }, empty: { type: 'boolean', default: false } },
   });
   const stack = getStack('dev', values.lan ? findLanAddress() : undefined);
 
@@ -62,6 +68,6 @@ runCommand(async () => {
     startBrowserPreview(stack),
   ]);
   startScheduler(stack);
-  printSummary(stack);
+  printSummary(stack, values.empty);
   return waitForInterrupt();
 });
