@@ -15,6 +15,7 @@ describe('CSV', () => {
     ['header synonyms', ' Business Name ,LATITUDE (WGS84),Long\nElm Vets,50.5,-1.25'],
     ['a title and empty rows', 'Vets, by town\n\nname;lat;lng\n;;\nElm Vets;50.5;-1.25\n\n'],
     ['hemisphere letters', 'name,lat,lng\nElm Vets,50.5° N,1.25° W'],
+    ['terminal colour codes', 'name,lat,lng\n\x1b[32mElm Vets\x1b[0m,50.5,-1.25'],
     ['a trailing delimiter', 'name,lat,lng\nElm Vets,50.5,-1.25,'],
     ['projected X and Y beside degrees', 'X,Y,name,lat,lng\n4300,4330,Elm Vets,50.5,-1.25'],
   ])('reads %s', (_name, text) => {

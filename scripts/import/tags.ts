@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { normalizeSearchText } from '@/domain/core/text';
 
 import { matchFieldNames } from './field-names';
@@ -10,7 +12,7 @@ const FALSE_VALUES = ['no', 'n', 'false', '0', '0 0', 'not allowed', 'prohibited
 /** Returns one trimmed line, or undefined for a missing value such as `N/A`. */
 export function cleanText(value: unknown): string | undefined {
   if (typeof value === 'object' || value === undefined) return undefined;
-  const text = String(value)
+  const text = stripVTControlCharacters(String(value))
     .normalize('NFC')
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();
