@@ -1,6 +1,7 @@
 import type { FirebaseOptions } from 'firebase/app';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import type { AppConfig } from '@/lib/app-config';
@@ -17,6 +18,7 @@ export function getEmulatorOptions({ projectId }: Stack): FirebaseOptions {
 export function connectToEmulators(firebase: FirebaseClients, stack: Stack): FirebaseClients {
   connectAuthEmulator(firebase.auth, getOrigin(stack, 'auth'), { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, stack.host, getPort(stack, 'firestore'));
+  connectLiteEmulator(firebase.liteDb, stack.host, getPort(stack, 'firestore'));
   connectFunctionsEmulator(firebase.functions, stack.host, getPort(stack, 'functions'));
   return firebase;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import { createFirestore } from '@/services/create-firestore';
@@ -16,6 +17,7 @@ export function createNodeClients(stack: Stack): FirebaseClients {
   const firebase = {
     auth: initializeAuth(app),
     db: createFirestore(app, { experimentalForceLongPolling: true }),
+    liteDb: getLiteFirestore(app),
     functions: getFunctions(app),
   };
   return connectToEmulators(firebase, stack);

@@ -1,4 +1,4 @@
-import { doc } from 'firebase/firestore';
+import { doc } from 'firebase/firestore/lite';
 
 import { releasePushTokenContract } from '@/domain/notifications/contracts';
 import type { Device } from '@/domain/notifications/schemas';
@@ -18,7 +18,7 @@ export async function saveDevice(
   deviceId: string,
   device: Device
 ): Promise<void> {
-  const ref = doc(firebase.db, 'users', userId, 'devices', deviceId);
+  const ref = doc(firebase.liteDb, 'users', userId, 'devices', deviceId);
   await commitWrites(firebase, ref.path, transaction => transaction.set(ref, device));
 }
 

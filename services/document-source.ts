@@ -1,7 +1,9 @@
+import { noop } from 'es-toolkit';
 import { doc, getDocFromServer, onSnapshot } from 'firebase/firestore';
 import type { z } from 'zod';
 
 import { hasErrorReason } from '@/domain/core/errors';
+import { idSchema } from '@/domain/core/schemas';
 
 import type { FirebaseClients } from './firebase';
 import { parseDocument } from './parse';
@@ -22,8 +24,11 @@ export function createDocumentSource<Model>(
   pathSegments: string[],
   schema: z.ZodType<Model>
 ): DocumentSource<Model> {
-  // An id can come from a link. Encoding keeps a slash in it from changing the path.
-  const path = pathSegments.map(encodeURIComponent).join('/');
+  // An id can come from a link, and Firestore rejects a request for a path such as `__x__` or `..`.
+  if (!pathSegments.every(segment => idSchema.safeParse(segment).success)) {
+    return { key: pathSegments, fetch: async () => null, subscribe: () => noop };
+  }
+  const path = pathSegments.join('/');
   return {
     key: pathSegments,
     async fetch() {

@@ -1,4 +1,4 @@
-import { doc, type DocumentReference } from 'firebase/firestore';
+import { doc, type DocumentReference } from 'firebase/firestore/lite';
 
 import { type Preferences, type ProfileInput, roundHome } from '@/domain/members/profile';
 import {
@@ -34,8 +34,8 @@ export function getAccessSource(
   return createDocumentSource(firebase, ['users', userId, 'private', 'access'], memberAccessSchema);
 }
 
-function getSettingsRef({ db }: FirebaseClients, userId: string): DocumentReference {
-  return doc(db, 'users', userId, 'private', 'settings');
+function getSettingsRef({ liteDb }: FirebaseClients, userId: string): DocumentReference {
+  return doc(liteDb, 'users', userId, 'private', 'settings');
 }
 
 interface OwnDocuments {
@@ -53,7 +53,7 @@ export function saveProfile(
   { displayName, home }: ProfileInput,
   now: number
 ): Promise<OwnDocuments> {
-  const profileRef = doc(firebase.db, 'users', userId);
+  const profileRef = doc(firebase.liteDb, 'users', userId);
   const settingsRef = getSettingsRef(firebase, userId);
   const { name: homeCity, lat: homeLat, lng: homeLng } = roundHome(home);
 

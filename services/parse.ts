@@ -1,11 +1,12 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
+import type { DocumentSnapshot as LiteSnapshot } from 'firebase/firestore/lite';
 import type { z } from 'zod';
 
 import { logError } from '@/lib/log';
 
 /** Returns null for a missing document, and logs and skips an invalid one. */
 export function parseDocument<Model>(
-  snapshot: DocumentSnapshot,
+  snapshot: DocumentSnapshot | LiteSnapshot,
   schema: z.ZodType<Model>
 ): Model | null {
   if (!snapshot.exists()) return null;

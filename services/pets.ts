@@ -1,4 +1,5 @@
-import { collection, doc, where } from 'firebase/firestore';
+import { collection, where } from 'firebase/firestore';
+import { doc } from 'firebase/firestore/lite';
 
 import { type Pet, petSchema } from '@/domain/pets/schemas';
 
@@ -23,12 +24,12 @@ export function getPetsSource({ db }: FirebaseClients, ownerId: string): ListSou
 
 export function savePet(firebase: FirebaseClients, { id, ...fields }: Pet): Promise<void> {
   return commitWrites(firebase, `Saving pet ${id}`, transaction => {
-    transaction.set(doc(firebase.db, 'pets', id), fields);
+    transaction.set(doc(firebase.liteDb, 'pets', id), fields);
   });
 }
 
 export function deletePet(firebase: FirebaseClients, petId: string): Promise<void> {
-  const ref = doc(firebase.db, 'pets', petId);
+  const ref = doc(firebase.liteDb, 'pets', petId);
   return commitWrites(firebase, `Deleting pet ${petId}`, async transaction => {
     // The rules refuse to delete a missing document, which would fail a repeated request.
     if ((await transaction.get(ref)).exists()) transaction.delete(ref);

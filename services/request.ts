@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { runTransaction, type Transaction } from 'firebase/firestore';
+import { runTransaction, type Transaction } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
@@ -16,6 +16,8 @@ const REQUEST_TIMEOUT_MS = 9000;
 
 const REASONS_BY_CODE: Record<string, ErrorReason> = {
   unavailable: 'unreachable',
+  // The lite SDK's code for a request without a response.
+  unknown: 'unreachable',
   'deadline-exceeded': 'unreachable',
   aborted: 'busy',
   'resource-exhausted': 'busy',
@@ -120,7 +122,7 @@ export function commitWrites<Result>(
 ): Promise<Result> {
   return sendWithIdToken(firebase, description, REQUEST_TIMEOUT_MS, assertPending =>
     runTransaction(
-      firebase.db,
+      firebase.liteDb,
       async transaction => {
         const result = await write(transaction);
         assertPending();

@@ -1,4 +1,5 @@
-import { collection, doc } from 'firebase/firestore';
+import { collection } from 'firebase/firestore';
+import { doc } from 'firebase/firestore/lite';
 
 import { type SavedPlace, savedPlaceSchema } from '@/domain/places/saved-place';
 
@@ -34,7 +35,7 @@ export function savePlace(
   { id, createdAt }: SavedPlace
 ): Promise<void> {
   return commitWrites(firebase, `saving place ${id}`, transaction => {
-    transaction.set(doc(firebase.db, 'users', userId, 'savedPlaces', id), { createdAt });
+    transaction.set(doc(firebase.liteDb, 'users', userId, 'savedPlaces', id), { createdAt });
   });
 }
 
@@ -44,6 +45,6 @@ export function unsavePlace(
   placeId: string
 ): Promise<void> {
   return commitWrites(firebase, `unsaving place ${placeId}`, transaction => {
-    transaction.delete(doc(firebase.db, 'users', userId, 'savedPlaces', placeId));
+    transaction.delete(doc(firebase.liteDb, 'users', userId, 'savedPlaces', placeId));
   });
 }

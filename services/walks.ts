@@ -1,4 +1,5 @@
-import { collection, doc } from 'firebase/firestore';
+import { collection } from 'firebase/firestore';
+import { doc } from 'firebase/firestore/lite';
 
 import type { WalkChange } from '@/domain/walks/queue';
 import { type Walk, walkSchema, type WalkSummary, walkSummarySchema } from '@/domain/walks/schemas';
@@ -53,8 +54,8 @@ export function commitWalkChange(
   { walk, isDeleted }: Pick<WalkChange, 'walk' | 'isDeleted'>
 ): Promise<WalkSummary> {
   const { id, ...fields } = walk;
-  const walkRef = doc(firebase.db, 'users', userId, 'walks', id);
-  const summaryRef = doc(firebase.db, 'users', userId, 'private', 'walkSummary');
+  const walkRef = doc(firebase.liteDb, 'users', userId, 'walks', id);
+  const summaryRef = doc(firebase.liteDb, 'users', userId, 'private', 'walkSummary');
 
   return commitWrites(firebase, `Syncing walk ${id}`, async transaction => {
     const [walkSnapshot, summarySnapshot] = await Promise.all([

@@ -6,13 +6,15 @@ import { AppRoot } from '@/components/app/AppRoot';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
 import { showToast } from '@/lib/toast';
+import { createFirestore } from '@/services/create-firestore';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { DEMO_POSITIONS } from '../demo-positions';
 import { connectToEmulators, DEV_CONFIG, getEmulatorOptions } from '../emulator-clients';
@@ -24,6 +26,7 @@ import type { DeviceControls } from '../menu/DevMenuContent';
 import { syncClockWithServer } from '../menu/sync-clock';
 import { getCurrentStack } from '../stack';
 import { getTestEmail, TEST_PASSWORD } from '../test-logins';
+import { findControlFaults } from './control-faults';
 import { createBrowserDatePicker } from './date-picker';
 import { createFontScaleSetter } from './font-scale';
 import { createBrowserImagePicker } from './image-picker';
@@ -38,7 +41,7 @@ const stack = getCurrentStack();
 const app = initializeApp(getEmulatorOptions(stack));
 const auth = initializeAuth(app, { persistence: browserLocalPersistence });
 const firebase = connectToEmulators(
-  { auth, db: getFirestore(app), functions: getFunctions(app) },
+  { auth, db: createFirestore(app), liteDb: getLiteFirestore(app), functions: getFunctions(app) },
   stack
 );
 
@@ -73,16 +76,21 @@ Object.assign(globalThis, {
   device: {
     adapters,
     router,
+    findControlFaults,
     setFontScale: createFontScaleSetter(),
+    logFirestoreMessages: () => setLogLevel('debug'),
     async signIn(userId: string) {
       await signInWithEmailAndPassword(auth, getTestEmail(userId), TEST_PASSWORD);
     },
   },
 });
 
+function DevWrapper({ children }: PropsWithChildren): ReactNode {
+  return globalThis.deviceSetup ? children : <DevMenu controls={controls}>{children}</DevMenu>;
+}
+
 function App(): ReactNode {
-  const overlay = globalThis.deviceSetup ? null : <DevMenu controls={controls} />;
-  return <AppRoot dependencies={dependencies} overlay={overlay} />;
+  return <AppRoot dependencies={dependencies} wrapper={DevWrapper} />;
 }
 
 registerRootComponent(App);
