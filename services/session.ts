@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import { onIdTokenChanged, signOut } from 'firebase/auth';
 
 import { type Role, roleSchema } from '@/domain/members/schemas';
@@ -7,9 +6,6 @@ import { logError } from '@/lib/log';
 import type { Unsubscribe } from './document-source';
 import type { FirebaseClients } from './firebase';
 import { awaitRequest } from './request';
-
-// The SDK itself signs out for `auth/user-token-expired` and `auth/user-disabled`.
-const INVALID_TOKEN_CODES = ['auth/invalid-refresh-token', 'auth/invalid-user-token'];
 
 interface SessionListener {
   onUserChange: (userId: string | null) => void;
@@ -30,17 +26,6 @@ export function subscribeToSession(
       })
       .catch(error => logError(`Reading the role claim of user ${user.uid} failed`, error));
   });
-}
-
-/** A changed claim reaches the device only with a new token. A refused token ends the session. */
-export async function refreshIdToken({ auth }: FirebaseClients): Promise<void> {
-  try {
-    await auth.currentUser?.getIdToken(true);
-  } catch (error) {
-    const isRefused = error instanceof FirebaseError && INVALID_TOKEN_CODES.includes(error.code);
-    if (isRefused) await signOut(auth);
-    else if (auth.currentUser) throw error;
-  }
 }
 
 /** Needs no connection. */

@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   reports: { maxCount: 30, windowMs: DAY_MS },
   guide_questions: { maxCount: 120, windowMs: HOUR_MS },
   place_suggestions: { maxCount: 20, windowMs: DAY_MS },
+  token_releases: { maxCount: 60, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -9,15 +9,16 @@ interface OverlayState {
 
 const useOverlayStore = create<OverlayState>(() => ({ overlayIds: [], suspendedIds: [] }));
 
-/** Counts the calling component as the highest overlay, until it unmounts. */
-export function useOverlayRegistration(overlayId: string): void {
+/** Counts the calling component as the highest overlay, while it is mounted and `isEnabled`. */
+export function useOverlayRegistration(overlayId: string, isEnabled: boolean): void {
   useLayoutEffect(() => {
+    if (!isEnabled) return;
     useOverlayStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
     return () =>
       useOverlayStore.setState(({ overlayIds }) => ({
         overlayIds: overlayIds.filter(id => id !== overlayId),
       }));
-  }, [overlayId]);
+  }, [overlayId, isEnabled]);
 }
 
 export function useTopOverlayId(): string | undefined {

@@ -18,14 +18,18 @@ export function confirmDiscard(): Promise<boolean> {
 
 /**
  * Asks before a screen with unsaved changes closes by a button, a swipe or Android back.
+ * `onLeave` runs when such a screen closes, saved or discarded.
  * Returns a function to call after saving, before navigating away.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, onLeave?: () => void): () => void {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    const canLeave = isSavedRef.current || (await confirmDiscard());
+    if (!canLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   return function markSaved() {

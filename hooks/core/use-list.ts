@@ -10,6 +10,7 @@ import {
 import { isEqual } from 'es-toolkit';
 import { useMemo } from 'react';
 
+import { hasErrorReason } from '@/domain/core/errors';
 import { waitForFetch } from '@/lib/query-updates';
 import { type Cursor, type ListSource, MAX_COUNT, type Page } from '@/services/list-source';
 
@@ -69,7 +70,9 @@ export function useList<Model>(
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
+  // What the rules no longer let the member read must not stay on screen.
+  const pages = hasErrorReason(query.error, 'not_allowed') ? undefined : query.data?.pages;
+  const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
   return {
     items,
     isPending: query.isPending,

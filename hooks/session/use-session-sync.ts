@@ -1,15 +1,18 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { AppError, hasErrorReason } from '@/domain/core/errors';
+import { AppError } from '@/domain/core/errors';
 import { logError } from '@/lib/log';
 import { showErrorToast } from '@/lib/toast';
-import type { FirebaseClients } from '@/services/firebase';
-import { refreshIdToken, subscribeToSession } from '@/services/session';
+import { t } from '@/locales/translate';
+import { updateIdToken } from '@/services/id-token';
+import { subscribeToSession } from '@/services/session';
 
 import { clearAccountData, refreshGuestData } from './account-cache';
 import { useSessionStore } from './session-store';
 import { useSignOutStore } from './sign-out-store';
+import { openSignIn } from './use-member-action';
+import { isSessionExpired, setIsSessionExpired } from '../core/session-expiry-store';
 import { useFirebase } from '../core/use-dependencies';
 import { useOwnProfile } from '../members/use-member';
 
@@ -26,32 +29,30 @@ function switchAccount(queryClient: QueryClient, userId: string | null): void {
   useSignOutStore.setState({ isSigningOut: false });
 }
 
-function refreshSession(firebase: FirebaseClients): void {
-  refreshIdToken(firebase).catch(error => logError('Refreshing the ID token failed', error));
+/** Sign-in opens over the current screen, so what the member typed is still there afterwards. */
+function expireSession(): void {
+  setIsSessionExpired(true);
+  openSignIn(t('errors.session_expired'));
 }
 
-/** When the server refuses the token, a refresh either replaces it or ends the session. */
-function useRefreshOnRefusedToken(): void {
-  const firebase = useFirebase();
-  const queryClient = useQueryClient();
+function followAuthUser(queryClient: QueryClient, userId: string | null): void {
+  const wasExpired = isSessionExpired();
+  setIsSessionExpired(false);
+  switchAccount(queryClient, userId);
+  if (wasExpired) {
+    void queryClient.invalidateQueries({ predicate: query => query.state.error !== null });
+  }
+}
 
-  useEffect(() => {
-    function handleError(error: unknown): void {
-      if (hasErrorReason(error, 'session_expired')) refreshSession(firebase);
-    }
-    const unsubscribeFromQueries = queryClient.getQueryCache().subscribe(event => {
-      if (event.type === 'updated' && event.action.type === 'error')
-        handleError(event.action.error);
-    });
-    const unsubscribeFromMutations = queryClient.getMutationCache().subscribe(event => {
-      if (event.type === 'updated' && event.action.type === 'error')
-        handleError(event.action.error);
-    });
-    return () => {
-      unsubscribeFromQueries();
-      unsubscribeFromMutations();
-    };
-  }, [firebase, queryClient]);
+/** For the sign-in layout: a member who leaves it with an expired session becomes a guest. */
+export function useEndExpiredSessionOnUnmount(): void {
+  const queryClient = useQueryClient();
+  useEffect(
+    () => () => {
+      if (isSessionExpired()) followAuthUser(queryClient, null);
+    },
+    [queryClient]
+  );
 }
 
 /** The profile's `role` is live and the claim is not, so a difference means the token is old. */
@@ -61,7 +62,10 @@ function useRefreshOnRoleChange(): void {
   const profileRole = useOwnProfile().data?.role;
 
   useEffect(() => {
-    if (profileRole && profileRole !== claimedRole) refreshSession(firebase);
+    if (!profileRole || profileRole === claimedRole) return;
+    updateIdToken(firebase, { isForced: true }).catch(error =>
+      logError(`Refreshing the ID token for role ${profileRole} failed`, error)
+    );
   }, [firebase, claimedRole, profileRole]);
 }
 
@@ -70,14 +74,17 @@ export function useSessionSync(): void {
   const firebase = useFirebase();
   const queryClient = useQueryClient();
 
-  useEffect(
-    () =>
-      subscribeToSession(firebase, {
-        onUserChange: userId => switchAccount(queryClient, userId),
-        onRoleChange: role => useSessionStore.setState({ role }),
-      }),
-    [firebase, queryClient]
-  );
-  useRefreshOnRefusedToken();
+  useEffect(() => {
+    let authUserId: string | null = null;
+    return subscribeToSession(firebase, {
+      onUserChange(userId) {
+        const hasSessionEnded = userId === null && authUserId !== null;
+        authUserId = userId;
+        if (hasSessionEnded && !useSignOutStore.getState().isSigningOut) expireSession();
+        else if (userId !== null || !isSessionExpired()) followAuthUser(queryClient, userId);
+      },
+      onRoleChange: role => useSessionStore.setState({ role }),
+    });
+  }, [firebase, queryClient]);
   useRefreshOnRoleChange();
 }

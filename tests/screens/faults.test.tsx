@@ -5,7 +5,10 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { insertEvent, insertMember } from '@/dev/inserts';
+import { getTestEmail, TEST_PASSWORD } from '@/dev/test-logins';
 import { getAccessRef, getComments, getEvents, getMembers } from '@/functions/src/core/collections';
+import { updateIdToken } from '@/services/id-token';
+import { signInWithEmail } from '@/services/sign-in';
 import { startFaultyProxy } from '@/tests/support/faulty-proxy';
 import { createArea, renderApp, server } from '@/tests/support/render-app';
 
@@ -77,6 +80,36 @@ it('sends one request for a double tap', async () => {
     1
   );
   fetchSpy.mockRestore();
+});
+
+describe('when the session is revoked', () => {
+  async function typeNameAndRevokeSession() {
+    const member = await insertMember(server, { displayName: 'Maya' });
+    const { firebase } = await renderApp({ url: '/settings/profile', member });
+    fireEvent.changeText(await screen.findByDisplayValue('Maya'), 'Robin');
+    await server.auth.updateUser(member.id, { disabled: true });
+    await expect(updateIdToken(firebase, { isForced: true })).rejects.toThrow();
+    await screen.findByText('Your session has ended. Sign in again.');
+    return { member, firebase };
+  }
+
+  it('keeps the typed text for a member who signs in again', async () => {
+    const { member, firebase } = await typeNameAndRevokeSession();
+    await server.auth.updateUser(member.id, { disabled: false });
+
+    await signInWithEmail(firebase, { email: getTestEmail(member.id), password: TEST_PASSWORD });
+
+    await screen.findByRole('button', { name: 'Save' });
+    expect(screen.getByDisplayValue('Robin')).toBeOnTheScreen();
+  });
+
+  it('makes a guest of a member who leaves sign-in', async () => {
+    await typeNameAndRevokeSession();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Sign in to edit your profile.')).toBeOnTheScreen();
+  });
 });
 
 it('shows an error for a silent Firestore, and recovers without a restart', async () => {
