@@ -22,6 +22,8 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const DATA = { kind: 'cancelled', eventId: 'walk' };
+const PAYLOAD = { title: 'Walk', body: 'Cancelled.', data: DATA };
+const PUSH = { data: { dataString: JSON.stringify(Platform.OS === 'android' ? PAYLOAD : DATA) } };
 const adapter = createNativeNotifications();
 
 function createResponse(data) {
@@ -34,7 +36,10 @@ function runPushTask(onPush, payload) {
   return executeTask({ data: payload });
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Date, 'now').mockReturnValue(1000);
+});
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -73,6 +78,12 @@ it('schedules under the key, with a date trigger on the channel', async () => {
   });
 });
 
+it('delays a notification that became due while it was being scheduled', async () => {
+  await adapter.scheduleNotification({ key: 'first', dueAt: 900 });
+
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].trigger.date).toBe(3000);
+});
+
 it('reports the tap that started the app once, though the listener repeats it', () => {
   Notifications.getLastNotificationResponse.mockReturnValue(createResponse(DATA));
   const onTap = jest.fn();
@@ -104,9 +115,18 @@ it('ignores a tap whose eventId is not an id', () => {
 it('passes the data of a background push to the handler', async () => {
   const onPush = jest.fn();
 
-  await runPushTask(onPush, { notification: null, data: { dataString: JSON.stringify(DATA) } });
+  await runPushTask(onPush, PUSH);
 
-  expect(onPush).toHaveBeenCalledWith(DATA);
+  expect(onPush.mock.lastCall[0]).toEqual(DATA);
+});
+
+it('shows a push on the channel on Android, and leaves it to the system on iOS', async () => {
+  await runPushTask((_data, showPush) => showPush?.(), PUSH);
+
+  const request = { content: { ...PAYLOAD, sound: true }, trigger: { channelId: 'events' } };
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toEqual(
+    Platform.OS === 'android' ? [[request]] : []
+  );
 });
 
 it('does not treat a tap as a push', async () => {
@@ -120,7 +140,7 @@ it('does not treat a tap as a push', async () => {
 it('reports a rejected handler as a failed task', async () => {
   const onPush = jest.fn().mockRejectedValue(new Error('unreachable'));
 
-  const result = await runPushTask(onPush, { data: { dataString: JSON.stringify(DATA) } });
+  const result = await runPushTask(onPush, PUSH);
 
   expect(result).toBe(Notifications.BackgroundNotificationTaskResult.Failed);
 });

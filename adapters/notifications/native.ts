@@ -3,18 +3,25 @@ import * as TaskManager from 'expo-task-manager';
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
-import { type NotificationData, notificationDataSchema } from '@/domain/notifications/schemas';
+import {
+  type NotificationData,
+  notificationDataSchema,
+  pushPayloadSchema,
+} from '@/domain/notifications/schemas';
 import { logError } from '@/lib/log';
 import { t } from '@/locales/translate';
 
-import type { NotificationPermission, NotificationsAdapter } from './types';
+import type { NotificationPermission, NotificationsAdapter, PushHandler } from './types';
 
-/** Also `defaultChannel` in `app.config.js`, and the push gateway's `channelId`. */
+/** Also `defaultChannel` in `app.config.js`. */
 const CHANNEL_ID = 'events';
 const PUSH_TASK_NAME = 'outpaw.push';
 
 /** iOS does not settle a token request while it cannot reach APNs. */
 const TOKEN_TIMEOUT = { milliseconds: 5000 };
+
+/** iOS rounds a trigger down to a second and rejects a past one. Android drops a past one. */
+const MIN_TRIGGER_DELAY_MS = 2000;
 
 // Android 13 reports `denied` before the first prompt, so `status` does not tell the cases apart.
 function toPermission(
@@ -51,7 +58,22 @@ function subscribeToTaps(onTap: (data: NotificationData) => void): () => void {
   return () => subscription.remove();
 }
 
-function registerPushHandler(onPush: (data: NotificationData) => Promise<void>): void {
+/**
+ * An Android push is data-only, since the library would drop a titled one in the foreground, and
+ * would show it in the background even after a sign-out.
+ */
+function dispatchPush(message: unknown, onPush: PushHandler): Promise<void> {
+  if (Platform.OS !== 'android') return onPush(notificationDataSchema.parse(message));
+  const payload = pushPayloadSchema.parse(message);
+  return onPush(payload.data, async () => {
+    await Notifications.scheduleNotificationAsync({
+      content: { ...payload, sound: true },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  });
+}
+
+function registerPushHandler(onPush: PushHandler): void {
   const { NewData, NoData, Failed } = Notifications.BackgroundNotificationTaskResult;
 
   // Without a handler, the system drops a notification while the app is in the foreground.
@@ -69,7 +91,7 @@ function registerPushHandler(onPush: (data: NotificationData) => Promise<void>):
       // Android also runs the task for a tap.
       if ('actionIdentifier' in data || !data.data.dataString) return NoData;
       try {
-        await onPush(notificationDataSchema.parse(JSON.parse(data.data.dataString)));
+        await dispatchPush(JSON.parse(data.data.dataString), onPush);
         return NewData;
       } catch (error) {
         logError(`Task ${PUSH_TASK_NAME} failed`, error);
@@ -106,7 +128,7 @@ export function createNativeNotifications(): NotificationsAdapter {
         content: { title, body, data, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: dueAt,
+          date: Math.max(dueAt, Date.now() + MIN_TRIGGER_DELAY_MS),
           channelId: CHANNEL_ID,
         },
       });

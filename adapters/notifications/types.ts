@@ -13,6 +13,9 @@ export interface LocalNotification {
   dueAt: number;
 }
 
+/** `showPush` is passed on Android, where the app decides whether a push is shown. */
+export type PushHandler = (data: NotificationData, showPush?: () => Promise<void>) => Promise<void>;
+
 export interface NotificationsAdapter {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
@@ -29,5 +32,5 @@ export interface NotificationsAdapter {
   /** Reports each tap once, including the one that started the app. */
   subscribeToTaps: (onTap: (data: NotificationData) => void) => () => void;
   /** Call it at module scope. `onPush` also runs when the app has no screen. */
-  registerPushHandler: (onPush: (data: NotificationData) => Promise<void>) => void;
+  registerPushHandler: (onPush: PushHandler) => void;
 }

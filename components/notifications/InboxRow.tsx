@@ -8,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import type { StatusTone } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import type { InboxEntry, NotificationKind } from '@/domain/notifications/schemas';
+import { formatNotificationBody } from '@/domain/notifications/text';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useMember } from '@/hooks/members/use-member';
-import { formatNotificationBody } from '@/lib/format/notification';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
 import { t } from '@/locales/translate';
@@ -23,8 +23,10 @@ const BADGES: Record<NotificationKind, { icon: IconName; tone: StatusTone }> = {
   reminder: { icon: 'bell', tone: 'text' },
   cancelled: { icon: 'close-thick', tone: 'negative' },
   rescheduled: { icon: 'clock', tone: 'caution' },
+  confirmed: { icon: 'calendar-check', tone: 'positive' },
   approved: { icon: 'check-bold', tone: 'positive' },
   rejected: { icon: 'exclamation-thick', tone: 'negative' },
+  expired: { icon: 'clock-alert', tone: 'text' },
   on_hold: { icon: 'pause', tone: 'caution' },
   removed: { icon: 'shield-remove', tone: 'negative' },
   capacity_available: { icon: 'account-plus', tone: 'positive' },
@@ -33,7 +35,7 @@ const BADGES: Record<NotificationKind, { icon: IconName; tone: StatusTone }> = {
 
 const COVER_SIZE = 56;
 const BADGE_SIZE = 26;
-const DOT_SIZE = 10;
+const DOT_SIZE = 8;
 
 export function InboxRow({ entry, isNew }: { entry: InboxEntry; isNew: boolean }): ReactNode {
   const { kind, eventStartAt, timeZone } = entry;
@@ -62,11 +64,13 @@ export function InboxRow({ entry, isNew }: { entry: InboxEntry; isNew: boolean }
         <AppText variant="secondary" tone={isNew ? 'text' : 'secondary'}>
           {body}
         </AppText>
-        <AppText variant="caption" tone="secondary">
-          {joinFacts(isNew ? t('inbox.new') : null, formatTimeAgo(entry.createdAt, context.now))}
-        </AppText>
+        <View style={styles.age}>
+          {isNew && <View style={styles.dot} />}
+          <AppText variant="caption" tone="secondary">
+            {joinFacts(isNew && t('inbox.new'), formatTimeAgo(entry.createdAt, context.now))}
+          </AppText>
+        </View>
       </View>
-      <View style={[styles.dot, isNew && styles.newDot]} />
     </Touchable>
   );
 }
@@ -87,6 +91,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.background,
   },
   text: { flex: 1, gap: 2, marginLeft: SPACE.xs },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, marginTop: 6, borderRadius: RADII.pill },
-  newDot: { backgroundColor: FIXED_COLORS.now },
+  age: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: RADII.pill,
+    backgroundColor: FIXED_COLORS.now,
+  },
 }));

@@ -39,7 +39,15 @@ export type EventContent = z.infer<typeof eventContentSchema>;
 
 /** A change that must reach the RSVPs and inboxes. */
 export const eventNoticeSchema = z.object({
-  kind: z.enum(['approved', 'rejected', 'rescheduled', 'spot_opened', 'cancelled', 'removed']),
+  kind: z.enum([
+    'approved',
+    'rejected',
+    'expired',
+    'rescheduled',
+    'spot_opened',
+    'cancelled',
+    'removed',
+  ]),
   revision: z.number().int().positive(),
   createdAt: instantSchema,
 });
@@ -64,7 +72,7 @@ export const eventSchema = eventContentSchema.extend({
   wasLiveWhenCancelled: z.boolean(),
   /** Increases with each edit by the host. */
   revision: z.number().int().positive(),
-  /** True while it is pending, or live with an edit that no moderator has seen. */
+  /** True while it is pending and has not expired, or live with an edit that no moderator has seen. */
   isAwaitingReview: z.boolean().default(false),
   /** Shared by the occurrences that one decision covers, and kept while they are rejected. */
   reviewGroupId: idSchema.nullable().default(null),

@@ -25,6 +25,15 @@ export function applyRejection(event: PetEvent, now: number): PetEvent {
   return { ...closeReview(event, 'reject', now), reviewGroupId: event.reviewGroupId };
 }
 
+/** True for an event that ended before a moderator decided on it. Its status stays `pending`. */
+export function hasEventExpired(event: PetEvent, now: number): boolean {
+  return event.status === 'pending' && hasEventEnded(event, now);
+}
+
+export function applyExpiry(event: PetEvent, now: number): PetEvent {
+  return queueNotice({ ...event, isAwaitingReview: false, reviewGroupId: null }, 'expired', now);
+}
+
 export function applyCancellation(event: PetEvent, now: number): PetEvent {
   const wasLiveWhenCancelled = event.status === 'live';
   const cancelled = { ...closeReview(event, 'cancel', now), wasLiveWhenCancelled };

@@ -7,8 +7,10 @@ export const notificationKindSchema = z.enum([
   'reminder',
   'cancelled',
   'rescheduled',
+  'confirmed',
   'approved',
   'rejected',
+  'expired',
   'on_hold',
   'removed',
   'capacity_available',
@@ -17,12 +19,25 @@ export const notificationKindSchema = z.enum([
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 /** The data that a push or a local reminder carries. */
-export const notificationDataSchema = z.object({ kind: notificationKindSchema, eventId: idSchema });
+export const notificationDataSchema = z.object({
+  kind: notificationKindSchema,
+  eventId: idSchema,
+  /** In a push: the key of the reminder for the event's start at the time of sending. */
+  reminderKey: z.string().optional(),
+});
 export type NotificationData = z.infer<typeof notificationDataSchema>;
 
+export const pushPayloadSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  data: notificationDataSchema,
+});
+
 /** `users/{userId}/notifications/{id}`. The event's fields are copies from the time of sending. */
-export const inboxEntrySchema = notificationDataSchema.extend({
+export const inboxEntrySchema = z.object({
   id: idSchema,
+  kind: notificationKindSchema,
+  eventId: idSchema,
   eventTitle: z.string(),
   eventType: z.enum(EVENT_TYPES),
   eventStartAt: instantSchema,
@@ -30,6 +45,8 @@ export const inboxEntrySchema = notificationDataSchema.extend({
   /** The member who caused it, so that a block hides it and account deletion finds it. */
   actorId: idSchema.nullable(),
   isRead: z.boolean(),
+  /** The devices whose push the gateway did not accept, until a retry succeeds or gives up. */
+  failedDeviceIds: z.array(z.string()).optional(),
   createdAt: instantSchema,
 });
 export type InboxEntry = z.infer<typeof inboxEntrySchema>;

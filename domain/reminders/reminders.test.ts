@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildEvent } from '@/dev/builders';
 
-import { getReminderKey, isReminderKeyOfEvent, planLocalReminders } from './reminders';
+import { findObsoleteKeys, getReminderKey, planLocalReminders } from './reminders';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 const NOW = Date.parse('2027-01-16T12:00:00Z');
@@ -32,7 +32,7 @@ it('schedules the earliest 60 of 70 events', () => {
 });
 
 it.each([
-  { status: 'pending' },
+  { status: 'rejected' },
   { status: 'cancelled' },
   { status: 'removed' },
   { isHidden: true },
@@ -65,11 +65,31 @@ it('leaves an overdue reminder that it never scheduled to the server', () => {
   expect(createPlan([event]).keys).toEqual([]);
 });
 
-it.each([
-  ['series_2', true],
-  ['2', false],
-])('matches the key of event series_2 against eventId %s: %s', (eventId, expected) => {
-  const key = getReminderKey({ id: 'series_2', startAt: NOW });
+describe('an event in screening', () => {
+  const event = buildEvent({ startAt: NOW + 6 * HOUR_MS, status: 'pending' });
 
-  expect(isReminderKeyOfEvent(key, eventId)).toBe(expected);
+  it('keeps its reminder when the start is unchanged', () => {
+    const previousKeys = [getReminderKey(event)];
+
+    expect(createPlan([event], { previousKeys }).keys).toEqual(previousKeys);
+  });
+
+  it('has no reminder for a new start', () => {
+    const previousKeys = [getReminderKey({ ...event, startAt: NOW + 4 * HOUR_MS })];
+
+    expect(createPlan([event], { previousKeys }).keys).toEqual([]);
+  });
+});
+
+it.each([
+  [{ kind: 'cancelled' }, ['1000_series_2']],
+  [{ kind: 'on_hold' }, ['1000_series_2']],
+  [{ kind: 'rescheduled', reminderKey: '2000_series_2' }, ['1000_series_2']],
+  [{ kind: 'rescheduled', reminderKey: '1000_series_2' }, []],
+  [{ kind: 'confirmed' }, []],
+  [{ kind: 'cancelled', eventId: '2' }, []],
+])('finds for the push %j the obsolete keys %j', (overrides, expectedKeys) => {
+  const push = { eventId: 'series_2', reminderKey: '1000_series_2', ...overrides };
+
+  expect(findObsoleteKeys(['1000_series', '1000_series_2'], push)).toEqual(expectedKeys);
 });

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { PetEvent } from '../events/schemas';
+import type { NotificationData } from '../notifications/schemas';
 import { MINUTE_MS } from '../time/durations';
 
 /** The lead times that Settings offers besides 0 (off), and at which the server looks for RSVPs. */
@@ -23,8 +24,17 @@ export function getReminderKey({ id, startAt }: Pick<PetEvent, 'id' | 'startAt'>
   return `${startAt}_${id}`.slice(0, MAX_KEY_LENGTH);
 }
 
-export function isReminderKeyOfEvent(key: string, eventId: string): boolean {
-  return key.slice(key.indexOf('_') + 1) === eventId;
+/**
+ * The keys among `keys` that a push makes wrong. The device cancels them and the server removes
+ * them from the device's record, so the two agree without a request from the device.
+ */
+export function findObsoleteKeys(
+  keys: string[],
+  { kind, eventId, reminderKey }: NotificationData
+): string[] {
+  const eventKeys = keys.filter(key => key.slice(key.indexOf('_') + 1) === eventId);
+  if (kind === 'cancelled' || kind === 'on_hold') return eventKeys;
+  return kind === 'rescheduled' ? eventKeys.filter(key => key !== reminderKey) : [];
 }
 
 /** Null when reminders are off, or `event` is not live or has started. */
@@ -59,8 +69,15 @@ export function planLocalReminders({
   previousKeys,
   now,
 }: LocalReminderInput): LocalReminderPlan {
+  function findReminder(event: PetEvent): Reminder | null {
+    // While a moved pin is screened, the reminder stays. Cancelling it would lose it whenever the
+    // device then fails to update its record, since the approval leaves the key unchanged.
+    const isKept = event.status === 'pending' && previousKeys.includes(getReminderKey(event));
+    return getReminder(isKept ? { ...event, status: 'live' } : event, reminderMinutes, now);
+  }
+
   const reminders = sortBy(events, ['startAt'])
-    .flatMap(event => getReminder(event, reminderMinutes, now) ?? [])
+    .flatMap(event => findReminder(event) ?? [])
     // A reminder that was shown stays listed until its event starts, or the server would repeat it.
     .filter(({ key, dueAt }) => dueAt > now || previousKeys.includes(key))
     .slice(0, MAX_LOCAL_REMINDER_COUNT);

@@ -13,8 +13,9 @@ export const useDeviceStore = createPersistedStore({
   name: 'device',
   version: 1,
   schema: z.object({
-    /** Whose reminders and registration these are. It outlasts a sign-out until both are removed. */
+    /** Whose reminders and registration these are. */
     userId: idSchema.nullable(),
+    /** It outlasts a sign-out until the server has released its token. */
     registration: registrationSchema.nullable(),
     localReminders: z.array(z.string()),
   }),

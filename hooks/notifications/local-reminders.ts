@@ -2,9 +2,10 @@ import { difference } from 'es-toolkit';
 
 import type { Adapters } from '@/adapters/types';
 import type { PetEvent } from '@/domain/events/schemas';
-import { isReminderKeyOfEvent, planLocalReminders } from '@/domain/reminders/reminders';
+import type { NotificationData } from '@/domain/notifications/schemas';
+import { formatNotificationBody } from '@/domain/notifications/text';
+import { findObsoleteKeys, planLocalReminders } from '@/domain/reminders/reminders';
 import { readDevicePreferences } from '@/lib/device-preferences';
-import { formatNotificationBody } from '@/lib/format/notification';
 
 import { useDeviceStore } from './device-store';
 
@@ -15,7 +16,7 @@ export async function reconcileLocalReminders(
   reminderMinutes: number
 ): Promise<void> {
   const now = clock.getNow();
-  const formatContext = { ...readDevicePreferences(), now };
+  const preferences = readDevicePreferences();
   const previousKeys = useDeviceStore.getState().localReminders;
   const plan = planLocalReminders({ events, reminderMinutes, previousKeys, now });
 
@@ -26,18 +27,21 @@ export async function reconcileLocalReminders(
       key,
       dueAt,
       title: event.title,
-      body: formatNotificationBody('reminder', event, formatContext),
+      body: formatNotificationBody('reminder', event, preferences),
       data: { kind: 'reminder', eventId: event.id },
     });
   }
   useDeviceStore.setState({ localReminders: plan.keys });
 }
 
-export async function cancelEventReminders(
+/** Needs no connection, so it succeeds even when the sync that follows it fails. */
+export async function cancelObsoleteReminders(
   { notifications }: Adapters,
-  eventId: string
+  push: NotificationData
 ): Promise<void> {
-  for (const key of await notifications.getScheduledKeys()) {
-    if (isReminderKeyOfEvent(key, eventId)) await notifications.cancelNotification(key);
-  }
+  const obsoleteKeys = findObsoleteKeys(await notifications.getScheduledKeys(), push);
+  for (const key of obsoleteKeys) await notifications.cancelNotification(key);
+  useDeviceStore.setState(({ localReminders }) => ({
+    localReminders: difference(localReminders, obsoleteKeys),
+  }));
 }

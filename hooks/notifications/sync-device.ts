@@ -23,17 +23,16 @@ async function detachAccount({
   adapters: { notifications },
 }: Dependencies): Promise<void> {
   await notifications.clearNotifications();
-  useDeviceStore.setState({ localReminders: [] });
+  useDeviceStore.setState({ userId: null, localReminders: [] });
 
   const { registration } = useDeviceStore.getState();
-  if (registration) {
-    await notifications
-      .unregisterDevice()
-      .catch(error => logError('Unregistering from pushes failed', error));
-    assertOnline();
-    await releasePushToken(firebase, registration.pushToken);
-  }
-  useDeviceStore.setState({ userId: null, registration: null });
+  if (!registration) return;
+  await notifications
+    .unregisterDevice()
+    .catch(error => logError('Unregistering from pushes failed', error));
+  assertOnline();
+  await releasePushToken(firebase, registration.pushToken);
+  useDeviceStore.setState({ registration: null });
 }
 
 /** Null while the device has no token, which leaves local reminders and the inbox working. */
@@ -91,8 +90,11 @@ export async function syncDevice(dependencies: Dependencies, userId: string | nu
   await syncMutex.acquire();
   try {
     await useDeviceStore.persist.rehydrate();
-    const storedUserId = useDeviceStore.getState().userId;
-    if (storedUserId !== null && storedUserId !== userId) await detachAccount(dependencies);
+    const stored = useDeviceStore.getState();
+    const hasFormerAccount = stored.userId
+      ? stored.userId !== userId
+      : stored.registration !== null;
+    if (hasFormerAccount) await detachAccount(dependencies);
     if (userId !== null) await syncAccount(dependencies, userId);
   } finally {
     syncMutex.release();

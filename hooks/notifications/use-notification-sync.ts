@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { InboxEntry } from '@/domain/notifications/schemas';
 
@@ -34,23 +35,29 @@ function useDeviceSync(newestEntryId: string | undefined): void {
 }
 
 /** Lists read each event once, so they would otherwise contradict the notification. */
-function useEventRefresh(newestEntry: InboxEntry | undefined): void {
+function useEventRefresh(unreadEntries: InboxEntry[]): void {
   const queryClient = useQueryClient();
   const userId = useUserId();
-  const { id, eventId } = newestEntry ?? {};
-  useEffect(() => {
-    if (id === undefined) return;
-    void queryClient.invalidateQueries({ queryKey: ['events', eventId] });
+  const newestEntryId = unreadEntries[0]?.id;
+
+  // Several entries can arrive together, such as for a cancelled series.
+  const refreshEvents = useEffectEvent(() => {
+    for (const eventId of uniq(unreadEntries.map(entry => entry.eventId))) {
+      void queryClient.invalidateQueries({ queryKey: ['events', eventId] });
+    }
     void queryClient.invalidateQueries({ queryKey: ['rsvps', userId, 'upcoming'] });
-  }, [queryClient, userId, id, eventId]);
+  });
+  useEffect(() => {
+    if (newestEntryId !== undefined) refreshEvents();
+  }, [newestEntryId]);
 }
 
 export function useNotificationSync(): void {
   const { notifications } = useAdapters();
   // Without a push gateway, the inbox is how a running app learns of a change.
-  const [newestEntry] = useUnreadEntries({ isLive: true });
-  useDeviceSync(newestEntry?.id);
-  useEventRefresh(newestEntry);
+  const unreadEntries = useUnreadEntries({ isLive: true });
+  useDeviceSync(unreadEntries[0]?.id);
+  useEventRefresh(unreadEntries);
   useEffect(
     () => notifications.subscribeToTaps(({ eventId }) => router.push(`/event/${eventId}`)),
     [notifications]

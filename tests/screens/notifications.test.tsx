@@ -99,15 +99,15 @@ describe('reminders', () => {
 
     await updateEvent(await connectAs(host), { eventId: event.id, draft });
     await waitForNotices(event);
-    await notifications.receivePush({ kind: 'rescheduled', eventId: event.id });
+    await notifications.receivePush((await readPushes(server, notifications))[0].data);
     await approveEvent(await connectAs(moderator), { eventId: event.id, revision: 2 });
     await waitForNotices(event);
     await sendDueReminders.run({ ...server, now: event.startAt - HOUR_MS });
-    expect(await readPushes(server, notifications)).toHaveLength(1);
+    expect(await readPushes(server, notifications)).toHaveLength(2);
     await sendDueReminders.run({ ...server, now: startAt - HOUR_MS });
 
     const kinds = (await readPushes(server, notifications)).map(({ data }) => data.kind);
-    expect(kinds).toEqual(['reminder', 'rescheduled']);
+    expect(kinds).toEqual(['reminder', 'confirmed', 'rescheduled']);
     expect(notifications.scheduled.size).toBe(0);
   });
 

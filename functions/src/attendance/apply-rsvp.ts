@@ -6,6 +6,7 @@ import type { Member } from '@/domain/members/schemas';
 import { computeRsvpCounts, opensSpot, type RsvpChange } from '@/domain/rsvps/rules';
 
 import { appendPreview, readPreviews } from './attendee-previews';
+import { runRsvpTransaction } from './rsvp-transaction';
 import { getEvents, getRsvps } from '../core/collections';
 import type { ServerContext } from '../core/context';
 
@@ -52,7 +53,7 @@ export async function removeRsvp(
   userId: string
 ): Promise<void> {
   const { db } = context;
-  await db.runTransaction(async transaction => {
+  await runRsvpTransaction(db, eventId, async transaction => {
     const event = (await transaction.get(getEvents(db).doc(eventId))).data();
     const rsvpRef = getRsvps(db, eventId).doc(userId);
     const rsvp = (await transaction.get(rsvpRef)).data();

@@ -5,6 +5,7 @@ import { assertRsvpChange } from '@/domain/rsvps/rules';
 
 import { removeRsvp, updateAttendance } from './apply-rsvp';
 import { readEventForCaller } from './read-event';
+import { runRsvpTransaction } from './rsvp-transaction';
 import { type CallContext, defineCallable } from '../core/callable';
 import { getPets, getRsvps } from '../core/collections';
 
@@ -22,7 +23,7 @@ export const setRsvp = defineCallable(
     const { userId, profile } = context.caller;
     const ownPetIds = petIds && (await filterOwnPetIds(context, petIds));
 
-    await db.runTransaction(async transaction => {
+    await runRsvpTransaction(db, eventId, async transaction => {
       const event = await readEventForCaller(context, transaction, eventId);
       const rsvpRef = getRsvps(db, eventId).doc(userId);
       const rsvp = (await transaction.get(rsvpRef)).data();

@@ -1,5 +1,6 @@
 import { cancelEvent } from './cancel-event';
 import { createEvent } from './create-event';
+import { expirePendingEvents } from './expire-events';
 import { listNeighbors } from './list-neighbors';
 import { approveEvent, rejectEvent, removeEvent } from './moderate-event';
 import { sendNewEventNotices, sendUnsentEventNotices } from './notices';
@@ -14,6 +15,7 @@ export const eventEndpoints: Endpoint[] = [
   rejectEvent,
   removeEvent,
   listNeighbors,
+  expirePendingEvents,
   sendNewEventNotices,
   sendUnsentEventNotices,
 ];

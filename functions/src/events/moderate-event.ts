@@ -34,8 +34,8 @@ async function assertOwnDecision(
   event: PetEvent,
   action: Decision['action']
 ): Promise<void> {
-  if (event.status === 'cancelled') {
-    throw new AppError('event_closed', `Event ${event.id} was cancelled by its host`);
+  if (event.status === 'cancelled' || event.status === 'pending') {
+    throw new AppError('event_closed', `Event ${event.id} was cancelled or has expired`);
   }
   const ownEntries = await transaction.get(
     getModerationLog(db)
@@ -60,8 +60,8 @@ async function decideEvent(
       const message = `revision ${revision} of event ${eventId} was replaced by ${event.revision}`;
       throw new AppError('event_revision_changed', message);
     }
-    const isDecided = action === 'remove' ? event.status === 'removed' : !event.isAwaitingReview;
-    if (isDecided) {
+    const isClosed = action === 'remove' ? event.status === 'removed' : !event.isAwaitingReview;
+    if (isClosed) {
       await assertOwnDecision(context, transaction, event, action);
       return [];
     }

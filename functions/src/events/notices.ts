@@ -50,6 +50,15 @@ async function sendNotice(
 
   switch (kind) {
     case 'approved':
+      await notifyUsers(context, hostIds, createNotice(kind));
+      if (!isOpenForRsvps(event, context.now)) return;
+      // `updatedAt` excludes the members who joined after the approval.
+      return notifyRsvpHolders(
+        context,
+        createNotice('confirmed'),
+        rsvp => rsvp.updatedAt <= createdAt
+      );
+    case 'expired':
     case 'removed':
       return notifyUsers(context, hostIds, createNotice(kind));
     case 'rejected':

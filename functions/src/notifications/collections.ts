@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 
 import {
   type Device,
@@ -13,6 +13,10 @@ export function getInbox(db: Firestore, userId: string): CollectionReference<Inb
   return db
     .collection(`users/${userId}/notifications`)
     .withConverter(createConverter(inboxEntrySchema));
+}
+
+export function getAllInboxEntries(db: Firestore): Query<InboxEntry> {
+  return db.collectionGroup('notifications').withConverter(createConverter(inboxEntrySchema));
 }
 
 export function getDevices(db: Firestore, userId: string): CollectionReference<Device> {

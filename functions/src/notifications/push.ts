@@ -1,43 +1,52 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
+import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { Device, InboxEntry } from '@/domain/notifications/schemas';
-import { getReminderKey } from '@/domain/reminders/reminders';
-import { formatDay, formatTime, formatZoneLabel } from '@/domain/time/format';
-import { isKnownTimeZone, toLocalTime } from '@/domain/time/local-time';
-import { t } from '@/locales/translate';
+import { formatNotificationBody } from '@/domain/notifications/text';
+import { findObsoleteKeys, getReminderKey } from '@/domain/reminders/reminders';
+import { isKnownTimeZone } from '@/domain/time/local-time';
 
-import { getDevices } from './collections';
+import { getDevices, getInbox } from './collections';
 import type { ServerContext } from '../core/context';
-import type { PushPayload } from '../gateways/push-sender';
+import type { PushSender } from '../gateways/push-sender';
 
 /** Members write their own device documents, so the count that one push reaches is bounded. */
 const MAX_DEVICE_COUNT = 10;
 
-/** The venue's time, labelled when the device's clock shows another. */
-function formatStart({ eventStartAt, timeZone }: InboxEntry, device: Device): string {
-  const start = t('notifications.start', {
-    day: formatDay(toLocalTime(eventStartAt, timeZone).epochDay, 'EEE d MMM'),
-    time: formatTime(eventStartAt, timeZone, device),
-  });
+function formatPushBody({ kind, eventStartAt, timeZone }: InboxEntry, device: Device): string {
   // Members write their own device documents, so the zone can be any text.
   const deviceZone = isKnownTimeZone(device.timeZone) ? device.timeZone : 'UTC';
-  const zoneLabel = formatZoneLabel(eventStartAt, timeZone, { timeZone: deviceZone });
-  return zoneLabel ? `${start} ${zoneLabel}` : start;
+  const timing = { startAt: eventStartAt, timeZone };
+  return formatNotificationBody(kind, timing, { ...device, timeZone: deviceZone });
 }
 
-function createPushPayload(entry: InboxEntry, device: Device): PushPayload {
-  const { kind, eventId, eventTitle } = entry;
-  const body = t(`notifications.kinds.${kind}`, { start: formatStart(entry, device) });
-  return { title: eventTitle, body, data: { kind, eventId } };
+async function pushToDevice(
+  pushSender: PushSender,
+  snapshot: QueryDocumentSnapshot<Device>,
+  entry: InboxEntry
+): Promise<void> {
+  const device = snapshot.data();
+  const { kind, eventId, eventTitle, eventStartAt } = entry;
+  const reminderKey = getReminderKey({ id: eventId, startAt: eventStartAt });
+  if (kind === 'reminder' && device.localReminders.includes(reminderKey)) return;
+
+  const data = { kind, eventId, reminderKey };
+  const obsoleteKeys = findObsoleteKeys(device.localReminders, data);
+  if (obsoleteKeys.length > 0) {
+    await snapshot.ref.update({ localReminders: FieldValue.arrayRemove(...obsoleteKeys) });
+  }
+  const result = await pushSender.send(
+    { platform: device.platform, token: device.pushToken },
+    { title: eventTitle, body: formatPushBody(entry, device), data }
+  );
+  if (result === 'token_rejected') await snapshot.ref.delete();
 }
 
-function isShownLocally(entry: InboxEntry, localReminders: string[]): boolean {
-  const key = getReminderKey({ id: entry.eventId, startAt: entry.eventStartAt });
-  return entry.kind === 'reminder' && localReminders.includes(key);
-}
-
-/** Sends `entry` to the member's devices. A failed send is logged and not repeated. */
+/**
+ * Sends `entry` to the member's devices, or only to its `failedDeviceIds` when it has them. It
+ * stores the devices that fail now, for `retryFailedPushes`.
+ */
 export async function pushInboxEntry(
   { db, pushSender }: ServerContext,
   userId: string,
@@ -45,19 +54,22 @@ export async function pushInboxEntry(
 ): Promise<void> {
   if (!pushSender) return;
   const recentDevices = getDevices(db, userId).orderBy('updatedAt', 'desc').limit(MAX_DEVICE_COUNT);
-  const devices = uniqBy((await recentDevices.get()).docs, device => device.data().pushToken);
+  const devices = uniqBy((await recentDevices.get()).docs, device =>
+    device.get('pushToken')
+  ).filter(({ id }) => entry.failedDeviceIds?.includes(id) ?? true);
 
-  await Promise.all(
+  const results = await Promise.all(
     devices.map(async device => {
-      const { platform, pushToken, localReminders } = device.data();
-      if (isShownLocally(entry, localReminders)) return;
       try {
-        const token = { platform, token: pushToken };
-        const result = await pushSender.send(token, createPushPayload(entry, device.data()));
-        if (result === 'token_rejected') await device.ref.delete();
+        await pushToDevice(pushSender, device, entry);
+        return null;
       } catch (error) {
         logger.warn(`Pushing to ${device.ref.path} failed: ${String(error)}`);
+        return device.id;
       }
     })
   );
+  const failedDeviceIds = compact(results);
+  if (failedDeviceIds.length === 0) return;
+  await getInbox(db, userId).doc(entry.id).update({ failedDeviceIds });
 }

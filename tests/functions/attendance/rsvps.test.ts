@@ -34,17 +34,17 @@ async function readPreviewIds(event) {
 }
 
 describe('counts', () => {
-  it('admits 2 of 5 concurrent Going requests at capacity 2', async () => {
-    const event = await insertEvent(server, { capacity: 2 });
-    const members = await Promise.all(range(5).map(() => insertMember(server)));
+  it('admits 10 of 30 concurrent Going requests at capacity 10', async () => {
+    const event = await insertEvent(server, { capacity: 10 });
+    const members = await Promise.all(range(30).map(() => insertMember(server)));
 
     const results = await Promise.allSettled(members.map(member => requestRsvp(member, event)));
 
     expect(results.flatMap(result => result.reason?.reason ?? [])).toEqual(
-      Array(3).fill('event_full')
+      Array(20).fill('event_full')
     );
-    expect(await readRsvps(event)).toHaveLength(2);
-    expect(await readEvent(event)).toMatchObject({ goingCount: 2 });
+    expect(await readRsvps(event)).toHaveLength(10);
+    expect(await readEvent(event)).toMatchObject({ goingCount: 10 });
   });
 
   it('counts a repeated request once', async () => {

@@ -199,6 +199,24 @@ it('takes an approved edit of a live event out of the queue', async () => {
   });
 });
 
+it('tells RSVP holders that a reschedule is approved', async () => {
+  const { event, attendee } = await insertJoinedEvent();
+  await postponeEvent(host, event, 2);
+
+  await callAndNotify(moderator, approveEvent, { ...DECISION, revision: 2 });
+
+  expect(await readInboxKinds(attendee)).toEqual(['confirmed', 'rescheduled']);
+});
+
+it('does not tell RSVP holders that a text edit is approved', async () => {
+  const { event, attendee } = await insertJoinedEvent();
+  await editEvent(host, event, { title: 'Renamed' });
+
+  await callAndNotify(moderator, approveEvent, { ...DECISION, revision: 2 });
+
+  expect(await readInboxKinds(attendee)).toEqual([]);
+});
+
 it('tells RSVP holders that a rejected reschedule is on hold', async () => {
   const { event, attendee } = await insertJoinedEvent();
   await postponeEvent(host, event, 2);

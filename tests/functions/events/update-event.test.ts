@@ -1,5 +1,7 @@
 import { insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember, insertPhoto } from '@/dev/inserts';
+import { getCellIds } from '@/domain/geo/cells';
+import { getReminderKey } from '@/domain/reminders/reminders';
 import { HOUR_MS } from '@/domain/time/durations';
 import { deleteRsvp } from '@/functions/src/attendance/rsvps';
 import { approveEvent } from '@/functions/src/events/moderate-event';
@@ -29,6 +31,15 @@ async function insertJoinedEvent(overrides = {}, state = 'going') {
   const event = await insertEvent(server, { hostId: host.id, startAt: START_AT, ...overrides });
   await insertRsvp(server, event, attendee.id, { state, updatedAt: NOW - HOUR_MS });
   return event;
+}
+
+async function approveRevision(event, revision) {
+  const moderator = await insertMember(server, { role: 'moderator' });
+  await callAndNotify(moderator, approveEvent, { eventId: event.id, revision });
+}
+
+async function countReminderPushes(device) {
+  return (await readPushes(server, device)).filter(push => push.data.kind === 'reminder').length;
 }
 
 it('refuses another member', async () => {
@@ -90,6 +101,15 @@ it.each([
   expect(result).toEqual({ status });
 });
 
+it('stores the cells of a moved pin', async () => {
+  const event = await insertJoinedEvent();
+  const pin = { lat: event.lat + 1, lng: event.lng };
+
+  await editEvent(host, event, { pin });
+
+  expect((await readStoredEvent(event.id)).cellIds).toEqual(getCellIds(pin));
+});
+
 it('does not list a new cover for event review', async () => {
   const event = await insertJoinedEvent();
   const cover = await insertPhoto(server, {
@@ -140,19 +160,43 @@ it('reminds once, at 19:00, of an 18:00 event that is moved to 20:00 and approve
   const event = await insertJoinedEvent();
   const device = await insertDevice(server, attendee);
   await postponeEvent(host, event, 2);
-  await callAndNotify(await insertMember(server, { role: 'moderator' }), approveEvent, {
-    eventId: event.id,
-    revision: 2,
-  });
+  await approveRevision(event, 2);
 
   const reminderCounts = [];
   for (const hour of [17, 18, 19, 19.5]) {
     await sendDueReminders.run({ ...server, now: START_AT + (hour - 18) * HOUR_MS });
-    const pushes = await readPushes(server, device);
-    reminderCounts.push(pushes.filter(push => push.data.kind === 'reminder').length);
+    reminderCounts.push(await countReminderPushes(device));
   }
 
   expect(reminderCounts).toEqual([0, 0, 1, 1]);
+});
+
+describe('a device that does not sync', () => {
+  let event;
+  let device;
+  beforeEach(async () => {
+    event = await insertJoinedEvent();
+    device = await insertDevice(server, attendee, { localReminders: [getReminderKey(event)] });
+  });
+
+  it('gets no pushed reminder after a pin move, which keeps its local one', async () => {
+    await editEvent(host, event, { pin: { lat: event.lat + 0.001, lng: event.lng } });
+    await approveRevision(event, 2);
+
+    await sendDueReminders.run({ ...server, now: START_AT - HOUR_MS });
+
+    expect(await countReminderPushes(device)).toBe(0);
+  });
+
+  it('gets a pushed reminder after the start moves and moves back', async () => {
+    await postponeEvent(host, event, 2);
+    await postponeEvent(host, event, 0);
+    await approveRevision(event, 3);
+
+    await sendDueReminders.run({ ...server, now: START_AT - HOUR_MS });
+
+    expect(await countReminderPushes(device)).toBe(1);
+  });
 });
 
 it.each([
@@ -170,12 +214,13 @@ it('announces a spot that was added with a reschedule once it is approved', asyn
   const event = await insertJoinedEvent({ capacity: 1, goingCount: 1 }, 'interested');
   await postponeEvent(host, event, 2, { capacity: 2 });
 
-  await callAndNotify(await insertMember(server, { role: 'moderator' }), approveEvent, {
-    eventId: event.id,
-    revision: 2,
-  });
+  await approveRevision(event, 2);
 
-  expect(await readInboxKinds(attendee)).toEqual(['capacity_available', 'rescheduled']);
+  expect(await readInboxKinds(attendee)).toEqual([
+    'capacity_available',
+    'confirmed',
+    'rescheduled',
+  ]);
 });
 
 it('announces a spot that was freed during screening once the event is approved', async () => {
@@ -185,12 +230,13 @@ it('announces a spot that was freed during screening once the event is approved'
   await postponeEvent(host, event, 2);
   await callAndNotify(leavingMember, deleteRsvp, { eventId: event.id });
 
-  await callAndNotify(await insertMember(server, { role: 'moderator' }), approveEvent, {
-    eventId: event.id,
-    revision: 2,
-  });
+  await approveRevision(event, 2);
 
-  expect(await readInboxKinds(attendee)).toEqual(['capacity_available', 'rescheduled']);
+  expect(await readInboxKinds(attendee)).toEqual([
+    'capacity_available',
+    'confirmed',
+    'rescheduled',
+  ]);
 });
 
 it('clears a notice once it is sent', async () => {

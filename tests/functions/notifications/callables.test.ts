@@ -1,4 +1,7 @@
 import { buildEvent } from '@/dev/builders';
+import { RATE_LIMITS } from '@/domain/core/rate-limits';
+import { hashAddress } from '@/functions/src/accounts/phone-codes';
+import { getRateLimits } from '@/functions/src/core/rate-limit';
 import { markInboxRead } from '@/functions/src/notifications/mark-inbox-read';
 import { notifyUsers } from '@/functions/src/notifications/notify';
 import { releasePushToken } from '@/functions/src/notifications/release-push-token';
@@ -46,6 +49,25 @@ describe('releasePushToken', () => {
     await callAs(null, releasePushToken, { pushToken });
 
     expect(await readDevices(server, member)).toEqual([otherDevice]);
+  });
+
+  describe('from an address at its limit', () => {
+    beforeEach(async () => {
+      const subject = hashAddress(server, '127.0.0.1');
+      const usedAts = Array(RATE_LIMITS.token_releases.maxCount).fill(server.now);
+      const counter = { subject, usedAts, expiresAt: server.now };
+      await getRateLimits(server.db).doc(`token_releases:${subject}`).set(counter);
+    });
+
+    it('refuses a guest', async () => {
+      await expect(callAs(null, releasePushToken, { pushToken: 'a' })).rejects.toMatchObject({
+        reason: 'limit_token_releases',
+      });
+    });
+
+    it('accepts a member', async () => {
+      await expect(callAs(member, releasePushToken, { pushToken: 'a' })).resolves.toEqual({});
+    });
   });
 
   it('refuses an empty token', async () => {

@@ -1,8 +1,11 @@
-import { insertRsvp } from '@/dev/attendance-inserts';
+import { range } from 'es-toolkit';
+
+import { buildRsvp, insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { getReminderKey } from '@/domain/reminders/reminders';
 import { MINUTE_MS } from '@/domain/time/durations';
-import { sendDueReminders } from '@/functions/src/notifications/send-reminders';
+import { getRsvps } from '@/functions/src/core/collections';
+import { RUN_TIME_LIMIT_MS, sendDueReminders } from '@/functions/src/notifications/send-reminders';
 import { insertDevice, readPushes } from '@/tests/support/notifications';
 import { server } from '@/tests/support/server';
 
@@ -97,4 +100,50 @@ it('reads an RSVP made after its lead time only at the next lead time', async ()
   expect(await readPushes(server, device)).toEqual([]);
   await runJobAt(120);
   expect(await readPushes(server, device)).toHaveLength(1);
+});
+
+it('pushes once for overlapping runs', async () => {
+  const { device } = await insertAttendance();
+
+  await Promise.all([runJobAt(60), runJobAt(59)]);
+
+  expect(await readPushes(server, device)).toHaveLength(1);
+});
+
+describe('a run that reaches its time limit', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Resolves with the device of a member whose RSVP is on the second page. */
+  async function insertTwoPages() {
+    const { event, device } = await insertAttendance({ reminderMinutes: 15 });
+    const batch = server.db.batch();
+    // These ids sort before any UUID.
+    for (const userId of range(200).map(index => `0-${index}`)) {
+      batch.set(getRsvps(server.db, event.id).doc(userId), buildRsvp(event, userId));
+    }
+    await batch.commit();
+    return device;
+  }
+
+  function runOnePageAt(minutesBeforeStart) {
+    jest.spyOn(performance, 'now').mockReturnValueOnce(-RUN_TIME_LIMIT_MS);
+    return runJobAt(minutesBeforeStart);
+  }
+
+  it('stops after its current page', async () => {
+    const device = await insertTwoPages();
+
+    await runOnePageAt(15);
+
+    expect(await readPushes(server, device)).toEqual([]);
+  });
+
+  it('is continued by the next run', async () => {
+    const device = await insertTwoPages();
+    await runOnePageAt(15);
+
+    await runOnePageAt(14);
+
+    expect(await readPushes(server, device)).toHaveLength(1);
+  });
 });
