@@ -1,5 +1,6 @@
-import { collection } from 'firebase/firestore';
+import { collection, doc, getDocFromServer } from 'firebase/firestore';
 
+import { hasErrorReason } from '@/domain/core/errors';
 import { type Block, blockSchema } from '@/domain/safety/blocks';
 import {
   blockMemberContract,
@@ -11,7 +12,7 @@ import {
 
 import type { FirebaseClients } from './firebase';
 import { createListSource, type ListSource } from './list-source';
-import { callFunction } from './request';
+import { awaitRequest, callFunction } from './request';
 
 export function getBlocksSource({ db }: FirebaseClients, userId: string): ListSource<Block> {
   return createListSource({
@@ -36,4 +37,15 @@ export async function unblockMember(firebase: FirebaseClients, userId: string): 
 
 export async function deleteAccount(firebase: FirebaseClients): Promise<void> {
   await callFunction(firebase, deleteAccountContract, { isConfirmed: true });
+}
+
+/** Unlike `getMemberSource`, this tells a missing profile from a hidden one, which is refused. */
+export async function isProfileDeleted({ db }: FirebaseClients, userId: string): Promise<boolean> {
+  const ref = doc(db, 'users', userId);
+  try {
+    return !(await awaitRequest(getDocFromServer(ref), ref.path)).exists();
+  } catch (error) {
+    if (hasErrorReason(error, 'not_allowed')) return false;
+    throw error;
+  }
 }

@@ -18,9 +18,6 @@ export function DeletionFooter({ deletion }: { deletion: AccountDeletion }): Rea
   const { start, isPending, error } = deletion;
   return (
     <>
-      {isPending && (
-        <Banner tone="text" icon="timer-sand" message={t('accountDeletion.inProgress')} />
-      )}
       {error && (
         <Banner tone="negative" icon="alert-circle-outline" message={getFailureMessage(error)} />
       )}

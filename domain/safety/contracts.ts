@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { REPORT_REASONS, reportNoteSchema, reportTargetSchema } from './reports';
 import { defineContract, emptySchema } from '../core/contract';
 import { idSchema } from '../core/schemas';
-import { SECOND_MS } from '../time/durations';
 
 export const submitReportContract = defineContract({
   name: 'submitReport',
@@ -32,5 +31,4 @@ export const deleteAccountContract = defineContract({
   name: 'deleteAccount',
   input: z.object({ isConfirmed: z.literal(true) }),
   output: emptySchema,
-  timeoutMs: 60 * SECOND_MS,
 });

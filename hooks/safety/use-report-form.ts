@@ -8,9 +8,9 @@ import { t } from '@/locales/translate';
 import { submitReport } from '@/services/safety';
 
 import { closeReportSheet } from './report-store';
-import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
+import { confirmDiscard } from '../core/use-discard-guard';
 import { useZodForm } from '../core/use-zod-form';
 
 const reportFormSchema = z.object({
@@ -42,16 +42,7 @@ export function useReportForm(target: ReportTarget): ReportForm {
   });
 
   async function closeSheet(): Promise<void> {
-    const canClose =
-      form.getValues('note').trim() === '' ||
-      (await confirmAction({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) closeReportSheet();
+    if (form.getValues('note').trim() === '' || (await confirmDiscard())) closeReportSheet();
   }
 
   return {

@@ -1,4 +1,4 @@
-import { Mutex, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { create } from 'zustand';
 
 import { MINUTE_MS } from '@/domain/time/durations';
@@ -16,14 +16,8 @@ import { logError } from '@/lib/log';
 
 import { enqueueChange } from './queue-store';
 import { storeRoute } from './route-storage';
-import {
-  listAccountKeys,
-  readValue,
-  removeValues,
-  runExclusively,
-  type WalkKey,
-  writeValue,
-} from './walk-storage';
+import { createSerialRunner } from './serial-runner';
+import { listAccountKeys, readValue, removeValues, type WalkKey, writeValue } from './walk-storage';
 
 /** A full chunk is written once, so the cost of a sample does not grow with the route. */
 const CHUNK_POINT_COUNT = 20;
@@ -43,7 +37,7 @@ const NO_WALK = { walk: null, routeChunks: [], hasWriteFailed: false };
 
 export const useActiveWalkStore = create<ActiveWalkState>(() => ({ userId: null, ...NO_WALK }));
 
-const mutex = new Mutex();
+const runSerially = createSerialRunner();
 
 function getWalkKey(userId: string): WalkKey {
   return { userId, kind: 'active', name: 'walk' };
@@ -99,19 +93,19 @@ async function removeWalk(userId: string): Promise<void> {
 
 /** `userId` is null for a guest. */
 export function loadActiveWalk(userId: string | null, now: number): Promise<void> {
-  return runExclusively(mutex, () => selectAccount(userId, now));
+  return runSerially(() => selectAccount(userId, now));
 }
 
 /** Does nothing when the account already has a walk in progress. */
 export function beginActiveWalk(walk: ActiveWalk): Promise<void> {
-  return runExclusively(mutex, async () => {
+  return runSerially(async () => {
     await selectAccount(walk.userId, walk.startedAt);
     if (!useActiveWalkStore.getState().walk) await setWalk(walk);
   });
 }
 
 export function updateActiveWalk(update: (walk: ActiveWalk) => ActiveWalk): Promise<void> {
-  return runExclusively(mutex, async () => {
+  return runSerially(async () => {
     const { walk } = useActiveWalkStore.getState();
     if (walk) await setWalk(update(walk));
   });
@@ -123,7 +117,7 @@ export function recordSamples(
   samples: WalkSample[],
   now: number
 ): Promise<void> {
-  return runExclusively(mutex, async () => {
+  return runSerially(async () => {
     await selectAccount(userId, now, MAX_RESTART_GAP_MS);
     const { walk } = useActiveWalkStore.getState();
     if (walk?.status === 'recording') await setWalk(addSamples(walk, samples, now));
@@ -132,7 +126,7 @@ export function recordSamples(
 
 /** Queues the walk. When that cannot be stored it rejects, and the walk stays in progress. */
 export function finishActiveWalk(endedAt: number): Promise<Walk | null> {
-  return runExclusively(mutex, async () => {
+  return runSerially(async () => {
     const { walk: activeWalk, routeChunks } = useActiveWalkStore.getState();
     if (!activeWalk) return null;
     const fullRoute = [...routeChunks.flat(), ...activeWalk.routeTail];
@@ -147,7 +141,7 @@ export function finishActiveWalk(endedAt: number): Promise<Walk | null> {
 }
 
 export function discardActiveWalk(userId: string): Promise<void> {
-  return runExclusively(mutex, async () => {
+  return runSerially(async () => {
     if (useActiveWalkStore.getState().userId === userId) await removeWalk(userId);
   });
 }

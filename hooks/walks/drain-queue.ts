@@ -1,5 +1,4 @@
 import { type InfiniteData, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { Mutex } from 'es-toolkit';
 
 import { hasErrorReason } from '@/domain/core/errors';
 import type { WalkChange } from '@/domain/walks/queue';
@@ -16,7 +15,7 @@ import {
 } from '@/services/walks';
 
 import { dequeueChange, loadQueue, setRefusalReason } from './queue-store';
-import { runExclusively } from './walk-storage';
+import { createSerialRunner } from './serial-runner';
 
 interface SyncContext {
   firebase: FirebaseClients;
@@ -24,7 +23,7 @@ interface SyncContext {
   userId: string;
 }
 
-const mutex = new Mutex();
+const runSerially = createSerialRunner();
 
 function applyToPages(pages: Page<Walk>[], { walk, isDeleted }: WalkChange): Page<Walk>[] {
   return pages.map((page, index) => {
@@ -71,7 +70,7 @@ async function sendWaitingChanges(context: SyncContext): Promise<void> {
 
 /** Sends each waiting change of the account once. It never rejects. */
 export async function drainQueue(context: SyncContext): Promise<void> {
-  await runExclusively(mutex, () => sendWaitingChanges(context)).catch(error =>
+  await runSerially(() => sendWaitingChanges(context)).catch(error =>
     logError(`Draining the walk queue of user ${context.userId} failed`, error)
   );
 }

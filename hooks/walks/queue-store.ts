@@ -1,24 +1,18 @@
-import { compact, Mutex } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { create } from 'zustand';
 
 import type { ErrorReason } from '@/domain/core/errors';
 import { type WalkChange, walkChangeSchema } from '@/domain/walks/queue';
 
-import {
-  listAccountKeys,
-  readValue,
-  removeValues,
-  runExclusively,
-  type WalkKey,
-  writeValue,
-} from './walk-storage';
+import { createSerialRunner } from './serial-runner';
+import { listAccountKeys, readValue, removeValues, type WalkKey, writeValue } from './walk-storage';
 
 const NO_CHANGES: WalkChange[] = [];
 
 /** Each loaded account's queue by user id. It changes only after the stored queue has. */
 export const useWalkQueueStore = create<Record<string, WalkChange[] | undefined>>(() => ({}));
 
-const mutex = new Mutex();
+const runSerially = createSerialRunner();
 
 export function useWalkChanges(userId: string | null): WalkChange[] {
   return useWalkQueueStore(queues => (userId ? queues[userId] : undefined) ?? NO_CHANGES);
@@ -38,7 +32,7 @@ async function readQueue(userId: string): Promise<WalkChange[]> {
 }
 
 export function loadQueue(userId: string): Promise<WalkChange[]> {
-  return runExclusively(mutex, () => readQueue(userId));
+  return runSerially(() => readQueue(userId));
 }
 
 /** `update` returns the walk's next change, or null to dequeue it. */
@@ -47,7 +41,7 @@ function updateChange(
   walkId: string,
   update: (current: WalkChange | null) => WalkChange | null
 ): Promise<void> {
-  return runExclusively(mutex, async () => {
+  return runSerially(async () => {
     const changes = await readQueue(userId);
     const current = changes.find(change => change.walk.id === walkId) ?? null;
     const next = update(current);
@@ -88,5 +82,5 @@ export function setRefusalReason(
 }
 
 export function clearLoadedQueue(userId: string): Promise<void> {
-  return runExclusively(mutex, async () => useWalkQueueStore.setState({ [userId]: NO_CHANGES }));
+  return runSerially(async () => useWalkQueueStore.setState({ [userId]: NO_CHANGES }));
 }

@@ -1,13 +1,11 @@
-import { Mutex } from 'es-toolkit';
-
 import type { Adapters } from '@/adapters/types';
 import { logError } from '@/lib/log';
 import { t } from '@/locales/translate';
 
 import { updateActiveWalk, useActiveWalkStore } from './active-walk-store';
-import { runExclusively } from './walk-storage';
+import { createSerialRunner } from './serial-runner';
 
-const mutex = new Mutex();
+const runSerially = createSerialRunner();
 
 /** Resolves with whether positions are being recorded. */
 async function startTracker({ location, walkTracker }: Adapters): Promise<boolean> {
@@ -26,7 +24,7 @@ async function startTracker({ location, walkTracker }: Adapters): Promise<boolea
 
 /** Runs the tracker exactly while a walk is recording and location allows it. It never rejects. */
 export async function syncTracker(adapters: Adapters): Promise<void> {
-  await runExclusively(mutex, async () => {
+  await runSerially(async () => {
     const isRecording = useActiveWalkStore.getState().walk?.status === 'recording';
     const isTracked = isRecording && (await startTracker(adapters));
     if (isRecording) await updateActiveWalk(walk => ({ ...walk, isTracked }));

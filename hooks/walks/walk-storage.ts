@@ -1,7 +1,7 @@
 // Walks do not use `createPersistedStore`: a failed write must reach the caller, and one unreadable
 // value must not take the others with it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { attempt, type Mutex } from 'es-toolkit';
+import { attempt, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { AppError } from '@/domain/core/errors';
@@ -23,13 +23,21 @@ function formatKey({ userId, kind, name }: WalkKey): string {
   return `${KEY_PREFIX}${userId}.${kind}.${name}`;
 }
 
+async function listKeySegments(): Promise<string[][]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+  return keys.map(key => key.slice(KEY_PREFIX.length).split('.'));
+}
+
+/** The accounts that have any value on the device. */
+export async function listUserIds(): Promise<string[]> {
+  return uniq((await listKeySegments()).map(([userId = '']) => userId));
+}
+
 /** The keys of one kind, of every account on the device. */
 export async function listKeys(kind: WalkKey['kind']): Promise<WalkKey[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
-  return keys.flatMap(key => {
-    const [userId = '', keyKind, name = ''] = key.slice(KEY_PREFIX.length).split('.');
-    return keyKind === kind ? { userId, kind, name } : [];
-  });
+  return (await listKeySegments()).flatMap(([userId = '', keyKind, name = '']) =>
+    keyKind === kind ? { userId, kind, name } : []
+  );
 }
 
 export async function listAccountKeys(userId: string, kind: WalkKey['kind']): Promise<WalkKey[]> {
@@ -83,16 +91,4 @@ export async function removeAccountValues(userId: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   const accountKeys = keys.filter(key => key.startsWith(`${KEY_PREFIX}${userId}.`));
   if (accountKeys.length > 0) await AsyncStorage.multiRemove(accountKeys);
-}
-
-export async function runExclusively<Result>(
-  mutex: Mutex,
-  run: () => Promise<Result>
-): Promise<Result> {
-  await mutex.acquire();
-  try {
-    return await run();
-  } finally {
-    mutex.release();
-  }
 }

@@ -1,11 +1,14 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { insertMember } from '@/dev/inserts';
+import { buildWalk } from '@/dev/walk-inserts';
 import { getReportCaseRef, getReports } from '@/functions/src/safety/collections';
 import { useReportStore } from '@/hooks/safety/report-store';
+import { storeRoute } from '@/hooks/walks/route-storage';
+import { listUserIds } from '@/hooks/walks/walk-storage';
 import { suspendMember } from '@/services/moderation';
-import { blockMember, submitReport } from '@/services/safety';
-import { connectAs, renderApp, resetOnClose, server } from '@/tests/support/render-app';
+import { blockMember, deleteAccount, submitReport } from '@/services/safety';
+import { connectAs, createArea, renderApp, resetOnClose, server } from '@/tests/support/render-app';
 
 resetOnClose(useReportStore);
 
@@ -82,6 +85,36 @@ it('deletes the account and signs out', async () => {
   await screen.findByText('Your account has been deleted');
   expect(firebase.auth.currentUser).toBeNull();
   expect((await server.auth.getUsers([{ uid: member.id }])).users).toEqual([]);
+});
+
+describe('walks on the device', () => {
+  function storeWalkRoute(member) {
+    const route = [createArea(), createArea()];
+    return storeRoute(buildWalk({ userId: member.id }), route);
+  }
+
+  it('are erased when the account is deleted on another device', async () => {
+    const member = await insertMember(server);
+    await storeWalkRoute(member);
+    const { firebase } = await renderApp({ url: '/walks', member });
+    await screen.findByText('No walks yet');
+
+    await deleteAccount(await connectAs(member));
+
+    await waitFor(async () => expect(await listUserIds()).toEqual([]));
+    expect(firebase.auth.currentUser).toBeNull();
+  });
+
+  it('stay for signed-out accounts that still exist', async () => {
+    const visible = await insertMember(server);
+    const hidden = await insertMember(server, { isHidden: true });
+    // The accounts are checked in this order, so the last one shows that the check has finished.
+    for (const member of [visible, hidden, { id: 'deleted' }]) await storeWalkRoute(member);
+
+    await renderApp({ url: '/walks' });
+
+    await waitFor(async () => expect(await listUserIds()).toEqual([visible.id, hidden.id]));
+  });
 });
 
 describe('the Moderation screen', () => {

@@ -17,11 +17,7 @@ import {
 import { createConverter } from '../core/converter';
 
 /** `accountDeletions/{sha256(userId)}`. The rules refuse the member's writes while it exists. */
-const accountDeletionSchema = z.object({
-  /** Null once everything is deleted. */
-  userId: idSchema.nullable(),
-  updatedAt: instantSchema,
-});
+const accountDeletionSchema = z.object({ userId: idSchema, requestedAt: instantSchema });
 type AccountDeletion = z.infer<typeof accountDeletionSchema>;
 
 function computeSha256(text: string): string {

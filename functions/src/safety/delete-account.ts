@@ -1,7 +1,8 @@
 import { logger } from 'firebase-functions';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { deleteAccountContract } from '@/domain/safety/contracts';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
+import { MINUTE_MS } from '@/domain/time/durations';
 
 import { anonymizeModeration } from './anonymize-moderation';
 import { getAccountDeletionRef, getAccountDeletions, getSuspensions } from './collections';
@@ -16,17 +17,14 @@ import {
 import { deletePhoneRecords } from '../accounts/phone-codes';
 import { defineCallable } from '../core/callable';
 import { getAccessRef, getMembers } from '../core/collections';
-import type { ServerContext } from '../core/context';
+import type { Endpoint, ServerContext } from '../core/context';
 import { defineJob } from '../core/job';
 import { iteratePages } from '../core/paging';
 
-const DELETION_TIMEOUT_SECONDS = 540;
+const TRIGGER_TIMEOUT_SECONDS = 540;
 
-/** Longer than the callable can run, so the job does not work beside it. */
-export const DELETION_RESUME_DELAY_MS = 10 * MINUTE_MS;
-
-/** Longer than the hour for which the account's last ID token stays valid. */
-export const DELETION_RECORD_LIFETIME_MS = 2 * HOUR_MS;
+/** Longer than the hour of the account's last ID token plus the longest function timeout. */
+export const DELETION_RECORD_LIFETIME_MS = 75 * MINUTE_MS;
 
 /** The profile goes first: without it, callables refuse posts once `private/access` is gone too. */
 async function eraseMemberDocuments({ db }: ServerContext, userId: string): Promise<void> {
@@ -43,6 +41,7 @@ async function eraseLogin(context: ServerContext, userId: string): Promise<void>
 }
 
 const DELETION_STEPS = [
+  eraseLogin,
   eraseHostedEvents,
   eraseRsvps,
   eraseReviews,
@@ -51,52 +50,59 @@ const DELETION_STEPS = [
   eraseOthersBlocks,
   anonymizeModeration,
   eraseMemberDocuments,
-  eraseLogin,
 ];
 
-/** Records the deletion, which stops the account's writes, and then runs every step. */
-async function eraseAccount(context: ServerContext, userId: string): Promise<void> {
-  const { db, now } = context;
-  const deletionRef = getAccountDeletionRef(db, userId);
-  await db
-    .batch()
-    .set(deletionRef, { userId, updatedAt: now })
-    .set(getAccessRef(db, userId), { isSuspended: true }, { merge: true })
-    .delete(getSuspensions(db).doc(userId))
-    .commit();
+export async function eraseAccount(context: ServerContext, userId: string): Promise<void> {
   for (const runStep of DELETION_STEPS) await runStep(context, userId);
-  await deletionRef.set({ userId: null, updatedAt: now });
 }
 
+/** Locks the account and deletes its login. The rest can outlast the app's request timeout. */
 export const deleteAccount = defineCallable(
   deleteAccountContract,
-  { access: 'account', timeoutSeconds: DELETION_TIMEOUT_SECONDS },
+  { access: 'account' },
   async context => {
-    await eraseAccount(context, context.caller.userId);
+    const { db, now } = context;
+    const { userId } = context.caller;
+    await db.runTransaction(async transaction => {
+      const deletion = await transaction.get(getAccountDeletionRef(db, userId));
+      if (deletion.exists) return;
+      transaction.set(deletion.ref, { userId, requestedAt: now });
+      transaction.set(getAccessRef(db, userId), { isSuspended: true }, { merge: true });
+      transaction.delete(getSuspensions(db).doc(userId));
+    });
+    await eraseLogin(context, userId);
     return {};
   }
 );
 
-/** Finishes interrupted deletions, and drops the records of finished ones. */
-export const resumeAccountDeletions = defineJob(
-  'resumeAccountDeletions',
+export const eraseDeletedAccount: Endpoint = {
+  name: 'eraseDeletedAccount',
+  createFunction: getContext =>
+    onDocumentCreated(
+      { document: 'accountDeletions/{id}', retry: true, timeoutSeconds: TRIGGER_TIMEOUT_SECONDS },
+      async ({ data }) => {
+        if (data) await eraseAccount(await getContext(), data.get('userId'));
+      }
+    ),
+};
+
+/**
+ * Erases each recently deleted account again: a request that was authorized before the deletion can
+ * commit after its step has run. A record goes only after a complete run at the end of its lifetime.
+ */
+export const sweepDeletedAccounts = defineJob(
+  'sweepDeletedAccounts',
   'every 15 minutes',
   async context => {
     const { db, now } = context;
-    const deletions = getAccountDeletions(db).where(
-      'updatedAt',
-      '<=',
-      now - DELETION_RESUME_DELAY_MS
-    );
-    for await (const page of iteratePages(deletions)) {
+    for await (const page of iteratePages(getAccountDeletions(db).orderBy('requestedAt'))) {
       for (const deletion of page) {
-        const { userId, updatedAt } = deletion.data();
-        if (userId !== null) {
-          await eraseAccount(context, userId).catch(error =>
-            logger.error(`Resuming account deletion ${deletion.id} failed`, error)
-          );
-        } else if (updatedAt <= now - DELETION_RECORD_LIFETIME_MS) {
-          await deletion.ref.delete();
+        const { userId, requestedAt } = deletion.data();
+        try {
+          await eraseAccount(context, userId);
+          if (now - requestedAt >= DELETION_RECORD_LIFETIME_MS) await deletion.ref.delete();
+        } catch (error) {
+          logger.error(`Sweeping account deletion ${deletion.id} failed`, error);
         }
       }
     }

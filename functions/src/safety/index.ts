@@ -1,6 +1,6 @@
 import { blockMember, unblockMember } from './blocks';
 import { decideReportCase } from './decide-report-case';
-import { deleteAccount, resumeAccountDeletions } from './delete-account';
+import { deleteAccount, eraseDeletedAccount, sweepDeletedAccounts } from './delete-account';
 import { submitReport } from './submit-report';
 import { restoreMember, suspendMember } from './suspensions';
 import type { Endpoint } from '../core/context';
@@ -13,5 +13,6 @@ export const safetyEndpoints: Endpoint[] = [
   suspendMember,
   restoreMember,
   deleteAccount,
-  resumeAccountDeletions,
+  eraseDeletedAccount,
+  sweepDeletedAccounts,
 ];

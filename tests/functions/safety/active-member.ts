@@ -6,6 +6,7 @@ import { insertEvent, insertMember, insertPet, insertPlace } from '@/dev/inserts
 import { getEventDraft } from '@/domain/hosting/draft';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { ENDPOINTS } from '@/functions/src/create-functions';
+import { eraseAccount } from '@/functions/src/safety/delete-account';
 import { callAs, server } from '@/tests/support/server';
 
 import { decideAs, insertMembers, insertModerator, reportAs } from './support';
@@ -18,6 +19,12 @@ const JPEG_BASE64 = readFileSync('dev/seed/photos/cat-tabby.jpg', 'base64');
 export function callByName(member, name, input, overrides) {
   const callable = ENDPOINTS.find(endpoint => endpoint.name === name);
   return callAs(member, callable, input, overrides);
+}
+
+/** Triggers do not fire in this project, so this also runs the work of `eraseDeletedAccount`. */
+export async function deleteAccountOf(member) {
+  await callByName(member, 'deleteAccount', { isConfirmed: true });
+  await eraseAccount(server, member.id);
 }
 
 async function addHostedEvents({ member, friend, moderator }) {

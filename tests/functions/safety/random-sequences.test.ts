@@ -12,7 +12,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { getEvents, getPlaces } from '@/functions/src/core/collections';
 import { server } from '@/tests/support/server';
 
-import { callByName } from './active-member';
+import { callByName, deleteAccountOf } from './active-member';
 import {
   decideAs,
   insertMembers,
@@ -78,7 +78,7 @@ const OPERATIONS = {
   dismiss: [3, step => decideOpenCase(step, 'dismiss')],
   remove: [2, step => decideOpenCase(step, 'remove')],
   deleteAccount: [2, async ({ member, members, memberIndex }) => {
-    await callByName(member, 'deleteAccount', { isConfirmed: true });
+    await deleteAccountOf(member);
     members[memberIndex] = await insertMember(server);
   }],
 };
