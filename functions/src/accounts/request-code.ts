@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 
+import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { requestCodeContract } from '@/domain/auth/contracts';
@@ -9,10 +10,20 @@ import { t } from '@/locales/translate';
 
 import { getPhoneCodes, hashAddress, hashCode, hashPhone } from './phone-codes';
 import { defineCallable } from '../core/callable';
-import { consumeRateLimits, getRateLimits } from '../core/rate-limit';
+import type { ServerContext } from '../core/context';
+import { consumeRateLimits, getRateLimits, type RateLimitUse } from '../core/rate-limit';
 
 function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+async function refundRateLimits({ db, now }: ServerContext, uses: RateLimitUse[]): Promise<void> {
+  const batch = db.batch();
+  for (const { name, subject } of uses) {
+    const ref = getRateLimits(db).doc(`${name}:${subject}`);
+    batch.update(ref, { usedAts: FieldValue.arrayRemove(now) });
+  }
+  await batch.commit();
 }
 
 export const requestCode = defineCallable(
@@ -22,31 +33,38 @@ export const requestCode = defineCallable(
     const { db, now, caller, smsSender, smsDailyLimit } = context;
     if (!smsSender) throw new AppError('sms_unavailable', 'SMS_GATEWAY_URL is not configured');
     const phoneHash = hashPhone(context, phone);
-    const code = generateCode();
+    const messageUses: RateLimitUse[] = [
+      { name: 'sms_resend', subject: phoneHash },
+      { name: 'sms_per_number', subject: phoneHash },
+      { name: 'sms_total', subject: 'all', maxCount: smsDailyLimit },
+    ];
+    const addressUse: RateLimitUse = {
+      name: 'sms_per_address',
+      subject: hashAddress(context, caller.address),
+    };
+    await db.runTransaction(transaction =>
+      consumeRateLimits(context, transaction, [...messageUses, addressUse])
+    );
 
-    await db.runTransaction(async transaction => {
-      await consumeRateLimits(context, transaction, [
-        { name: 'sms_resend', subject: phoneHash },
-        { name: 'sms_per_number', subject: phoneHash },
-        { name: 'sms_per_address', subject: hashAddress(context, caller.address) },
-        { name: 'sms_total', subject: 'all', maxCount: smsDailyLimit },
-      ]);
-      transaction.set(getPhoneCodes(db).doc(phoneHash), {
+    const code = generateCode();
+    try {
+      await smsSender.send(phone, t('phoneSignIn.smsText', { code }));
+    } catch (error) {
+      logger.error('Sending a sign-in code failed', error);
+      // `addressUse` stays counted, since a gateway that timed out may still deliver and charge.
+      await refundRateLimits(context, messageUses);
+      throw new AppError('sms_failed', 'The SMS gateway did not accept the message');
+    }
+
+    // Stored last, so that a code which was not sent cannot replace one that was.
+    await getPhoneCodes(db)
+      .doc(phoneHash)
+      .set({
         codeHash: hashCode(context, phone, code),
         expiresAt: now + CODE_LIFETIME_MS,
         tryCount: 0,
         isUsed: false,
       });
-    });
-
-    try {
-      await smsSender.send(phone, t('phoneSignIn.smsText', { code }));
-    } catch (error) {
-      logger.error('Sending a sign-in code failed', error);
-      // "Try again" must work at once. The hourly limits still count this request.
-      await getRateLimits(db).doc(`sms_resend:${phoneHash}`).delete();
-      throw new AppError('sms_failed', 'The SMS gateway did not accept the message');
-    }
     return {};
   }
 );

@@ -99,12 +99,49 @@ describe('requestCode', () => {
       reason: 'sms_unavailable',
     });
   });
+});
 
-  it('allows an immediate retry after the gateway failed', async () => {
+describe('requestCode when the gateway fails', () => {
+  async function failRequest() {
     smsSender.send.mockRejectedValueOnce(new Error('Status 502'));
     await expect(sendCode()).rejects.toMatchObject({ reason: 'sms_failed' });
+  }
+
+  async function failRequests(count) {
+    for (let index = 0; index < count; index += 1) await failRequest();
+  }
+
+  it('allows an immediate retry', async () => {
+    await failRequest();
 
     await expect(submitCode(await sendCode())).resolves.toHaveProperty('customToken');
+  });
+
+  it('keeps the earlier code valid', async () => {
+    const code = await sendCode();
+    server.now += MINUTE_MS;
+
+    await failRequest();
+
+    await expect(submitCode(code)).resolves.toHaveProperty('customToken');
+  });
+
+  it('does not count toward the hourly limit of the number', async () => {
+    await failRequests(5);
+
+    await expect(sendCode()).resolves.toMatch(/^\d{6}$/);
+  });
+
+  it('does not count toward the daily total', async () => {
+    await failRequest();
+
+    await expect(sendCode(PHONE, { smsDailyLimit: 1 })).resolves.toMatch(/^\d{6}$/);
+  });
+
+  it('counts toward the limit of the address', async () => {
+    await failRequests(20);
+
+    await expect(sendCode()).rejects.toMatchObject({ reason: 'limit_sms_per_address' });
   });
 });
 
