@@ -3,6 +3,9 @@ import { listNeighborsContract, type Neighbor } from '@/domain/neighbors/contrac
 import type { FirebaseClients } from './firebase';
 import { callFunction } from './request';
 
-export async function fetchNeighbors(firebase: FirebaseClients): Promise<Neighbor[]> {
-  return (await callFunction(firebase, listNeighborsContract, {})).neighbors;
+export async function fetchNeighbors(
+  firebase: FirebaseClients,
+  maxCount: number
+): Promise<Neighbor[]> {
+  return (await callFunction(firebase, listNeighborsContract, { maxCount })).neighbors;
 }

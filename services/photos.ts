@@ -1,5 +1,6 @@
 import { collection, where } from 'firebase/firestore';
 
+import type { Pet } from '@/domain/pets/schemas';
 import { type PhotoReview, reviewPhotoContract } from '@/domain/photos/contracts';
 import { type Photo, photoSchema, type PhotoTarget } from '@/domain/photos/schemas';
 
@@ -8,50 +9,62 @@ import type { FirebaseClients } from './firebase';
 import { createListSource, type ListSource } from './list-source';
 import { callFunction } from './request';
 
+const PUBLIC_FIELDS = { status: 'approved', isHidden: false } as const;
+
+/** Above a pet's limit, since uploads from a discarded form stay in the list for a day. */
+const PET_PAGE_SIZE = 100;
+const QUEUE_PAGE_SIZE = 10;
+
 export function getPhotoSource(firebase: FirebaseClients, photoId: string): DocumentSource<Photo> {
   return createDocumentSource(firebase, ['photos', photoId], photoSchema);
 }
 
-/** The photos of `target` that anyone may see, newest first. */
-export function getPublicPhotosSource(
+function createTargetSource(
   { db }: FirebaseClients,
-  { context, contextId }: PhotoTarget,
-  pageSize: number
+  fields: PhotoTarget & Partial<Pick<Photo, 'ownerId' | 'status' | 'isHidden'>>,
+  pageSize?: number
 ): ListSource<Photo> {
   return createListSource({
-    key: ['photos', 'public', context, contextId],
+    key: ['photos', ...Object.entries(fields).flat()],
     collection: collection(db, 'photos'),
-    filters: [
-      where('context', '==', context),
-      where('contextId', '==', contextId),
-      where('status', '==', 'approved'),
-      where('isHidden', '==', false),
-    ],
+    filters: Object.entries(fields).map(([name, value]) => where(name, '==', value)),
     sortBy: ['createdAt', 'desc'],
     schema: photoSchema,
     pageSize,
   });
 }
 
-/** The photos that `userId` uploaded to `target`, in any status, newest first. */
+/** The photos of `target` that anyone may see, newest first. */
+export function getPublicPhotosSource(
+  firebase: FirebaseClients,
+  { context, contextId }: PhotoTarget,
+  pageSize: number
+): ListSource<Photo> {
+  return createTargetSource(firebase, { context, contextId, ...PUBLIC_FIELDS }, pageSize);
+}
+
+/** The photos that `ownerId` uploaded to `target`, in any status, newest first. */
 export function getOwnPhotosSource(
-  { db }: FirebaseClients,
-  userId: string,
+  firebase: FirebaseClients,
+  ownerId: string,
   { context, contextId }: PhotoTarget,
   pageSize?: number
 ): ListSource<Photo> {
-  return createListSource({
-    key: ['photos', 'byOwner', userId, context, contextId],
-    collection: collection(db, 'photos'),
-    filters: [
-      where('context', '==', context),
-      where('contextId', '==', contextId),
-      where('ownerId', '==', userId),
-    ],
-    sortBy: ['createdAt', 'desc'],
-    schema: photoSchema,
-    pageSize,
-  });
+  return createTargetSource(firebase, { context, contextId, ownerId }, pageSize);
+}
+
+/** The query names the owner, so that the rules can refuse the photos of a hidden member's pet. */
+export function getPetPhotosSource(
+  firebase: FirebaseClients,
+  { id, ownerId }: Pet,
+  isOwn: boolean
+): ListSource<Photo> {
+  const fields = { context: 'pet', contextId: id, ownerId } as const;
+  return createTargetSource(
+    firebase,
+    isOwn ? fields : { ...fields, ...PUBLIC_FIELDS },
+    PET_PAGE_SIZE
+  );
 }
 
 export function getPendingPhotosSource({ db }: FirebaseClients): ListSource<Photo> {
@@ -61,6 +74,7 @@ export function getPendingPhotosSource({ db }: FirebaseClients): ListSource<Phot
     filters: [where('status', '==', 'pending')],
     sortBy: ['createdAt', 'asc'],
     schema: photoSchema,
+    pageSize: QUEUE_PAGE_SIZE,
   });
 }
 

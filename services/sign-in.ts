@@ -8,6 +8,7 @@ import {
 
 import { requestCodeContract, verifyCodeContract } from '@/domain/auth/contracts';
 import type { Credentials } from '@/domain/auth/credentials';
+import { formatPhoneNumber } from '@/domain/auth/phone-number';
 import { AppError, type ErrorReason, hasErrorReason } from '@/domain/core/errors';
 
 import type { FirebaseClients } from './firebase';
@@ -72,4 +73,10 @@ export async function signInWithCode(
 ): Promise<void> {
   const { customToken } = await callFunction(firebase, verifyCodeContract, { phone, code });
   await awaitAuthRequest(signInWithCustomToken(firebase.auth, customToken), 'Phone sign-in');
+}
+
+/** The e-mail address or the phone number of the signed-in account. */
+export function getLogin({ auth }: FirebaseClients): string | undefined {
+  const { email, phoneNumber } = auth.currentUser ?? {};
+  return phoneNumber ? formatPhoneNumber(phoneNumber) : (email ?? undefined);
 }

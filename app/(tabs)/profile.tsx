@@ -21,7 +21,6 @@ export default function ProfileScreen(): ReactNode {
 
   function renderWithoutProfile(): ReactNode {
     if (!userId) return <GuestProfile onSignIn={startSignIn} />;
-    if (isPending) return <ProfileSkeleton />;
     if (profile === undefined) return <ErrorView error={error} onRetry={refetch} />;
     return (
       <EmptyState
@@ -34,6 +33,7 @@ export default function ProfileScreen(): ReactNode {
   }
 
   if (profile) return <OwnProfile member={profile} />;
+  if (userId && isPending) return <ProfileSkeleton />;
   return (
     <TabScreen title={t('tabs.profile')} headerAction={<SettingsButton />}>
       <ScrollBody>{renderWithoutProfile()}</ScrollBody>

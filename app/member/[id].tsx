@@ -1,11 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MemberProfile } from '@/components/profile/MemberProfile';
-import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
+import { MemberProfile, MemberProfileSkeleton } from '@/components/profile/MemberProfile';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useIsHiddenUser } from '@/hooks/members/use-hidden-users';
 import { useMember } from '@/hooks/members/use-member';
 import { t } from '@/locales/translate';
@@ -25,11 +22,5 @@ export default function MemberScreen(): ReactNode {
   }
   if (member) return <MemberProfile member={member} />;
   if (isLoadingError) return <ErrorScreen error={error} onRetry={refetch} />;
-  return (
-    <Screen>
-      <ScrollBody>
-        <ProfileSkeleton />
-      </ScrollBody>
-    </Screen>
-  );
+  return <MemberProfileSkeleton />;
 }

@@ -1,17 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MS,
-  codeFormSchema,
-  normalizeCode,
-} from '@/domain/auth/phone-code';
+import { CODE_LIFETIME_MS, codeFormSchema } from '@/domain/auth/phone-code';
 import { formatPhoneNumber } from '@/domain/auth/phone-number';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { useBackHandler } from '@/hooks/core/use-back-handler';
@@ -27,6 +20,7 @@ import { showErrorToast, showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
+import { CodeField } from './CodeField';
 import { StepHeading } from './StepHeading';
 import { SubmitFooter } from './SubmitFooter';
 
@@ -73,12 +67,6 @@ export function CodeForm({
   const submitForm = form.handleSubmit(({ code }) => signIn.run(code));
   useBackHandler(true, onBack);
 
-  const digits = normalizeCode(useWatch({ control: form.control, name: 'code' }));
-  const submitCompleteCode = useEffectEvent(() => void submitForm());
-  useEffect(() => {
-    if (digits.length === CODE_LENGTH) submitCompleteCode();
-  }, [digits]);
-
   return (
     <Screen
       onBack={onBack}
@@ -99,14 +87,7 @@ export function CodeForm({
             minutes: CODE_LIFETIME_MS / MINUTE_MS,
           })}
         />
-        <FormTextField
-          autoFocus
-          control={form.control}
-          name="code"
-          label={t('phoneSignIn.code')}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-        />
+        <CodeField form={form} onComplete={submitForm} />
         <ResendButton sentCode={sentCode} onResent={onResent} />
       </ScrollBody>
     </Screen>

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
 import { t } from '@/locales/translate';
+import { EVENT_HUES } from '@/theme/themes';
 
+import { BenefitList } from './BenefitList';
 import { OnboardingLayout } from './OnboardingLayout';
+import { SkippableFooter } from './SkippableFooter';
 
-const REASONS = [
+const BENEFITS = [
   { name: 'Nearby', icon: 'map-outline' },
   { name: 'CheckIn', icon: 'map-marker-check-outline' },
   { name: 'Walks', icon: 'paw-outline' },
@@ -19,27 +19,25 @@ export function LocationStep({ onDone }: { onDone: () => void }): ReactNode {
   return (
     <OnboardingLayout
       step="location"
+      hue={EVENT_HUES.walk}
+      illustrations={['deciduous-tree', 'world-map', 'service-dog']}
       footer={
-        <>
-          <Button
-            label={t('location.useMine')}
-            icon="crosshairs-gps"
-            onPress={() => requestLocation({ isExplained: true }).finally(onDone)}
-          />
-          <Button variant="link" label={t('common.notNow')} onPress={onDone} />
-        </>
+        <SkippableFooter
+          skip={{ label: t('common.notNow'), onPress: onDone }}
+          action={{
+            label: t('location.useMine'),
+            onPress: () => requestLocation({ isExplained: true }).finally(onDone),
+          }}
+        />
       }
     >
-      <View>
-        {REASONS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            title={t(`onboarding.location${name}`)}
-            subtitle={t(`onboarding.location${name}Detail`)}
-          />
-        ))}
-      </View>
+      <BenefitList
+        benefits={BENEFITS.map(({ name, icon }) => ({
+          icon,
+          title: t(`onboarding.location${name}`),
+          subtitle: t(`onboarding.location${name}Detail`),
+        }))}
+      />
     </OnboardingLayout>
   );
 }

@@ -1,54 +1,62 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Illustration, type IllustrationName } from '@/components/ui/Illustration';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { ONBOARDING_STEPS, type OnboardingStep } from '@/hooks/session/onboarding-store';
 import { t } from '@/locales/translate';
-import { EVENT_HUES, getTint } from '@/theme/themes';
+import { getTint } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
+import { IllustrationTrio, type IllustrationTrioProps } from './IllustrationTrio';
 import { StepHeading } from './StepHeading';
 
-const PICTURES: Partial<Record<OnboardingStep, { hue: string; names: IllustrationName[] }>> = {
-  profile: { hue: EVENT_HUES.meetup, names: ['dog', 'house-with-garden', 'cat'] },
-  location: { hue: EVENT_HUES.walk, names: ['deciduous-tree', 'world-map', 'service-dog'] },
-};
-const MIN_WINDOW_HEIGHT_FOR_PICTURE = 660;
+/** What the header, a step's content and the action bar need. The picture gets the rest. */
+const RESERVED_HEIGHT = 560;
+const MIN_ILLUSTRATION_SIZE = 64;
+const MAX_ILLUSTRATION_SIZE = 148;
+/** Extends the picture upwards, so that an iOS overscroll shows no gap below the header. */
+const OVERSCROLL_HEIGHT = 400;
 
 interface OnboardingLayoutProps {
   step: OnboardingStep;
+  hue: string;
+  illustrations: IllustrationTrioProps['names'];
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function OnboardingLayout({ step, footer, children }: OnboardingLayoutProps): ReactNode {
+/** A picture above a sheet. The picture scrolls away when the keyboard opens. */
+export function OnboardingLayout({
+  step,
+  hue,
+  illustrations,
+  footer,
+  children,
+}: OnboardingLayoutProps): ReactNode {
   const styles = useStyles();
   const stepIndex = ONBOARDING_STEPS.indexOf(step);
-  const hasRoom = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PICTURE;
-  const picture = hasRoom ? PICTURES[step] : undefined;
+  const backgroundColor = getTint(hue);
+  const size = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_ILLUSTRATION_SIZE);
 
   return (
     <Screen
       isDismissible
       title={t('onboarding.step', { number: stepIndex + 1, total: ONBOARDING_STEPS.length })}
+      headerColor={backgroundColor}
       footer={footer}
     >
-      <View aria-hidden style={styles.progress}>
+      <View aria-hidden style={[styles.progress, { backgroundColor }]}>
         {ONBOARDING_STEPS.map((name, index) => (
           <View key={name} style={[styles.segment, index <= stepIndex && styles.reached]} />
         ))}
       </View>
       <ScrollBody>
-        {picture && (
-          <View style={[styles.picture, { backgroundColor: getTint(picture.hue) }]}>
-            {picture.names.map((name, index) => (
-              <Illustration key={name} name={name} size={index === 1 ? 104 : 64} />
-            ))}
-          </View>
-        )}
+        <View style={[styles.picture, { backgroundColor }]}>
+          {size >= MIN_ILLUSTRATION_SIZE && <IllustrationTrio names={illustrations} size={size} />}
+          <View style={styles.sheetEdge} />
+        </View>
         <StepHeading
           title={t(`onboarding.${step}Title`)}
           message={t(`onboarding.${step}Message`)}
@@ -64,16 +72,26 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.edge,
-    paddingBottom: SPACE.sm,
+    paddingBottom: SPACE.lg,
   },
-  segment: { flex: 1, height: SPACE.xs, borderRadius: RADII.pill, backgroundColor: colors.divider },
+  segment: {
+    flex: 1,
+    height: SPACE.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: getTint(colors.text),
+  },
   reached: { backgroundColor: colors.action },
   picture: {
-    padding: SPACE.edge,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: SPACE.md,
-    borderRadius: RADII.card,
+    marginTop: -OVERSCROLL_HEIGHT - SPACE.md,
+    marginBottom: -SPACE.xl,
+    marginHorizontal: -SPACE.edge,
+    paddingTop: OVERSCROLL_HEIGHT,
+    gap: SPACE.lg,
+  },
+  sheetEdge: {
+    height: RADII.sheet,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
   },
 }));

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
-import { PetFields } from '@/components/pets/PetFields';
-import { Button } from '@/components/ui/Button';
+import { PetIdentityFields, PetPhotosField } from '@/components/pets/PetFields';
+import { SPECIES_HUES, SPECIES_ILLUSTRATIONS } from '@/components/pets/PetPicture';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { usePetForm } from '@/hooks/pets/use-pet-form';
 import { t } from '@/locales/translate';
 
 import { OnboardingLayout } from './OnboardingLayout';
+import { SkippableFooter } from './SkippableFooter';
 
 export function PetStep({ onDone }: { onDone: () => void }): ReactNode {
   const petForm = usePetForm({ onSaved: finishStep });
   const markSaved = useDiscardGuard(petForm.hasChanges);
+  const species = useWatch({ control: petForm.form.control, name: 'species' });
 
   function finishStep(): void {
     markSaved();
@@ -20,18 +23,21 @@ export function PetStep({ onDone }: { onDone: () => void }): ReactNode {
   return (
     <OnboardingLayout
       step="pet"
+      hue={SPECIES_HUES[species]}
+      illustrations={['deciduous-tree', SPECIES_ILLUSTRATIONS[species], 'house-with-garden']}
       footer={
-        <>
-          <Button
-            label={t('onboarding.petSave')}
-            isBusy={petForm.isBusy}
-            onPress={petForm.submit}
-          />
-          <Button variant="link" label={t('onboarding.skip')} onPress={onDone} />
-        </>
+        <SkippableFooter
+          skip={{ label: t('onboarding.skip'), onPress: onDone }}
+          action={{
+            label: t('onboarding.petSave'),
+            isBusy: petForm.isSaving || petForm.isUploading,
+            onPress: petForm.submit,
+          }}
+        />
       }
     >
-      <PetFields petForm={petForm} isBrief />
+      <PetIdentityFields petForm={petForm} />
+      <PetPhotosField petForm={petForm} />
     </OnboardingLayout>
   );
 }

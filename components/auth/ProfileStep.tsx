@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,7 @@ import { useZodForm } from '@/hooks/core/use-zod-form';
 import { useSaveProfile } from '@/hooks/members/use-save-profile';
 import { saveOnboardingDraft, useOnboardingStore } from '@/hooks/session/onboarding-store';
 import { t } from '@/locales/translate';
+import { EVENT_HUES } from '@/theme/themes';
 
 import { LegalLinks } from './LegalLinks';
 import { OnboardingLayout } from './OnboardingLayout';
@@ -35,6 +36,8 @@ export function ProfileStep({ userId, onDone }: { userId: string; onDone: () => 
   return (
     <OnboardingLayout
       step="profile"
+      hue={EVENT_HUES.meetup}
+      illustrations={['cat', 'house-with-garden', 'dog']}
       footer={
         <>
           <AppText variant="caption" tone="secondary" style={styles.consent}>
@@ -49,11 +52,14 @@ export function ProfileStep({ userId, onDone }: { userId: string; onDone: () => 
       }
     >
       <ProfileFields control={control} />
-      <LegalLinks />
+      <View style={styles.links}>
+        <LegalLinks />
+      </View>
     </OnboardingLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  links: { marginTop: 'auto' },
   consent: { textAlign: 'center' },
 });

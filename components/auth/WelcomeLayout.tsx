@@ -22,6 +22,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }): ReactNode 
           <Image
             aria-hidden
             source={require('@/assets/photos/dog-golden-retriever.jpg')}
+            contentPosition={{ top: '25%', left: '60%' }}
             style={StyleSheet.absoluteFill}
           />
         </View>

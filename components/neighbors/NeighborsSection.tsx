@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SectionListBody } from '@/components/events/SectionListBody';
 import { AppText } from '@/components/ui/AppText';
@@ -9,13 +9,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Neighbor } from '@/domain/neighbors/contracts';
+import {
+  MAX_NEIGHBOR_COUNT,
+  type Neighbor,
+  NEIGHBOR_PREVIEW_COUNT,
+} from '@/domain/neighbors/contracts';
 import { useNeighbors } from '@/hooks/neighbors/use-neighbors';
 import { t } from '@/locales/translate';
-import { SPACE } from '@/theme/tokens';
+import { SIZES, SPACE } from '@/theme/tokens';
 
 const AVATAR_SIZE = 56;
-const PREVIEW_COUNT = 12;
 
 function NeighborTile({ neighbor }: { neighbor: Neighbor }): ReactNode {
   const { userId, displayName, avatarUrl, eventTitle } = neighbor;
@@ -33,16 +36,23 @@ function NeighborTile({ neighbor }: { neighbor: Neighbor }): ReactNode {
   );
 }
 
-interface NeighborsSheetProps {
-  neighbors: Neighbor[];
-  onClose: () => void;
+function NoNeighborsRow({ onPress }: { onPress?: () => void }): ReactNode {
+  return (
+    <ListRow
+      icon="account-group-outline"
+      title={t('neighbors.emptyTitle')}
+      subtitle={t('neighbors.emptyMessage')}
+      onPress={onPress}
+    />
+  );
 }
 
-function NeighborsSheet({ neighbors, onClose }: NeighborsSheetProps): ReactNode {
+function NeighborsSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const list = useNeighbors(MAX_NEIGHBOR_COUNT);
   return (
     <Sheet title={t('neighbors.title')} onClose={onClose}>
-      <View>
-        {neighbors.map(({ userId, displayName, avatarUrl, eventTitle }) => (
+      <SectionListBody list={list} skeletonSize={SIZES.touchTarget} emptyState={<NoNeighborsRow />}>
+        {list.items.map(({ userId, displayName, avatarUrl, eventTitle }) => (
           <ListRow
             key={userId}
             leading={<Avatar name={displayName} url={avatarUrl} />}
@@ -54,14 +64,14 @@ function NeighborsSheet({ neighbors, onClose }: NeighborsSheetProps): ReactNode 
             }}
           />
         ))}
-      </View>
+      </SectionListBody>
     </Sheet>
   );
 }
 
 /** Members who live nearby and attended an event with this member. Its parent pads the edges. */
 export function NeighborsSection(): ReactNode {
-  const list = useNeighbors();
+  const list = useNeighbors(NEIGHBOR_PREVIEW_COUNT);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const seeAll = {
     label: t('common.seeAll'),
@@ -74,14 +84,7 @@ export function NeighborsSection(): ReactNode {
       <SectionListBody
         list={list}
         skeletonSize={AVATAR_SIZE}
-        emptyState={
-          <ListRow
-            icon="account-group-outline"
-            title={t('neighbors.emptyTitle')}
-            subtitle={t('neighbors.emptyMessage')}
-            onPress={() => router.navigate('/')}
-          />
-        }
+        emptyState={<NoNeighborsRow onPress={() => router.navigate('/')} />}
       >
         <ScrollView
           horizontal
@@ -89,14 +92,12 @@ export function NeighborsSection(): ReactNode {
           style={styles.scroll}
           contentContainerStyle={styles.row}
         >
-          {list.items.slice(0, PREVIEW_COUNT).map(neighbor => (
+          {list.items.map(neighbor => (
             <NeighborTile key={neighbor.userId} neighbor={neighbor} />
           ))}
         </ScrollView>
       </SectionListBody>
-      {isSheetOpen && (
-        <NeighborsSheet neighbors={list.items} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {isSheetOpen && <NeighborsSheet onClose={() => setIsSheetOpen(false)} />}
     </Section>
   );
 }

@@ -15,35 +15,49 @@ import { formatBreed } from './format-pet';
 import { openPet } from './open-pet';
 import { PetPicture } from './PetPicture';
 
-export const PET_CARD_WIDTH = 148;
-export const PET_CARD_MIN_HEIGHT = 188;
+export const PET_PICTURE_SIZE = 132;
 
-export function PetCard({ pet }: { pet: Pet }): ReactNode {
+interface PetCardProps {
+  pet: Pet;
+  /** Without it the card fills its row, with the text beside the picture. */
+  width?: number;
+}
+
+export function PetCard({ pet, width }: PetCardProps): ReactNode {
   const photos = usePetPhotos(pet).items;
-  const privatePhoto = photos.find(photo => !isPublicPhoto(photo));
+  // A rejected photo comes first, since this is how its owner learns of the rejection.
+  const rejectedPhoto = photos.find(photo => photo.status === 'rejected');
+  const shownPhoto = rejectedPhoto ?? photos[0];
+  const privatePhoto = rejectedPhoto ?? photos.find(photo => !isPublicPhoto(photo));
   const breed = formatBreed(pet);
+  const isWide = width === undefined;
 
   return (
     <Touchable
       aria-label={joinFacts(pet.name, breed, privatePhoto && formatPhotoStatus(privatePhoto))}
       onPress={() => openPet(pet.id)}
     >
-      <Card style={styles.card}>
-        <View style={styles.picture}>
-          <PetPicture species={pet.species} url={photos[0]?.thumbnailUrl} illustrationSize={76} />
+      <Card style={isWide ? styles.wideCard : { width }}>
+        <View style={[styles.picture, isWide && styles.widePicture]}>
+          <PetPicture species={pet.species} url={shownPhoto?.thumbnailUrl} illustrationSize={80} />
           {privatePhoto && (
             <View style={styles.status}>
               <PhotoStatusBadge photo={privatePhoto} />
             </View>
           )}
         </View>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+        <View style={[styles.text, isWide && styles.wideText]}>
+          <AppText variant={isWide ? 'heading' : 'bodyStrong'} role="none" numberOfLines={1}>
             {pet.name}
           </AppText>
-          <AppText variant="caption" tone="secondary" numberOfLines={1}>
+          <AppText variant={isWide ? 'secondary' : 'caption'} tone="secondary" numberOfLines={1}>
             {breed}
           </AppText>
+          {isWide && pet.personality.length > 0 && (
+            <AppText variant="captionStrong" numberOfLines={2} style={styles.personality}>
+              {pet.personality.join(', ')}
+            </AppText>
+          )}
         </View>
       </Card>
     </Touchable>
@@ -51,8 +65,11 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { width: PET_CARD_WIDTH, minHeight: PET_CARD_MIN_HEIGHT },
-  picture: { height: 124 },
-  status: { position: 'absolute', top: SPACE.sm, left: SPACE.sm, right: SPACE.sm },
+  wideCard: { flexDirection: 'row' },
+  picture: { minHeight: PET_PICTURE_SIZE },
+  widePicture: { width: PET_PICTURE_SIZE },
+  status: { position: 'absolute', top: SPACE.sm, left: SPACE.sm, right: SPACE.xs },
   text: { paddingHorizontal: 14, paddingVertical: 10, gap: 1 },
+  wideText: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  personality: { marginTop: SPACE.sm },
 });

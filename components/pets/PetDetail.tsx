@@ -2,15 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openPhoto } from '@/components/photos/open-photo';
-import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { PhotoTile } from '@/components/photos/PhotoTile';
+import { AddTile } from '@/components/photos/AddTile';
+import { PhotoAlbum } from '@/components/photos/PhotoAlbum';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
@@ -58,12 +57,13 @@ export function PetDetail({ pet, owner, isStale, onRefresh }: PetDetailProps): R
     return Promise.all([onRefresh(), pet.photoIds.length > 0 && photos.refetch()]);
   }
 
-  function openOwner(): void {
-    router.push({ pathname: '/member/[id]', params: { id: owner.id } });
+  function openForm(): void {
+    router.push({ pathname: '/pet/[id]/edit', params: { id } });
   }
 
   return (
     <DetailScreen
+      isPictureTall
       title={name}
       picture={<PetHeader pet={pet} photos={photos.items} />}
       headerActions={
@@ -74,9 +74,10 @@ export function PetDetail({ pet, owner, isStale, onRefresh }: PetDetailProps): R
         isOwn && (
           <Button
             icon="pencil-outline"
-            label={t('pets.edit', { name })}
+            label={t('pets.editShort')}
+            accessibilityLabel={t('pets.edit', { name })}
             isBusy={deletion.isPending}
-            onPress={() => router.push({ pathname: '/pet/[id]/edit', params: { id } })}
+            onPress={openForm}
           />
         )
       }
@@ -95,35 +96,48 @@ export function PetDetail({ pet, owner, isStale, onRefresh }: PetDetailProps): R
           ))}
         </ChipGroup>
       )}
-      {(bio !== '' || isOwn) && (
+      {bio !== '' && (
         <Section title={t('pets.about')}>
-          <AppText tone={bio ? 'text' : 'secondary'}>{bio || t('pets.noBio', { name })}</AppText>
+          <AppText>{bio}</AppText>
         </Section>
+      )}
+      {isOwn && bio === '' && (
+        <ListRow
+          icon="text"
+          title={t('pets.addBio')}
+          subtitle={t('pets.noBio', { name })}
+          onPress={openForm}
+        />
       )}
       {photos.items.length > 1 && (
         <Section title={t('pets.photos')}>
-          <PhotoGrid>
-            {photos.items.map((photo, index) => (
-              <PhotoTile
-                key={photo.id}
-                index={index}
-                photo={photo}
-                onPress={() => openPhoto(photo.id)}
-              />
-            ))}
-          </PhotoGrid>
+          <PhotoAlbum photos={photos.items} />
         </Section>
       )}
-      <Divider />
-      <ListRow
-        leading={<Avatar name={owner.displayName} url={owner.avatarUrl} />}
-        title={isOwn ? t('pets.livesWithYou') : t('pets.livesWith', { name: owner.displayName })}
-        subtitle={owner.homeCity}
-        onPress={isOwn ? undefined : openOwner}
-      />
+      {isOwn && pet.photoIds.length === 0 && (
+        <AddTile
+          label={t('pets.addPhotos', { name })}
+          onPress={openForm}
+          style={styles.addPhotos}
+        />
+      )}
+      {!isOwn && (
+        <Card style={styles.owner}>
+          <ListRow
+            leading={<Avatar name={owner.displayName} url={owner.avatarUrl} />}
+            title={t('pets.livesWith', { name: owner.displayName })}
+            subtitle={owner.homeCity}
+            onPress={() => router.push(`/member/${owner.id}`)}
+          />
+        </Card>
+      )}
       <OtherPetsSection pet={pet} />
     </DetailScreen>
   );
 }
 
-const styles = StyleSheet.create({ identity: { gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  identity: { gap: SPACE.xs },
+  addPhotos: { minHeight: 96 },
+  owner: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+});

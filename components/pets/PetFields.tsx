@@ -1,3 +1,4 @@
+// The parts of the pet form, each for use as children of a `ScrollBody`.
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -13,33 +14,30 @@ import { SpeciesField } from './SpeciesField';
 
 interface PetFieldsProps {
   petForm: PetForm;
-  /** Leaves out the personality and the bio, for onboarding. */
-  isBrief?: boolean;
 }
 
-/** The fields of the pet form, as children of a `ScrollBody`. Uploading needs a saved profile. */
-export function PetFields({ petForm, isBrief = false }: PetFieldsProps): ReactNode {
-  const { form } = petForm;
-  const { control } = form;
-  const photoIds = useController({ control, name: 'photoIds' }).field;
-  const species = useController({ control, name: 'species' }).field;
-  const personality = useController({ control, name: 'personality' }).field;
-  const bio = useWatch({ control, name: 'bio' });
+export function PetPhotosField({ petForm }: PetFieldsProps): ReactNode {
+  const { field } = useController({ control: petForm.form.control, name: 'photoIds' });
+  return (
+    <PhotoField
+      label={t('pets.photos')}
+      context="pet"
+      contextId={petForm.petId}
+      photoIds={field.value}
+      onChange={field.onChange}
+      maxCount={MAX_PET_PHOTO_COUNT}
+      onBusyChange={petForm.setIsUploading}
+      onFailureChange={petForm.setHasFailedUpload}
+    />
+  );
+}
 
+export function PetIdentityFields({ petForm: { form } }: PetFieldsProps): ReactNode {
+  const species = useController({ control: form.control, name: 'species' }).field;
   return (
     <>
-      <PhotoField
-        label={t('pets.photos')}
-        context="pet"
-        contextId={petForm.petId}
-        photoIds={photoIds.value}
-        onChange={photoIds.onChange}
-        maxCount={MAX_PET_PHOTO_COUNT}
-        onBusyChange={petForm.setIsUploading}
-        onFailureChange={petForm.setHasFailedUpload}
-      />
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         label={t('pets.form.name')}
         maxLength={MAX_PET_NAME_LENGTH}
@@ -50,23 +48,29 @@ export function PetFields({ petForm, isBrief = false }: PetFieldsProps): ReactNo
       />
       <SpeciesField value={species.value} onChange={species.onChange} />
       <BreedField form={form} />
-      {!isBrief && (
-        <>
-          <PersonalityField
-            species={species.value}
-            tags={personality.value}
-            onChange={personality.onChange}
-          />
-          <FormTextField
-            control={control}
-            name="bio"
-            label={t('pets.form.bio')}
-            placeholder={t('pets.form.bioPlaceholder')}
-            hint={t('pets.form.bioHint', { length: bio.length, maxLength: MAX_BIO_LENGTH })}
-            multiline
-          />
-        </>
-      )}
+    </>
+  );
+}
+
+export function PetDescriptionFields({ petForm: { form } }: PetFieldsProps): ReactNode {
+  const { control } = form;
+  const personality = useController({ control, name: 'personality' }).field;
+  const [species, bio] = useWatch({ control, name: ['species', 'bio'] });
+  return (
+    <>
+      <PersonalityField
+        species={species}
+        tags={personality.value}
+        onChange={personality.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="bio"
+        label={t('pets.form.bio')}
+        placeholder={t('pets.form.bioPlaceholder')}
+        hint={t('pets.form.bioHint', { length: bio.length, maxLength: MAX_BIO_LENGTH })}
+        multiline
+      />
     </>
   );
 }

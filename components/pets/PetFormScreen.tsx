@@ -10,7 +10,7 @@ import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 
-import { PetFields } from './PetFields';
+import { PetDescriptionFields, PetIdentityFields, PetPhotosField } from './PetFields';
 
 /** Edits `pet`, or creates one without it. */
 export function PetFormScreen({ pet }: { pet?: Pet }): ReactNode {
@@ -27,10 +27,18 @@ export function PetFormScreen({ pet }: { pet?: Pet }): ReactNode {
     <Screen
       isDismissible
       title={pet ? t('pets.edit', { name: pet.name }) : t('pets.add')}
-      footer={<Button label={t('pets.save')} isBusy={petForm.isBusy} onPress={petForm.submit} />}
+      footer={
+        <Button
+          label={t(petForm.isUploading ? 'pets.waitingForPhotos' : 'pets.save')}
+          isBusy={petForm.isSaving || petForm.isUploading}
+          onPress={petForm.submit}
+        />
+      }
     >
       <ScrollBody>
-        <PetFields petForm={petForm} />
+        <PetPhotosField petForm={petForm} />
+        <PetIdentityFields petForm={petForm} />
+        <PetDescriptionFields petForm={petForm} />
       </ScrollBody>
     </Screen>
   );

@@ -13,7 +13,7 @@ import { RADII, SPACE } from '@/theme/tokens';
 
 import { PetPicture } from './PetPicture';
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.17;
+const ILLUSTRATION_HEIGHT_RATIO = 0.22;
 
 /** The pet's photos as pages with dots, or its species' illustration without any. */
 export function PetHeader({ pet, photos }: { pet: Pet; photos: Photo[] }): ReactNode {

@@ -14,7 +14,7 @@ export const SPECIES_ILLUSTRATIONS: Record<Species, IllustrationName> = {
   other: 'hamster',
 };
 
-const SPECIES_HUES: Record<Species, string> = {
+export const SPECIES_HUES: Record<Species, string> = {
   dog: EVENT_HUES.meetup,
   cat: EVENT_HUES.contest,
   rabbit: EVENT_HUES.adoption,

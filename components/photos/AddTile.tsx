@@ -4,23 +4,21 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import type { IconName } from '@/theme/icons';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 interface AddTileProps {
   label: string;
-  icon: IconName;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
 }
 
-/** A dashed outline where the next photo or pet would go. `style` gives its size. */
-export function AddTile({ label, icon, onPress, style }: AddTileProps): ReactNode {
+/** A dashed outline where the next photo would go. `style` gives its size. */
+export function AddTile({ label, onPress, style }: AddTileProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.tile, style]}>
-      <Icon name={icon} size={26} />
+      <Icon name="camera-plus-outline" size={26} />
       <AppText variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </AppText>

@@ -9,6 +9,7 @@ import { AddTile } from './AddTile';
 import { PhotoFieldTile } from './PhotoFieldTile';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { SlowUploadBanner } from './SlowUploadBanner';
 import { UploadTile } from './UploadTile';
 
 interface PhotoFieldProps extends PhotoFieldOptions {
@@ -29,7 +30,6 @@ export function PhotoField({ label, ...options }: PhotoFieldProps): ReactNode {
   const addTile = (
     <AddTile
       label={t(maxCount > 1 ? 'photos.add' : 'photos.addOne')}
-      icon="camera-plus-outline"
       onPress={() => setIsChoosingSource(true)}
       style={isEmpty ? styles.onlyTile : styles.gridTile}
     />
@@ -56,6 +56,7 @@ export function PhotoField({ label, ...options }: PhotoFieldProps): ReactNode {
           {field.remainingCount > 0 && addTile}
         </PhotoGrid>
       )}
+      {field.uploads.isSlow && <SlowUploadBanner />}
       {isChoosingSource && (
         <PhotoSourceSheet
           maxCount={field.remainingCount}

@@ -14,10 +14,9 @@ import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { RADII } from '@/theme/tokens';
 
-import { openPhoto } from './open-photo';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotoAlbum } from './PhotoAlbum';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
-import { PhotoTile } from './PhotoTile';
+import { SlowUploadBanner } from './SlowUploadBanner';
 import { UploadTile } from './UploadTile';
 
 interface PhotoGalleryProps {
@@ -71,20 +70,13 @@ export function PhotoGallery({
         />
       )}
       {hasTiles && (
-        <PhotoGrid>
+        <PhotoAlbum photos={photos.items}>
           {unfinishedUploads.map(upload => (
             <UploadTile key={upload.photoId} upload={upload} uploads={uploads} />
           ))}
-          {photos.items.map((photo, index) => (
-            <PhotoTile
-              key={photo.id}
-              index={index}
-              photo={photo}
-              onPress={() => openPhoto(photo.id)}
-            />
-          ))}
-        </PhotoGrid>
+        </PhotoAlbum>
       )}
+      {uploads.isSlow && <SlowUploadBanner />}
       {photos.items.some(photo => photo.status === 'pending') && (
         <AppText variant="caption" tone="secondary">
           {t('photos.screeningNote')}

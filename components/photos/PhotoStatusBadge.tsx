@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useStatusFill } from '@/components/ui/Tag';
 import type { Photo } from '@/domain/photos/schemas';
 import { t } from '@/locales/translate';
 import type { IconName } from '@/theme/icons';
@@ -31,21 +32,36 @@ export function formatPhotoStatus(photo: PhotoStatusFields): string | null {
   return status && t(`photos.statuses.${status}`);
 }
 
-interface PhotoStatusBadgeProps {
-  photo: PhotoStatusFields;
-  /** Drops the icon, to fit a thumbnail. */
-  isCompact?: boolean;
-}
-
 /** A pill that is readable over any photo. It renders nothing for a public photo. */
-export function PhotoStatusBadge({ photo, isCompact }: PhotoStatusBadgeProps): ReactNode {
+export function PhotoStatusBadge({ photo }: { photo: PhotoStatusFields }): ReactNode {
   const status = getPrivateStatus(photo);
   if (!status) return null;
   return (
-    <View style={[styles.badge, isCompact && styles.compact]}>
-      {!isCompact && <Icon name={STATUS_ICONS[status]} size={14} color={FIXED_COLORS.black} />}
-      <AppText variant="micro" maxFontSizeMultiplier={1.3} style={styles.label}>
+    <View style={styles.badge}>
+      <Icon name={STATUS_ICONS[status]} size={14} color={FIXED_COLORS.black} />
+      <AppText variant="micro" maxFontSizeMultiplier={1.3} style={styles.badgeLabel}>
         {t(`photos.statuses.${status}`)}
+      </AppText>
+    </View>
+  );
+}
+
+/** The status along the bottom edge of a tile, which is too narrow for the pill. */
+export function PhotoStatusStrip({ photo }: { photo: PhotoStatusFields }): ReactNode {
+  const status = getPrivateStatus(photo);
+  const tone = status === 'rejected' ? 'negative' : 'caution';
+  const backgroundColor = useStatusFill(tone);
+  if (!status) return null;
+  return (
+    <View style={[styles.strip, { backgroundColor }]}>
+      <AppText
+        variant="micro"
+        tone={tone}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.stripLabel}
+      >
+        {t(`photos.tileStatuses.${status}`)}
       </AppText>
     </View>
   );
@@ -63,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input - SPACE.xs,
     backgroundColor: FIXED_COLORS.white,
   },
-  compact: { paddingHorizontal: 6, paddingVertical: 3 },
-  label: { flexShrink: 1, color: FIXED_COLORS.black },
+  badgeLabel: { flexShrink: 1, color: FIXED_COLORS.black },
+  strip: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingVertical: SPACE.xs },
+  stripLabel: { textAlign: 'center', letterSpacing: -0.3 },
 });

@@ -11,7 +11,7 @@ import { FIXED_COLORS } from '@/theme/themes';
 import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
-import { formatPhotoStatus, PhotoStatusBadge, type PhotoStatusFields } from './PhotoStatusBadge';
+import { formatPhotoStatus, type PhotoStatusFields, PhotoStatusStrip } from './PhotoStatusBadge';
 
 interface PhotoTileProps {
   index: number;
@@ -40,9 +40,7 @@ export function PhotoTile({ index, photo, isMain, onPress }: PhotoTileProps): Re
             transition={MOTION_MS.fast}
             style={StyleSheet.absoluteFill}
           />
-          <View style={styles.status}>
-            <PhotoStatusBadge photo={photo} isCompact />
-          </View>
+          <PhotoStatusStrip photo={photo} />
         </>
       )}
       {isMain && (
@@ -66,7 +64,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.input,
     backgroundColor: colors.fill,
   },
-  status: { position: 'absolute', left: SPACE.xs, right: SPACE.xs, bottom: SPACE.xs },
   main: {
     position: 'absolute',
     top: SPACE.xs,

@@ -1,12 +1,14 @@
+import { compact } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { Touchable } from '@/components/ui/Touchable';
-import type { PhotoUploads, Upload } from '@/hooks/photos/use-photo-uploads';
+import type { PhotoUploads } from '@/hooks/photos/use-photo-uploads';
+import type { Upload } from '@/lib/upload-queue';
 import { t } from '@/locales/translate';
 import { FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
@@ -16,17 +18,35 @@ interface UploadTileProps {
   uploads: PhotoUploads;
 }
 
-/** A running or failed upload in a cell of `PhotoGrid`. A failed one offers a retry. */
+function formatUploadStatus({ status }: Upload): string {
+  if (status === 'failed') return t('photos.uploadFailed');
+  return t(status === 'slow' ? 'photos.uploadSlow' : 'photos.uploading');
+}
+
+/** An unfinished upload that fills its parent. Its menu cancels or retries it. */
 export function UploadTile({ upload, uploads }: UploadTileProps): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasFailed = upload.status === 'failed';
+  const statusLabel = formatUploadStatus(upload);
+  const menuItems = compact<MenuItem | false>([
+    (hasFailed || upload.status === 'slow') && {
+      title: t('photos.retryUpload'),
+      icon: 'refresh',
+      onPress: uploads.retryUploads,
+    },
+    {
+      title: t(hasFailed ? 'photos.discardUpload' : 'photos.cancelUpload'),
+      icon: 'close',
+      isDestructive: true,
+      onPress: () => uploads.discardUpload(upload.photoId),
+    },
+  ]);
 
   return (
     <>
       <Touchable
-        aria-label={t(hasFailed ? 'photos.uploadFailed' : 'photos.uploading')}
+        aria-label={statusLabel}
         aria-busy={!hasFailed}
-        disabled={!hasFailed}
         onPress={() => setIsMenuOpen(true)}
         style={styles.tile}
       >
@@ -37,29 +57,13 @@ export function UploadTile({ upload, uploads }: UploadTileProps): ReactNode {
           ) : (
             <ActivityIndicator color={FIXED_COLORS.white} />
           )}
-          <AppText variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
-            {t(hasFailed ? 'photos.retry' : 'photos.uploading')}
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.label}>
+            {hasFailed ? t('photos.retry') : statusLabel}
           </AppText>
         </View>
       </Touchable>
       {isMenuOpen && (
-        <MenuSheet
-          title={t('photos.uploadFailed')}
-          items={[
-            {
-              title: t('photos.retryUpload'),
-              icon: 'refresh',
-              onPress: () => uploads.retryUpload(upload),
-            },
-            {
-              title: t('photos.discardUpload'),
-              icon: 'close',
-              isDestructive: true,
-              onPress: () => uploads.discardUpload(upload),
-            },
-          ]}
-          onClose={() => setIsMenuOpen(false)}
-        />
+        <MenuSheet title={statusLabel} items={menuItems} onClose={() => setIsMenuOpen(false)} />
       )}
     </>
   );
@@ -74,5 +78,5 @@ const styles = StyleSheet.create({
   },
   preview: { position: 'absolute', inset: 0, opacity: 0.45 },
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
-  label: { color: FIXED_COLORS.white },
+  label: { paddingHorizontal: SPACE.xs, color: FIXED_COLORS.white, textAlign: 'center' },
 });

@@ -53,7 +53,7 @@ export function EditProfileForm({ member, settings }: EditProfileFormProps): Rea
     >
       <ScrollBody>
         <RestrictionBanner />
-        <AvatarField />
+        <AvatarField member={member} />
         <ProfileFields control={form.control} />
       </ScrollBody>
     </Screen>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ComingUpSection } from '@/components/events/ComingUpSection';
+import { ModerationRow } from '@/components/moderation/ModerationRow';
 import { NeighborsSection } from '@/components/neighbors/NeighborsSection';
 import { PetsSection } from '@/components/pets/PetsSection';
 import { Divider } from '@/components/ui/Divider';
@@ -36,24 +37,13 @@ export function OwnProfile({ member }: { member: Member }): ReactNode {
             onPress={() => router.push('/settings/profile')}
             style={styles.identity}
           >
-            <ProfileHeader
-              member={member}
-              subtitle={member.homeCity}
-              pendingAvatarUrl={pendingAvatar?.thumbnailUrl}
-            />
+            <ProfileHeader member={member} pendingAvatarUrl={pendingAvatar?.thumbnailUrl} />
           </Touchable>
           <SettingsButton />
         </View>
         <RestrictionBanner />
         <ProfileStats />
-        {isModerator && (
-          <ListRow
-            icon="shield-check-outline"
-            title={t('ownProfile.moderation')}
-            subtitle={t('ownProfile.moderationDetail')}
-            onPress={() => router.push('/moderation')}
-          />
-        )}
+        {isModerator && <ModerationRow />}
         <PetsSection ownerId={member.id} />
         <ComingUpSection />
         <NeighborsSection />

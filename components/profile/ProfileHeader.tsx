@@ -9,20 +9,15 @@ import { SPACE } from '@/theme/tokens';
 
 export const PROFILE_AVATAR_SIZE = 64;
 
-const MAX_NAME_LENGTH_FOR_TITLE = 14;
+const MAX_NAME_LENGTH_FOR_TITLE = 11;
 
 interface ProfileHeaderProps {
   member: Member;
-  subtitle: string;
   /** The member's own new photo, which only they see until it is approved. */
   pendingAvatarUrl?: string;
 }
 
-export function ProfileHeader({
-  member,
-  subtitle,
-  pendingAvatarUrl,
-}: ProfileHeaderProps): ReactNode {
+export function ProfileHeader({ member, pendingAvatarUrl }: ProfileHeaderProps): ReactNode {
   const isLongName = member.displayName.length > MAX_NAME_LENGTH_FOR_TITLE;
   return (
     <View style={styles.header}>
@@ -34,7 +29,7 @@ export function ProfileHeader({
       <View style={styles.text}>
         <AppText variant={isLongName ? 'heading' : 'title'}>{member.displayName}</AppText>
         <AppText variant="secondary" tone="secondary">
-          {subtitle}
+          {member.homeCity}
         </AppText>
         {pendingAvatarUrl && (
           <AppText variant="captionStrong" tone="caution">

@@ -1,18 +1,35 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { RowSkeletons, Skeleton } from '@/components/ui/Skeleton';
-import { RADII } from '@/theme/tokens';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { RADII, SIZES, SPACE } from '@/theme/tokens';
 
 import { PROFILE_AVATAR_SIZE } from './ProfileHeader';
+import { SectionSkeletons } from './SectionSkeletons';
+import { SettingsButton } from './SettingsButton';
 
 export function ProfileSkeleton(): ReactNode {
   return (
-    <>
-      <RowSkeletons count={1} pictureSize={PROFILE_AVATAR_SIZE} />
-      <Skeleton width="35%" height={22} />
-      <Skeleton height={180} radius={RADII.card} />
-      <Skeleton width="45%" height={22} />
-      <Skeleton height={88} radius={RADII.card} />
-    </>
+    <TabScreen>
+      <ScrollBody>
+        <View style={styles.header}>
+          <Skeleton width={PROFILE_AVATAR_SIZE} height={PROFILE_AVATAR_SIZE} radius={RADII.pill} />
+          <View style={styles.lines}>
+            <Skeleton width="70%" height={24} />
+            <Skeleton width="40%" height={14} />
+          </View>
+          <SettingsButton />
+        </View>
+        <Skeleton height={SIZES.touchTarget} radius={RADII.input} />
+        <SectionSkeletons />
+      </ScrollBody>
+    </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  lines: { flex: 1, gap: SPACE.sm },
+});

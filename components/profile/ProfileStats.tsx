@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useEventCounts } from '@/hooks/events/use-event-counts';
-import { usePlaceCounts } from '@/hooks/places/use-place-counts';
+import { useProfileCounts } from '@/hooks/members/use-profile-counts';
 import { t } from '@/locales/translate';
-import { SIZES } from '@/theme/tokens';
+import { SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 const STATS = [
@@ -17,33 +16,47 @@ const STATS = [
   { name: 'checkIns', href: '/profile/check-ins' },
 ] as const;
 
+const MIN_STAT_WIDTH = 70;
+
 /** Each total opens its list. */
 export function ProfileStats(): ReactNode {
   const styles = useStyles();
-  const counts = { ...useEventCounts(), ...usePlaceCounts() };
+  const counts = useProfileCounts();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width - 2 * SPACE.edge >= STATS.length * MIN_STAT_WIDTH * fontScale;
+  const columnCount = fitsOneRow ? STATS.length : 2;
   return (
     <View style={styles.row}>
-      {STATS.map(({ name, href }, index) => (
-        <Touchable
-          key={name}
-          onPress={() => router.push(href)}
-          style={[styles.stat, index > 0 && styles.divided]}
-        >
-          <AppText variant="heading" role="none">
-            {counts[name] ?? '–'}
-          </AppText>
-          <AppText variant="caption" tone="secondary" style={styles.label}>
-            {t(`ownProfile.${name}`)}
-          </AppText>
-        </Touchable>
-      ))}
+      {STATS.map(({ name, href }, index) => {
+        const count = counts[name];
+        const label = t(`ownProfile.stats.${name}`, { count: parseInt(count ?? '0', 10) });
+        return (
+          <Touchable
+            key={name}
+            aria-label={count ? `${count} ${label}` : label}
+            onPress={() => router.push(href)}
+            style={[
+              styles.stat,
+              { width: `${100 / columnCount}%` },
+              index % columnCount > 0 && styles.divided,
+            ]}
+          >
+            <AppText variant="heading" role="none">
+              {count ?? '–'}
+            </AppText>
+            <AppText variant="caption" tone="secondary" style={styles.label}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row' },
-  stat: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
+  stat: { minHeight: SIZES.touchTarget, alignItems: 'center' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   label: { textAlign: 'center' },
 }));

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useIsMember } from '@/hooks/session/use-member-action';
+import { useLogin } from '@/hooks/session/use-sign-in';
 import { useSignOut } from '@/hooks/session/use-sign-out';
 import { t } from '@/locales/translate';
 
@@ -39,8 +41,14 @@ function SignOutRow(): ReactNode {
 /** An account without a profile can still sign out and be deleted. */
 export function AccountSection(): ReactNode {
   const isMember = useIsMember();
+  const login = useLogin();
   return (
     <Section title={t('settings.account')}>
+      {login && (
+        <AppText variant="secondary" tone="secondary">
+          {t('settings.signedInAs', { login })}
+        </AppText>
+      )}
       <View>
         {isMember && (
           <>

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { defineContract, emptySchema } from '../core/contract';
+import { defineContract } from '../core/contract';
 import { attendeePreviewSchema } from '../events/schemas';
+
+export const NEIGHBOR_PREVIEW_COUNT = 8;
+export const MAX_NEIGHBOR_COUNT = 100;
 
 /** It holds no position or distance, and its order does not depend on them. */
 export const neighborSchema = attendeePreviewSchema.extend({
@@ -12,6 +15,8 @@ export type Neighbor = z.infer<typeof neighborSchema>;
 
 export const listNeighborsContract = defineContract({
   name: 'listNeighbors',
-  input: emptySchema,
+  input: z.object({
+    maxCount: z.number().int().min(1).max(MAX_NEIGHBOR_COUNT).default(NEIGHBOR_PREVIEW_COUNT),
+  }),
   output: z.object({ neighbors: z.array(neighborSchema) }),
 });

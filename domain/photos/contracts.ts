@@ -20,8 +20,8 @@ export const uploadPhotoContract = defineContract({
       ),
   }),
   output: photoSchema.pick({ url: true }),
-  // The largest photo takes 30 seconds at 250 kbit/s.
-  timeoutMs: 30 * SECOND_MS,
+  // The largest photo takes 60 seconds at 128 kbit/s.
+  timeoutMs: 60 * SECOND_MS,
 });
 
 export const deletePhotoContract = defineContract({

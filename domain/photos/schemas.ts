@@ -19,6 +19,7 @@ export const photoSchema = z.object({
   status: z.enum(['pending', 'approved', 'rejected']),
   isHidden: z.boolean(),
   createdAt: instantSchema,
+  rejectedAt: instantSchema.optional(),
   /** For a pet photo or a cover: when the clean-up job next checks that something refers to it. */
   orphanCheckAt: instantSchema.optional(),
 });

@@ -25,8 +25,9 @@ export interface PetForm {
   petId: string;
   form: UseFormReturn<PetFormValues, unknown, PetFormValues>;
   hasChanges: boolean;
-  /** Saving or uploading. Pass it to the submit button. */
-  isBusy: boolean;
+  isSaving: boolean;
+  /** The submit button must wait for it. */
+  isUploading: boolean;
   setIsUploading: (isUploading: boolean) => void;
   setHasFailedUpload: (hasFailedUpload: boolean) => void;
   submit: () => void;
@@ -41,7 +42,6 @@ const EMPTY_VALUES: PetFormValues = {
   photoIds: [],
 };
 
-/** The state behind `PetFields`. */
 export function usePetForm({ pet, onSaved }: PetFormOptions): PetForm {
   const firebase = useFirebase();
   const { clock } = useAdapters();
@@ -80,7 +80,8 @@ export function usePetForm({ pet, onSaved }: PetFormOptions): PetForm {
     petId,
     form,
     hasChanges: isDirty || isUploading || hasFailedUpload,
-    isBusy: saving.isPending || isUploading,
+    isSaving: saving.isPending,
+    isUploading,
     setIsUploading,
     setHasFailedUpload,
     submit: () => void form.handleSubmit(saveValues)(),

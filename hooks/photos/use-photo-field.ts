@@ -4,9 +4,10 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ImageSource } from '@/adapters/image-picker/types';
 import type { PhotoTarget } from '@/domain/photos/schemas';
 import { getErrorMessage } from '@/lib/error-message';
+import type { Upload } from '@/lib/upload-queue';
 
 import { useReleasePhotos } from './use-delete-photos';
-import { type PhotoUploads, type Upload, usePhotoUploads } from './use-photo-uploads';
+import { type PhotoUploads, usePhotoUploads } from './use-photo-uploads';
 
 export interface PhotoFieldOptions extends PhotoTarget {
   photoIds: string[];
@@ -76,13 +77,13 @@ export function usePhotoField({
   return {
     uploads: {
       ...uploads,
-      retryUpload(upload) {
+      retryUploads() {
         setErrorMessage(undefined);
-        uploads.retryUpload(upload);
+        uploads.retryUploads();
       },
-      discardUpload(upload) {
+      discardUpload(photoId) {
         setErrorMessage(undefined);
-        uploads.discardUpload(upload);
+        uploads.discardUpload(photoId);
       },
     },
     unfinishedUploads,

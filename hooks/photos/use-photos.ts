@@ -3,7 +3,12 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Pet } from '@/domain/pets/schemas';
 import { isPublicPhoto, type Photo, type PhotoTarget } from '@/domain/photos/schemas';
-import { getOwnPhotosSource, getPhotoSource, getPublicPhotosSource } from '@/services/photos';
+import {
+  getOwnPhotosSource,
+  getPetPhotosSource,
+  getPhotoSource,
+  getPublicPhotosSource,
+} from '@/services/photos';
 
 import { useFirebase } from '../core/use-dependencies';
 import { useDocument } from '../core/use-document';
@@ -12,9 +17,6 @@ import { useUnblockedItems } from '../members/use-hidden-users';
 import { useUserId } from '../session/session-store';
 
 const GALLERY_PAGE_SIZE = 9;
-
-/** Above a pet's limit, since uploads from a discarded form stay in the list for a day. */
-const PET_PAGE_SIZE = 100;
 
 /** `data` is null for a photo that is deleted, or that this member may not see. */
 export function usePhoto(photoId: string | null): UseQueryResult<Photo | null> {
@@ -26,20 +28,11 @@ export function usePhoto(photoId: string | null): UseQueryResult<Photo | null> {
 export function usePetPhotos(pet: Pet | null): List<Photo> {
   const firebase = useFirebase();
   const isOwn = useUserId() === pet?.ownerId;
-  const target: PhotoTarget | null = pet?.photoIds.length
-    ? { context: 'pet', contextId: pet.id }
-    : null;
-  const source =
-    target &&
-    (isOwn
-      ? getOwnPhotosSource(firebase, pet.ownerId, target, PET_PAGE_SIZE)
-      : getPublicPhotosSource(firebase, target, PET_PAGE_SIZE));
+  const source = pet?.photoIds.length ? getPetPhotosSource(firebase, pet, isOwn) : null;
   const list = useList(source, { isLive: true, isPersisted: isOwn });
 
-  // The owner writes `photoIds`, so it can name another member's photo.
   const items = (pet?.photoIds ?? []).flatMap(
-    photoId =>
-      list.items.find(({ id, ownerId }) => id === photoId && ownerId === pet?.ownerId) ?? []
+    photoId => list.items.find(({ id }) => id === photoId) ?? []
   );
   return { ...list, items, isPending: source !== null && list.isPending };
 }

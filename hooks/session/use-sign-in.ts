@@ -1,6 +1,7 @@
 // None of these navigates: the layout of `app/auth` follows the session.
 import type { Credentials } from '@/domain/auth/credentials';
 import {
+  getLogin,
   requestPasswordReset,
   signInWithCode,
   signInWithEmail,
@@ -28,4 +29,8 @@ export function usePasswordReset(onError: ErrorHandler): Action<string, void> {
 export function useCodeSignIn(phone: string, onError: ErrorHandler): Action<string, void> {
   const firebase = useFirebase();
   return useAction({ perform: code => signInWithCode(firebase, phone, code), onError });
+}
+
+export function useLogin(): string | undefined {
+  return getLogin(useFirebase());
 }

@@ -4,6 +4,7 @@ import { endSession } from '@/services/session';
 import { useSessionStore } from './session-store';
 import { useSignOutStore } from './sign-out-store';
 import { useFirebase } from '../core/use-dependencies';
+import { clearEventDrafts } from '../hosting/draft-store';
 import { useDeviceCleanup } from '../notifications/use-device-cleanup';
 
 /**
@@ -16,6 +17,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async function signOut() {
     useSignOutStore.setState({ isSigningOut: useSessionStore.getState().userId !== null });
+    clearEventDrafts();
     // The rules let only the signed-in owner delete the device's document, so this comes first.
     await cleanUpDevice();
     await endSession(firebase).catch(showErrorToast);

@@ -24,7 +24,7 @@ export default function PetScreen(): ReactNode {
       return <ErrorScreen error={lastQuery.error} onRetry={lastQuery.refetch} />;
     }
     if (pet === null || owner === null || isOwnerBlocked) return <PetNotFoundScreen />;
-    if (!pet || !owner) return <DetailSkeleton />;
+    if (!pet || !owner) return <DetailSkeleton isPictureTall />;
     return (
       <PetDetail pet={pet} owner={owner} isStale={petQuery.isError} onRefresh={petQuery.refetch} />
     );

@@ -1,10 +1,9 @@
-import { uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { PetEvent } from '@/domain/events/schemas';
 import type { MemberSettings } from '@/domain/members/schemas';
 import { listNeighborsContract, type Neighbor } from '@/domain/neighbors/contracts';
 import { isVisibleNeighbor } from '@/domain/neighbors/match';
-import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 
 import { type CallContext, defineCallable } from '../core/callable';
 import {
@@ -15,6 +14,7 @@ import {
   getRsvps,
   getSettingsRef,
 } from '../core/collections';
+import { iteratePages } from '../core/paging';
 
 // These bound the reads of one request, whatever the member's history and the events' sizes.
 const MAX_EVENT_COUNT = 10;
@@ -57,16 +57,21 @@ async function readAttendedEvents({
     .slice(0, MAX_EVENT_COUNT);
 }
 
-async function readAttendees(
-  { db }: CallContext<'account'>,
-  event: PetEvent
-): Promise<Candidate[]> {
-  const { docs } = await getRsvps(db, event.id)
-    .where('state', '==', 'going')
-    .limit(MAX_RSVP_COUNT_PER_EVENT)
-    .get();
-  const userIds = [...(event.hostId ? [event.hostId] : []), ...docs.map(doc => doc.id)];
-  return userIds.map(userId => ({ userId, eventTitle: event.title }));
+/** Yields the host and then pages of attendees for each event, and reads a page only on demand. */
+async function* iterateAttendees(
+  context: CallContext<'account'>,
+  pageSize: number
+): AsyncGenerator<Candidate[]> {
+  for (const { id, hostId, title: eventTitle } of await readAttendedEvents(context)) {
+    if (hostId) yield [{ userId: hostId, eventTitle }];
+    const goingQuery = getRsvps(context.db, id).where('state', '==', 'going');
+    let rsvpCount = 0;
+    for await (const page of iteratePages(goingQuery, pageSize)) {
+      yield page.map(rsvp => ({ userId: rsvp.id, eventTitle }));
+      rsvpCount += page.length;
+      if (rsvpCount >= MAX_RSVP_COUNT_PER_EVENT) break;
+    }
+  }
 }
 
 async function readNeighbor(
@@ -88,22 +93,24 @@ async function readNeighbor(
 export const listNeighbors = defineCallable(
   listNeighborsContract,
   { access: 'account' },
-  async context => {
+  async (context, { maxCount }) => {
     const { userId, hiddenUserIds } = context.caller;
     const ownSettings = (await getSettingsRef(context.db, userId).get()).data();
     if (!ownSettings) return { neighbors: [] };
 
-    const events = await readAttendedEvents(context);
-    const attendees = await Promise.all(events.map(event => readAttendees(context, event)));
-    const candidates = excludeHiddenUsers(
-      uniqBy(attendees.flat(), attendee => attendee.userId),
-      [userId, ...hiddenUserIds],
-      attendee => attendee.userId
-    ).slice(0, MAX_CANDIDATE_COUNT);
-
-    const matches = await Promise.all(
-      candidates.map(candidate => readNeighbor(context, ownSettings, candidate))
-    );
-    return { neighbors: matches.filter(neighbor => neighbor !== null) };
+    const neighbors: Neighbor[] = [];
+    const checkedUserIds: string[] = [];
+    const pageSize = Math.min(maxCount, MAX_RSVP_COUNT_PER_EVENT);
+    for await (const attendees of iterateAttendees(context, pageSize)) {
+      const skippedUserIds = [userId, ...hiddenUserIds, ...checkedUserIds];
+      const candidates = attendees.filter(attendee => !skippedUserIds.includes(attendee.userId));
+      checkedUserIds.push(...candidates.map(candidate => candidate.userId));
+      const matches = await Promise.all(
+        candidates.map(candidate => readNeighbor(context, ownSettings, candidate))
+      );
+      neighbors.push(...compact(matches));
+      if (neighbors.length >= maxCount || checkedUserIds.length >= MAX_CANDIDATE_COUNT) break;
+    }
+    return { neighbors: neighbors.slice(0, maxCount) };
   }
 );

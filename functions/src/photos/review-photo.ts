@@ -35,7 +35,7 @@ function applyReview(context: CallContext<'moderator'>, review: PhotoReview): Pr
     }
 
     const status = decision === 'approve' ? 'approved' : 'rejected';
-    transaction.update(ref, { status });
+    transaction.update(ref, { status, ...(status === 'rejected' && { rejectedAt: context.now }) });
     logModeration(context, transaction, {
       action: decision,
       targetType: 'photo',

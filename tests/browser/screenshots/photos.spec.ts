@@ -10,6 +10,7 @@ import { getPhotos } from '@/functions/src/core/collections';
 import { captureScreen } from '../support/capture';
 import { getButton, getField, pressButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
+import { holdRequests } from '../support/network';
 import { pickFiles, pickPhotos } from '../support/photos';
 
 test('adding, viewing, editing and deleting a pet', async ({ page }) => {
@@ -74,6 +75,34 @@ test('adding, viewing, editing and deleting a pet', async ({ page }) => {
   await getButton(page, 'Delete pet').click();
   await getButton(page, 'Delete pet').click();
   await expect(page.getByText('Add your first pet')).toBeVisible();
+});
+
+test('an upload that gets no answer', async ({ page }) => {
+  const member = await insertMember(server);
+  await openApp(page, { url: '/pet/new', userId: member.id });
+  await getField(page, 'Name').fill('Miso');
+  const releaseRequests = await holdRequests(page);
+
+  await pickPhotos(page, 'Add photos', ['cat-tabby', 'cat-close-up', 'bird-lorikeet']);
+  await expect(getButton(page, 'Still uploading')).toBeVisible({ timeout: 10_000 });
+  await captureScreen(page, 'pet-form-slow-upload');
+  await pressButton(page, 'Still uploading');
+  await captureScreen(page, 'pet-form-slow-upload-menu');
+  await pressButton(page, 'Cancel the upload');
+  releaseRequests();
+
+  await getButton(page, 'Photo 2 · Pending review').waitFor({ timeout: 60_000 });
+  const photosQuery = getPhotos(server.db).where('ownerId', '==', member.id);
+  await expect.poll(async () => (await photosQuery.get()).size).toBe(2);
+});
+
+test('a profile photo that gets no answer', async ({ page }) => {
+  await openApp(page, { url: '/settings/profile', userId: (await insertMember(server)).id });
+  await getButton(page, 'Add a photo').waitFor();
+  await holdRequests(page);
+  await pickPhotos(page, 'Add a photo', ['bird-lorikeet']);
+  await getButton(page, 'Still uploading').waitFor();
+  await captureScreen(page, 'photo-avatar-slow-upload');
 });
 
 test('a rabbit with the longest texts and ten photos', async ({ page }) => {
@@ -171,6 +200,9 @@ test('pets of other members', async ({ page }) => {
   await navigateTo(page, `/pet/${pet.id}`);
   await page.getByText(/Rules the living room/).waitFor();
   await captureScreen(page, 'pet-long-text');
+  await navigateTo(page, '/pet/missing');
+  await page.getByText('This pet isn’t here').waitFor();
+  await captureScreen(page, 'pet-not-found');
 });
 
 test('a pet as a guest', async ({ page }) => {
@@ -188,7 +220,10 @@ test('an event gallery and a profile photo', async ({ page }) => {
   await seedPhoto(server, 'cafe-espresso', { ...target, ownerId: host.id, isHidden: true });
   await openApp(page, { url: `/event/${event.id}`, userId: host.id });
   await pickPhotos(page, 'Add photos', ['park-woodland-stream']);
-  await getButton(page, /Pending review/).scrollIntoViewIfNeeded({ timeout: 60_000 });
+  await getButton(page, /Pending review/).waitFor({ timeout: 60_000 });
+  await getButton(page, /Pending review/).evaluate(node =>
+    node.scrollIntoView({ block: 'center' })
+  );
   await captureScreen(page, 'photo-gallery');
 
   await navigateTo(page, '/settings/profile');

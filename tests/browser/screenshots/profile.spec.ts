@@ -6,7 +6,8 @@ import { getAccessRef, getSettingsRef } from '@/functions/src/core/collections';
 
 import { captureScreen } from '../support/capture';
 import { getButton, getField, pressButton } from '../support/controls';
-import { navigateTo, openApp, server, setIsOnline } from '../support/device';
+import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
+import { holdRequests } from '../support/network';
 
 test('changing the profile and the reminder, then restarting offline', async ({ page }) => {
   const member = await insertMember(server, { displayName: 'Robin' });
@@ -91,4 +92,33 @@ test('restricted member with the longest name', async ({ page }) => {
   await openApp(page, { url: '/profile', userId: member.id });
   await expect(page.getByText(/is suspended/)).toBeVisible();
   await captureScreen(page, 'profile-restricted');
+});
+
+for (const [name, url] of [
+  ['profile', '/profile'],
+  ['member-profile', '/member/omar'],
+  ['pet', '/pet/koda'],
+  ['photo-viewer', '/photos/any'],
+  ['settings', '/settings'],
+  ['profile-edit', '/settings/profile'],
+]) {
+  test(`${name} while loading and after a timeout`, async ({ page }) => {
+    const member = await insertMember(server);
+    await openApp(page, { url: '/settings/legal/terms' });
+    await holdRequests(page);
+    await signIn(page, member.id);
+    await navigateTo(page, url);
+    await captureScreen(page, `${name}-loading`);
+    await getButton(page, 'Try again').waitFor();
+    await captureScreen(page, `${name}-error`);
+  });
+}
+
+test('another member’s profile as a guest, and a missing one', async ({ page }) => {
+  await openApp(page, { url: '/member/omar' });
+  await page.getByText('Pets are for members').waitFor();
+  await captureScreen(page, 'member-profile-guest');
+  await navigateTo(page, '/member/missing');
+  await page.getByText('This profile isn’t available').waitFor();
+  await captureScreen(page, 'member-profile-not-found');
 });

@@ -60,6 +60,7 @@ test('e-mail sign-up and onboarding', async ({ page }) => {
   await pressButton(page, 'Back to sign-in');
 
   await page.getByRole('tab', { name: 'Create account' }).click();
+  await captureScreen(page, 'sign-in-create-account');
   await pressButton(page, 'Create account');
   await getField(page, 'Your name').fill('Robin Vale');
   await captureScreen(page, 'onboarding-profile');
@@ -75,13 +76,13 @@ test('e-mail sign-up and onboarding', async ({ page }) => {
 
   await pressButton(page, 'Use my location');
   await getField(page, 'Name').fill('Pepper');
-  await page.getByRole('radio', { name: 'Rabbit' }).click();
+  await page.getByRole('radio', { name: 'Cat' }).click();
   await captureScreen(page, 'onboarding-pet');
-  await pickPhotos(page, 'Add photos', ['park-meadow-and-hills', 'park-woodland-stream']);
+  await pickPhotos(page, 'Add photos', ['cat-tabby', 'cat-close-up']);
   await getButton(page, 'Photo 2 · Pending review').waitFor({ timeout: 60_000 });
   await pressButton(page, 'Add pet');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await expect(getButton(page, 'Pepper · Rabbit · Pending review')).toBeVisible();
+  await expect(getButton(page, 'Pepper · Cat · Pending review')).toBeVisible();
   await captureScreen(page, 'profile-new-member');
 });
 
@@ -103,6 +104,8 @@ test('phone sign-in', async ({ page }) => {
   await pressButton(page, 'Try again');
 
   await expect(getField(page, '6-digit code')).toBeVisible();
+  await getField(page, '6-digit code').pressSequentially('482');
+  await captureScreen(page, 'sign-in-code');
   const [{ text }] = await readOutbox(server.db, `+1${nationalNumber}`);
   await getField(page, '6-digit code').fill(text.startsWith('000000') ? '111111' : '000000');
   await expect(page.getByText(/Tries left: 4/)).toBeVisible();

@@ -27,8 +27,8 @@ async function insertSharedEvent({
   return other;
 }
 
-async function fetchNeighbors(member = viewer) {
-  return (await callAs(member, listNeighbors, {})).neighbors;
+async function fetchNeighbors(member = viewer, maxCount = 10) {
+  return (await callAs(member, listNeighbors, { maxCount })).neighbors;
 }
 
 it('lists an attendee who lives 4.4 km away, without a position or distance', async () => {
@@ -54,6 +54,20 @@ it('lists a member once, with the latest shared event', async () => {
   await insertRsvp(server, earlier, viewer.id);
 
   expect(await fetchNeighbors()).toMatchObject([{ eventTitle: 'Canal loop' }]);
+});
+
+it('stops at maxCount, with the latest event first', async () => {
+  await insertSharedEvent({ event: { startAt: server.now - 2 * DAY_MS } });
+  const latest = await insertSharedEvent();
+
+  expect(await fetchNeighbors(viewer, 1)).toMatchObject([{ userId: latest.id }]);
+});
+
+it('looks past attendees who do not match', async () => {
+  const earlier = await insertSharedEvent({ event: { startAt: server.now - 2 * DAY_MS } });
+  await insertSharedEvent({ settings: { isVisibleToNeighbors: false } });
+
+  expect(await fetchNeighbors(viewer, 1)).toMatchObject([{ userId: earlier.id }]);
 });
 
 it.each([

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { getEvents, getPets, getPhotos, getPlaces } from '@/functions/src/core/collections';
 import { cleanUpPhotos } from '@/functions/src/photos/clean-up-photos';
 import { deletePhoto } from '@/functions/src/photos/delete-photo';
+import { reviewPhoto } from '@/functions/src/photos/review-photo';
 import { callAs, server } from '@/tests/support/server';
 
 import { countMediaFiles, readPhoto, uploadAs } from './support';
@@ -92,6 +93,19 @@ describe('cleanUpPhotos', () => {
     await runCleanUpAfter(0);
 
     expect(await countMediaFiles()).toBe(0);
+  });
+
+  it.each([
+    [19, 2],
+    [20, 0],
+  ])('%i hours after a moderator’s rejection leaves %i files', async (hourCount, expected) => {
+    const { id: photoId, url } = await insertPetWithPhoto();
+    const moderator = await insertMember(server, { role: 'moderator' });
+    await callAs(moderator, reviewPhoto, { photoId, url, decision: 'reject' });
+
+    await runCleanUpAfter(hourCount * HOUR_MS);
+
+    expect(await countMediaFiles()).toBe(expected);
   });
 
   it('keeps an upload whose form may still be open', async () => {
