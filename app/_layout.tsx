@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { BackgroundSync } from '@/components/app/BackgroundSync';
 import { ConfirmationSheet } from '@/components/app/ConfirmationSheet';
 import { ConnectionFrame } from '@/components/app/ConnectionFrame';
+import { NavigationTheme } from '@/components/app/NavigationTheme';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { ToastHost } from '@/components/app/ToastHost';
 import { ReportSheetHost } from '@/components/safety/ReportSheetHost';
-import { useTheme } from '@/theme/use-theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 
@@ -16,17 +16,13 @@ export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
-  const { colors } = useTheme();
   return (
     <ConnectionFrame>
       <StatusBar style="auto" />
       <OverlayHost>
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        />
+        <NavigationTheme>
+          <Stack screenOptions={{ headerShown: false }} />
+        </NavigationTheme>
       </OverlayHost>
       <BackgroundSync />
       <ConfirmationSheet />

@@ -3,6 +3,7 @@ import { useUpcomingOwnEvents } from '@/hooks/events/use-own-events';
 import { usePositionSync } from '@/hooks/location/use-position-sync';
 import { useOwnDocumentListeners } from '@/hooks/members/use-member';
 import { useNotificationSync } from '@/hooks/notifications/use-notification-sync';
+import { useDeletedAccountCleanup } from '@/hooks/safety/use-deleted-account-cleanup';
 import { useOnboardingResume } from '@/hooks/session/use-onboarding-resume';
 import { useSessionSync } from '@/hooks/session/use-session-sync';
 import { useWalkSync } from '@/hooks/walks/use-walk-sync';
@@ -17,5 +18,6 @@ export function BackgroundSync(): null {
   useNotificationSync();
   useUpcomingOwnEvents();
   useWalkSync();
+  useDeletedAccountCleanup();
   return null;
 }

@@ -6,7 +6,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/theme/icons';
-import { RADII, SPACE } from '@/theme/tokens';
+import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 interface ToastMessageProps {
@@ -37,8 +37,11 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
+/** Toasts appear below the header, so that its buttons stay in reach. */
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACE.sm} />;
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SIZES.button + SPACE.md} />
+  );
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({

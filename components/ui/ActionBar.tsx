@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from './font-scale-limit';
+
 export const ActionBarHeightContext = createContext(0);
 
 interface ActionBarProps {
@@ -23,7 +25,7 @@ export function ActionBar({ onHeightChange, children }: ActionBarProps): ReactNo
         onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
         style={[styles.bar, { paddingBottom }]}
       >
-        {children}
+        <FontScaleLimitContext value={BAR_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>
       </View>
     </KeyboardStickyView>
   );

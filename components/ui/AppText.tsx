@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { Tone } from '@/theme/themes';
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
+
+import { FontScaleLimitContext } from './font-scale-limit';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -11,6 +13,7 @@ interface AppTextProps extends TextProps {
 }
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
+const HEADING_FONT_SCALE_LIMIT = 1.5;
 
 export function AppText({
   variant = 'body',
@@ -21,12 +24,15 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const isHeading = HEADING_VARIANTS.includes(variant);
+  const fontScaleLimit = use(FontScaleLimitContext);
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
       // Unlike `View`, `Text` does not translate `aria-live`.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
-      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      maxFontSizeMultiplier={
+        isHeading ? Math.min(fontScaleLimit, HEADING_FONT_SCALE_LIMIT) : fontScaleLimit
+      }
       style={[TEXT_VARIANTS[variant], { color: colors[tone] }, style]}
       {...props}
     />

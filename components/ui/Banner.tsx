@@ -5,6 +5,7 @@ import type { IconName } from '@/theme/icons';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { useTextWidth } from './font-scale-limit';
 import { Icon } from './Icon';
 import { type StatusTone, useStatusFill } from './Tag';
 import { Touchable } from './Touchable';
@@ -16,20 +17,36 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
+const FONT_SCALE_LIMIT = 1.5;
+/** Below this `useTextWidth`, the action moves under the message. */
+const MIN_SINGLE_ROW_WIDTH = 280;
+
 export function Banner({ icon, message, tone = 'caution', action }: BannerProps): ReactNode {
+  const isStacked = useTextWidth() < MIN_SINGLE_ROW_WIDTH;
+  const textProps = { tone, maxFontSizeMultiplier: FONT_SCALE_LIMIT };
   return (
     <View role="status" style={[styles.banner, { backgroundColor: useStatusFill(tone) }]}>
       <Icon name={icon} size={20} tone={tone} />
-      <AppText variant="secondary" tone={tone} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="secondaryStrong" tone={tone} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={[styles.content, !isStacked && styles.row]}>
+        {' '}
+        <AppText
+          variant="secondary"
+          {...textProps}
+          style={[styles.message, !isStacked && styles.rowMessage]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, isStacked ? styles.stackedAction : styles.rowAction]}
+          >
+            <AppText variant="secondaryStrong" {...textProps} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -42,7 +59,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.input,
   },
-  message: { flex: 1, paddingVertical: SPACE.md },
-  action: { minHeight: SIZES.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+  content: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  message: { paddingVertical: SPACE.md },
+  rowMessage: { flex: 1 },
+  action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
+  rowAction: { maxWidth: '40%' },
+  stackedAction: { marginTop: -SPACE.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -34,6 +34,9 @@ interface PickerSheetProps extends InlinePickerProps {
   onClose: () => void;
 }
 
+/** Above this, a date or a time wraps in half of a 320-point screen. */
+const STACKED_FONT_SCALE_LIMIT = 1.25;
+
 function PickerSheet({
   title,
   picker,
@@ -94,12 +97,20 @@ export function DateTimeField({
         onPress={openPicker}
         style={[styles.frame, Boolean(error) && styles.invalid]}
       >
-        {isStacked && (
-          <AppText variant="secondary" tone="secondary">
-            {date}
-          </AppText>
+        {isStacked ? (
+          <>
+            <AppText
+              variant="secondary"
+              tone="secondary"
+              maxFontSizeMultiplier={STACKED_FONT_SCALE_LIMIT}
+            >
+              {date}
+            </AppText>
+            <AppText maxFontSizeMultiplier={STACKED_FONT_SCALE_LIMIT}>{time}</AppText>
+          </>
+        ) : (
+          <AppText>{text}</AppText>
         )}
-        <AppText>{isStacked ? time : text}</AppText>
       </Touchable>
       {isSheetOpen && datePicker.kind === 'inline' && (
         <PickerSheet

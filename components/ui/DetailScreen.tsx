@@ -11,6 +11,7 @@ import { createStylesHook, useTheme } from '@/theme/use-theme';
 
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
+import { BAR_FONT_SCALE_LIMIT } from './font-scale-limit';
 import { IconButton } from './IconButton';
 import { RowSkeletons, Skeleton } from './Skeleton';
 
@@ -19,6 +20,7 @@ interface DetailScreenProps {
   title: string;
   /** Fills the area behind the status bar and above the sheet. */
   picture: ReactNode;
+  isPictureTall?: boolean;
   /** Floating `IconButton`s for the top right. */
   headerActions?: ReactNode;
   footer?: ReactNode;
@@ -27,6 +29,7 @@ interface DetailScreenProps {
 }
 
 const PICTURE_HEIGHT_RATIO = 0.35;
+const TALL_PICTURE_HEIGHT_RATIO = 0.46;
 const STATUS_BAR_FADE_RATIO = 1.6;
 
 /** Keeps the status bar legible over a picture of any brightness. */
@@ -45,6 +48,7 @@ function StatusBarFade(): ReactNode {
 export function DetailScreen({
   title,
   picture,
+  isPictureTall,
   headerActions,
   footer,
   onRefresh,
@@ -53,7 +57,8 @@ export function DetailScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
-  const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
+  const heightRatio = isPictureTall ? TALL_PICTURE_HEIGHT_RATIO : PICTURE_HEIGHT_RATIO;
+  const pictureHeight = useWindowDimensions().height * heightRatio;
   const collapseOffset = pictureHeight - RADII.sheet - insets.top - SIZES.button;
   const [isCollapsed, setIsCollapsed] = useState(false);
 
@@ -87,7 +92,11 @@ export function DetailScreen({
         />
         <View style={styles.title}>
           {isCollapsed && (
-            <AppText variant="bodyStrong" numberOfLines={1}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+            >
               {title}
             </AppText>
           )}
@@ -99,9 +108,9 @@ export function DetailScreen({
   );
 }
 
-export function DetailSkeleton(): ReactNode {
+export function DetailSkeleton(props: Pick<DetailScreenProps, 'isPictureTall'>): ReactNode {
   return (
-    <DetailScreen title="" picture={<View style={StyleSheet.absoluteFill} />}>
+    <DetailScreen title="" picture={<View style={StyleSheet.absoluteFill} />} {...props}>
       <Skeleton width="75%" height={30} />
       <RowSkeletons count={3} pictureSize={SIZES.touchTarget} />
       <Skeleton height={120} radius={RADII.card} />
@@ -134,6 +143,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   collapsedBar: {
+    pointerEvents: 'auto',
     backgroundColor: colors.background,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

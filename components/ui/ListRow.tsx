@@ -6,6 +6,7 @@ import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
+import { useTextWidth } from './font-scale-limit';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -22,6 +23,9 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
+/** Below this `useTextWidth`, a long word needs the room of the icon. */
+const MIN_WIDTH_WITH_ICON = 180;
+
 /** A fact on a detail screen, a setting, or an entry of a menu. */
 export function ListRow({
   title,
@@ -34,11 +38,12 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const hasRoomForIcon = useTextWidth() >= MIN_WIDTH_WITH_ICON;
   const tone = isDestructive ? 'negative' : 'text';
   const chevron = onPress && <Icon name="chevron-right" tone="secondary" />;
   const content = (
     <>
-      {icon && (
+      {icon && hasRoomForIcon && (
         <View style={[styles.tile, { backgroundColor: colors.fill }]}>
           <Icon name={icon} tone={tone} />
         </View>

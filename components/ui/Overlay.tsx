@@ -1,8 +1,13 @@
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useId, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useOverlayRegistration, useTopOverlayId } from '@/hooks/core/overlay-store';
+import {
+  useIsOverlaySuspended,
+  useOverlayRegistration,
+  useTopOverlayId,
+} from '@/hooks/core/overlay-store';
 import { useBackHandler } from '@/hooks/core/use-back-handler';
 
 interface OverlayProps {
@@ -15,10 +20,14 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const overlayId = useId();
   const isTop = useTopOverlayId() === overlayId;
-  useOverlayRegistration(overlayId);
-  useBackHandler(true, onClose);
+  // A link or a notification can open another screen above the one that renders this overlay.
+  const isScreenFocused = useIsFocused();
+  const isSuspended = useIsOverlaySuspended(overlayId);
+  const isVisible = isScreenFocused && !isSuspended;
+  useOverlayRegistration(overlayId, isScreenFocused);
+  useBackHandler(isVisible, onClose);
   // A covered field would keep the keyboard. The children mount later, so `autoFocus` still works.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => Keyboard.dismiss(), [isVisible]);
 
   return (
     <Portal>
@@ -32,10 +41,12 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
         importantForAccessibility={isTop ? 'auto' : 'no-hide-descendants'}
         collapsable={false}
         onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
       >
         {children}
       </View>
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

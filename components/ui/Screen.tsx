@@ -8,18 +8,22 @@ import { ActionBar, ActionBarHeightContext } from './ActionBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
+  /** The background of the header and the status bar. */
+  headerColor?: string;
   /** The content of the action bar. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A stack screen with a header. Its child is a `ScrollBody`, a `PagedList` or a map. */
-export function Screen({ footer, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({ headerColor, footer, children, ...headerProps }: ScreenProps): ReactNode {
   const styles = useStyles();
   const [actionBarHeight, setActionBarHeight] = useState(0);
   return (
-    <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
-      <ScreenHeader {...headerProps} />
+    <View style={styles.screen}>
+      <View style={{ paddingTop: useSafeAreaInsets().top, backgroundColor: headerColor }}>
+        <ScreenHeader {...headerProps} />
+      </View>
       <ActionBarHeightContext value={footer ? actionBarHeight : 0}>
         <View style={styles.body}>{children}</View>
       </ActionBarHeightContext>

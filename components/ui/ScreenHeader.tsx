@@ -6,6 +6,7 @@ import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { BAR_FONT_SCALE_LIMIT } from './font-scale-limit';
 import { IconButton } from './IconButton';
 
 export interface ScreenHeaderProps {
@@ -29,7 +30,13 @@ export function ScreenHeader({
         accessibilityLabel={t(isDismissible ? 'common.close' : 'common.back')}
         onPress={onBack}
       />
-      <AppText variant="bodyStrong" role="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="bodyStrong"
+        role={title ? 'heading' : undefined}
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{headerAction}</View>

@@ -10,6 +10,7 @@ import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from './font-scale-limit';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -54,7 +55,11 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
           style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }]}
         >
           <View style={styles.header}>
-            <AppText variant="heading" style={styles.title}>
+            <AppText
+              variant="heading"
+              maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
@@ -71,7 +76,11 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
               {children}
             </ScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <FontScaleLimitContext value={BAR_FONT_SCALE_LIMIT}>{footer}</FontScaleLimitContext>
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -90,13 +99,13 @@ const useStyles = createStylesHook(({ colors }) => ({
   fullHeight: { flex: 1 },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingTop: SPACE.md,
     paddingBottom: SPACE.xs,
     paddingLeft: SPACE.edge,
     paddingRight: SPACE.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.sm },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.edge },
   footer: { gap: SPACE.sm, paddingTop: SPACE.edge, paddingHorizontal: SPACE.edge },
 }));

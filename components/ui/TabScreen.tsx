@@ -6,12 +6,16 @@ import { SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
+import { FontScaleLimitContext } from './font-scale-limit';
 
 interface TabScreenProps {
   title?: string;
   headerAction?: ReactNode;
   children: ReactNode;
 }
+
+/** The title is already large, and shares its line with `headerAction`. */
+const HEADER_FONT_SCALE_LIMIT = 1.15;
 
 /** A tab's screen with its large title. `ScrollBody` and `PagedList` clear the tab bar. */
 export function TabScreen({ title, headerAction, children }: TabScreenProps): ReactNode {
@@ -20,10 +24,12 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps): Re
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
       {title && (
         <View style={styles.header}>
-          <AppText variant="display" style={styles.title}>
-            {title}
-          </AppText>
-          {headerAction}
+          <FontScaleLimitContext value={HEADER_FONT_SCALE_LIMIT}>
+            <AppText variant="display" style={styles.title}>
+              {title}
+            </AppText>
+            {headerAction}
+          </FontScaleLimitContext>
         </View>
       )}
       {children}

@@ -26,7 +26,7 @@ export function Tag({ label, icon, tone = 'text' }: TagProps): ReactNode {
   return (
     <View style={[styles.tag, { backgroundColor: useStatusFill(tone) }]}>
       {icon && <Icon name={icon} size={15} tone={tone} />}
-      <AppText variant="captionStrong" tone={tone} style={styles.label}>
+      <AppText variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </AppText>
     </View>

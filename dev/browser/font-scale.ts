@@ -14,7 +14,7 @@ function getMultiplier(element: Element): number {
   return typeof maximum === 'number' ? Math.min(fontScale, maximum) : fontScale;
 }
 
-function getScaledStyle(element: Element): Keyframe {
+function getScaledStyle(element: Element): { fontSize: string; lineHeight: string } {
   const multiplier = getMultiplier(element);
   const { fontSize, lineHeight } = getComputedStyle(element);
   return {
@@ -27,10 +27,9 @@ function getScaledStyle(element: Element): Keyframe {
 function scaleAllText(): void {
   overrides.forEach(override => override.cancel());
   const elements = fontScale === 1 ? [] : [...document.querySelectorAll(TEXT_SELECTOR)];
-  const styles = elements.map(getScaledStyle);
-  overrides = elements.map((element, index) =>
-    element.animate(styles[index] ?? null, { fill: 'forwards' })
-  );
+  // Nested text inherits its size, so every size is read before the first is changed.
+  const styles = elements.map(element => ({ element, style: getScaledStyle(element) }));
+  overrides = styles.map(({ element, style }) => element.animate(style, { fill: 'forwards' }));
 }
 
 function updateWindowDimensions(): void {

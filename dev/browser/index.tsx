@@ -48,7 +48,7 @@ const firebase = connectToEmulators(
 const adapters = {
   ...createFakeAdapters(),
   map: browserMap,
-  links: createFakeLinks(request => showToast(`A phone would open ${request}`)),
+  links: createFakeLinks(request => showToast(`A phone would open ${request.split('\n')[0]}`)),
   calendar: createFakeCalendar(({ title }) =>
     showToast(`A phone would open its calendar for ${title}`)
   ),

@@ -102,6 +102,7 @@ function BrowserMapView(props: MapViewProps): ReactNode {
 
 function BrowserMarker({
   position: { lat, lng },
+  zIndex = 0,
   accessibilityLabel,
   onPress,
   children,
@@ -110,9 +111,10 @@ function BrowserMarker({
   const [element] = useState(() => document.createElement('div'));
   useEffect(() => {
     if (!map) return;
+    element.style.setProperty('z-index', String(zIndex));
     const marker = new Marker({ element }).setLngLat([lng, lat]).addTo(map);
     return () => void marker.remove();
-  }, [map, element, lat, lng]);
+  }, [map, element, lat, lng, zIndex]);
 
   return createPortal(
     <div role={onPress && 'button'} aria-label={accessibilityLabel} onClick={() => onPress?.()}>

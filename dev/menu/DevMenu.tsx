@@ -8,11 +8,17 @@ import { FIXED_COLORS } from '@/theme/themes';
 
 import { type DeviceControls, DevMenuContent } from './DevMenuContent';
 
-/** A handle on the screen's left edge that opens the dev menu. */
-export function DevMenu({ controls }: { controls: DeviceControls }): ReactNode {
+interface DevMenuProps {
+  controls: DeviceControls;
+  children: ReactNode;
+}
+
+/** Draws a handle above `children`, on the screen's left edge, that opens the dev menu. */
+export function DevMenu({ controls, children }: DevMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
+      {children}
       <Touchable aria-label="Dev menu" onPress={() => setIsOpen(true)} style={styles.handle}>
         <Icon name="wrench" size={12} color={FIXED_COLORS.white} />
       </Touchable>

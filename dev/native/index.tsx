@@ -4,7 +4,7 @@ import { AppRoot } from '@/components/app/AppRoot';
 import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
 import { createFirebaseClients } from '@/services/create-clients';
 import { registerRootComponent } from 'expo';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { connectToEmulators, DEV_CONFIG, getEmulatorOptions } from '../emulator-clients';
 import { createDevClock } from '../fakes/clock';
@@ -46,8 +46,12 @@ const dependencies = {
 };
 registerBackgroundTasks(dependencies);
 
+function DevWrapper({ children }: PropsWithChildren): ReactNode {
+  return <DevMenu controls={controls}>{children}</DevMenu>;
+}
+
 function App(): ReactNode {
-  return <AppRoot dependencies={dependencies} overlay={<DevMenu controls={controls} />} />;
+  return <AppRoot dependencies={dependencies} wrapper={DevWrapper} />;
 }
 
 registerRootComponent(App);

@@ -1,4 +1,4 @@
-import { formatEventTimeRange, getTimeBadge } from './event-time';
+import { formatEventStart, formatEventTimeRange, getTimeBadge } from './event-time';
 
 const HOUR_MS = 3_600_000;
 const LOS_ANGELES_DEVICE = {
@@ -20,6 +20,15 @@ it.each([
   ['2027-03-10T08:00-08:00', '10 Mar'],
 ])('labels a start at %s as %s', (start, expected) => {
   expect(getTimeBadge(buildTiming(start), LOS_ANGELES_DEVICE).text).toBe(expected);
+});
+
+it.each([
+  ['2027-02-20T09:00-08:00', 'Ended · 20 Feb'],
+  ['2027-03-04T09:00-08:00', 'Tomorrow 9am'],
+  ['2027-03-09T09:00-08:00', 'Tue 9am'],
+  ['2027-03-10T09:00-08:00', 'Wed 10 Mar 9am'],
+])('describes a start at %s on a card as %s', (start, expected) => {
+  expect(formatEventStart(buildTiming(start), LOS_ANGELES_DEVICE)).toBe(expected);
 });
 
 it('labels an event with the weekday of its venue', () => {

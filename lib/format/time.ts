@@ -12,14 +12,15 @@ export interface FormatContext extends DevicePreferences {
   now: number;
 }
 
-/** "Today", "Tomorrow", "Yesterday", "Sat" up to six days ahead, otherwise "16 Jan". */
+/** "2 Jan", "Yesterday", "Today", "Tomorrow", "Sat" up to six days ahead, then "Sat 16 Jan". */
 export function formatRelativeDay(instant: number, timeZone: string, now: number): string {
   const { epochDay } = toLocalTime(instant, timeZone);
   const dayOffset = epochDay - toLocalTime(now, timeZone).epochDay;
   if (dayOffset === 0) return t('time.today');
   if (dayOffset === 1) return t('time.tomorrow');
   if (dayOffset === -1) return t('time.yesterday');
-  return formatDay(epochDay, dayOffset > 0 && dayOffset <= 6 ? 'EEE' : 'd MMM');
+  if (dayOffset < 0) return formatDay(epochDay, 'd MMM');
+  return formatDay(epochDay, dayOffset <= 6 ? 'EEE' : 'EEE d MMM');
 }
 
 /** "Just now" or "2 days ago". */

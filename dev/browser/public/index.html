@@ -29,6 +29,10 @@
       #root textarea {
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      #root div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>
