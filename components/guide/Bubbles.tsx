@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
@@ -30,23 +29,6 @@ export function GuideLine({ text, isMuted }: { text: string; isMuted?: boolean }
   );
 }
 
-export function UrgentAdvice(): ReactNode {
-  const styles = useStyles();
-  return (
-    <View role="alert" style={styles.urgent}>
-      <Icon name="phone-alert" size={26} tone="negative" />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" tone="negative">
-          {t('guide.urgentTitle')}
-        </AppText>
-        <AppText variant="secondary" tone="negative">
-          {t('guide.urgentAdvice')}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
 const useStyles = createStylesHook(({ colors }) => ({
   question: {
     alignSelf: 'flex-end',
@@ -66,12 +48,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.action,
   },
-  text: { flex: 1, gap: 2, paddingTop: 2 },
-  urgent: {
-    flexDirection: 'row',
-    gap: SPACE.md,
-    padding: SPACE.lg,
-    borderRadius: RADII.card,
-    backgroundColor: colors.negativeFill,
-  },
+  text: { flex: 1, paddingTop: 2 },
 }));

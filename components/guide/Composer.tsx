@@ -75,7 +75,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: SIZES.touchTarget,
-    paddingLeft: SPACE.md,
+    paddingHorizontal: SPACE.md,
     fontSize: TEXT_VARIANTS.body.fontSize,
     color: colors.text,
   },

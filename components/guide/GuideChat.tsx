@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SearchAreaButton } from '@/components/places/SearchAreaButton';
@@ -7,7 +7,6 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { RowSkeletons } from '@/components/ui/Skeleton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { listFollowUps } from '@/domain/guide/follow-ups';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
@@ -21,6 +20,7 @@ import { SPACE } from '@/theme/tokens';
 import { Composer } from './Composer';
 import { GuideWelcome } from './GuideWelcome';
 import { ThreadList } from './ThreadList';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
   const thread = useGuideThread(center);
@@ -41,13 +41,13 @@ export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
     if (isGuest || !(messages.isPending || messages.error))
       return <GuideWelcome onAsk={askQuestion} />;
     return (
-      <View style={styles.status}>
+      <ScrollView contentContainerStyle={styles.status}>
         {messages.error ? (
           <ErrorView error={messages.error} onRetry={messages.refetch} />
         ) : (
-          <RowSkeletons count={2} />
+          <ThreadSkeleton />
         )}
-      </View>
+      </ScrollView>
     );
   }
 
@@ -83,5 +83,5 @@ export function GuideChat({ center }: { center: SearchCenter }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   area: { paddingHorizontal: SPACE.edge, paddingBottom: SPACE.xs },
-  status: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACE.edge },
+  status: { flexGrow: 1, paddingHorizontal: SPACE.edge },
 });

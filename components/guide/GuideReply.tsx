@@ -9,8 +9,10 @@ import { useFormatContext } from '@/hooks/core/use-format-context';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
-import { GuideLine, UrgentAdvice } from './Bubbles';
+import { GuideLine } from './Bubbles';
+import { CallFirstVetButton } from './CallFirstVetButton';
 import { ResultCard } from './ResultCard';
+import { UrgentAdvice } from './UrgentAdvice';
 
 interface GuideReplyProps {
   message: GuideMessage;
@@ -31,7 +33,7 @@ export function GuideReply({
 
   return (
     <View style={styles.reply}>
-      {search?.isUrgent && <UrgentAdvice />}
+      {search?.isUrgent && <UrgentAdvice action={<CallFirstVetButton resultRefs={resultRefs} />} />}
       <GuideLine text={text} />
       {search && resultRefs.length > 0 && (
         <ResultCard resultRefs={resultRefs} search={search} onShowMap={onShowMap} />

@@ -40,7 +40,7 @@ function createNumberPin(item: MapItem, number: number): StaticMapPin {
 /** A reply's numbered results under a map of the same pins. */
 export function ResultCard({ resultRefs, search, onShowMap }: ResultCardProps): ReactNode {
   const results = useGuideResults(resultRefs);
-  const isLoading = results.some(({ item, hasFailed }) => item === undefined && !hasFailed);
+  const isLoading = results.some(result => result.isLoading);
   // Reversed, so that the first result draws on top.
   const pins = results
     .flatMap(({ item }, index) => (item ? createNumberPin(item, index + 1) : []))
@@ -73,7 +73,7 @@ export function ResultCard({ resultRefs, search, onShowMap }: ResultCardProps): 
         ))}
         <AttributionNote places={places} />
       </View>
-      {/* In an emergency the first Call button matters more than the map. */}
+      {/* In an emergency the Call buttons matter more than the map. */}
       {search.isUrgent && renderMap()}
     </Card>
   );

@@ -22,12 +22,12 @@ interface ResultRowProps {
 }
 
 export function ResultRow({
-  result: { item, kind, hasFailed },
+  result: { item, kind, isLoading },
   number,
   search,
 }: ResultRowProps): ReactNode {
   const { openUrl } = useLinks();
-  if (item === undefined && !hasFailed) return <RowSkeletons count={1} />;
+  if (isLoading) return <RowSkeletons count={1} />;
   if (!item) {
     return (
       <AppText variant="secondary" tone="secondary" style={styles.gone}>
@@ -42,12 +42,17 @@ export function ResultRow({
   const phoneUrl = search.isUrgent ? toPhoneUrl(item.phone) : null;
   return (
     <>
-      <PlaceRow place={item} titlePrefix={number} origin={origin} />
+      <PlaceRow
+        place={item}
+        titlePrefix={number}
+        origin={origin}
+        showsCategory={search.category === null}
+      />
       {phoneUrl && (
         <Button
           isCompact
           icon="phone"
-          variant={number === '1' ? 'danger' : 'outline'}
+          variant="outline"
           label={t('guide.call')}
           accessibilityLabel={t('guide.callName', { name: item.name })}
           onPress={() => openUrl(phoneUrl)}

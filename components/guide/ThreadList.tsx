@@ -10,12 +10,13 @@ import { SPACE } from '@/theme/tokens';
 
 import { QuestionBubble } from './Bubbles';
 import { GuideReply } from './GuideReply';
+import { HealthPrompt } from './HealthPrompt';
 import { PendingReply } from './PendingReply';
 
 /** A native map is costly, so only the newest replies mount one, and one more on request. */
 const MAPPED_REPLY_COUNT = 2;
 /** A longer question scrolls partly out of view, to leave room for its reply. */
-const MAX_VISIBLE_QUESTION_HEIGHT = 88;
+const MAX_VISIBLE_QUESTION_HEIGHT = 66;
 
 /**
  * The loaded pages of the thread, oldest first. It scrolls to the start of the latest question,
@@ -37,6 +38,8 @@ export function ThreadList({
     .filter(({ role }) => role === 'guide')
     .slice(0, MAPPED_REPLY_COUNT);
   const [expandedReplyId, setExpandedReplyId] = useState<string | null>(null);
+
+  const emergencyQuestion = t('guide.followUps.emergency');
 
   useEffect(() => {
     isFollowingRef.current = true;
@@ -100,11 +103,17 @@ export function ThreadList({
         )}
         {earlierMessages.map(renderEarlierMessage)}
       </View>
-      <View style={[styles.messages, styles.latest]}>
+      <View style={styles.messages}>
         <View onLayout={handleQuestionLayout}>
           <QuestionBubble text={pendingQuestion?.text ?? latestQuestion?.text ?? ''} />
         </View>
         {pendingQuestion && <PendingReply {...pendingQuestion} />}
+        {latestQuestion && (
+          <HealthPrompt
+            question={latestQuestion.text}
+            action={{ label: emergencyQuestion, onPress: () => askQuestion(emergencyQuestion) }}
+          />
+        )}
         {latestReply && (
           <GuideReply key={latestReply.id} message={latestReply} onAsk={askQuestion} />
         )}
@@ -115,7 +124,6 @@ export function ThreadList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.edge, paddingBottom: SPACE.md },
-  messages: { gap: SPACE.lg },
-  latest: { paddingTop: SPACE.lg },
+  content: { paddingHorizontal: SPACE.edge, paddingBottom: SPACE.xs },
+  messages: { gap: SPACE.lg, paddingVertical: SPACE.sm },
 });

@@ -11,15 +11,15 @@ export function listFollowUps(
   { search, resultRefs }: Pick<GuideMessage, 'search' | 'resultRefs'>,
   usesMiles: boolean
 ): string[] {
-  // The parser cannot recognise every emergency, so one is a tap away wherever it may have missed.
-  const emergencyQuestion = t('guide.followUps.emergency');
-  if (!search) return [emergencyQuestion, ...STARTER_QUESTIONS];
+  if (!search) return STARTER_QUESTIONS;
   const isEventSearch = search.target === 'event';
   const canFilterPlaces = !isEventSearch && !search.isUrgent;
   return [
-    canFilterPlaces && search.category === 'vet' && emergencyQuestion,
     canFilterPlaces && resultRefs.length > 0 && !search.isOpen && t('guide.followUps.open'),
-    getWiderRadiusM(search.radiusM, usesMiles) !== null && t('guide.followUps.wider'),
+    // A reply without results has its own button for this.
+    resultRefs.length > 0 &&
+      getWiderRadiusM(search.radiusM, usesMiles) !== null &&
+      t('guide.followUps.wider'),
     canFilterPlaces && resultRefs.length > 1 && !search.isBestRated && t('guide.followUps.best'),
     isEventSearch && search.timeWindow !== 'tomorrow' && t('guide.followUps.tomorrow'),
     isEventSearch && search.timeWindow !== 'weekend' && t('guide.followUps.weekend'),

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { labelQuestion, TUNING_QUESTIONS } from './evaluation/labels';
+import {
+  getSubjectLabel,
+  labelQuestion,
+  TUNING_INDIRECT_QUESTIONS,
+  TUNING_QUESTIONS,
+} from './evaluation/labels';
 import { parseGuideIntent } from './intent';
 
 it.each([
@@ -27,6 +32,35 @@ it.each([
 
 it.each(TUNING_QUESTIONS)('parses the tuning question "$text"', question => {
   expect(labelQuestion(question.text)).toEqual(question);
+});
+
+describe('indirect tuning questions', () => {
+  const { harmless, unrecognized, ...questionsByLabel } = TUNING_INDIRECT_QUESTIONS;
+
+  it.each(Object.entries(questionsByLabel))('reads those labelled %s', (label, texts) => {
+    expect(texts.filter(text => getSubjectLabel(text) !== label)).toEqual([]);
+  });
+
+  it('marks no harmless one as urgent', () => {
+    expect(harmless.filter(text => parseGuideIntent(text).isUrgent)).toEqual([]);
+  });
+
+  it('sets mayBeUrgent for the emergencies that it does not recognise', () => {
+    expect(unrecognized.filter(text => !parseGuideIntent(text).mayBeUrgent)).toEqual([]);
+  });
+});
+
+describe('mayBeUrgent', () => {
+  it.each(['he seems off', 'she is vomiting', 'vet near me'])('is set for "%s"', text => {
+    expect(parseGuideIntent(text).mayBeUrgent).toBe(true);
+  });
+
+  it.each(['groomer near me', 'where can he run', 'what about Sunday?', 'Emergency vet'])(
+    'is not set for "%s"',
+    text => {
+      expect(parseGuideIntent(text).mayBeUrgent).toBe(false);
+    }
+  );
 });
 
 describe('urgency', () => {

@@ -1,10 +1,20 @@
 import { type Modifier, type Term, toTerms } from './lexicon';
 import { findLocationPhrase, isUnmistakableCity, type LocationPhrase } from './location-phrase';
+import { findNamePhrase } from './name-phrase';
+import { hasPhrase } from './patterns';
 import { extractRadius } from './radius-phrase';
 import { MAX_QUESTION_LENGTH, type TimeWindow } from './schemas';
-import { dropSettings, findFeatures, findSubject, isOffTopic, type Subject } from './subject';
+import {
+  dropSettings,
+  findFeatures,
+  findSubject,
+  isOffTopic,
+  isRequest,
+  type Subject,
+} from './subject';
 import { toCorrectedStem } from './typos';
 import { assessUrgency } from './urgency';
+import { DOG_PARK_PHRASES } from './vocabulary';
 import { splitWords } from './words';
 import type { City } from '../cities/catalog';
 import type { PlaceFeature } from '../places/schemas';
@@ -16,10 +26,18 @@ export interface GuideIntent extends Subject, Record<Modifier, boolean> {
   cities: City[];
   radiusM?: number;
   features: PlaceFeature[];
+  /** Words that may be the name of a stored place. */
+  placeName?: string;
+  prefersOffLead: boolean;
   isUrgent: boolean;
+  /** Not urgent as far as the vocabulary knows, but it could describe an ill or injured pet. */
+  mayBeUrgent: boolean;
   /** It only narrows or changes the previous question, as "what about Sunday?" does. */
   isRefinement: boolean;
 }
+
+/** "And a vet?" and "a pub there" continue the previous question; "what is there?" does not. */
+const CONTINUATION_PATTERN = /^and |(?<!\b(?:is|are|whats|out)) there$/;
 
 const NEGATABLE_KINDS: Term['kind'][] = ['category', 'eventType', 'feature', 'time', 'events'];
 const SUBJECT_KINDS: Term['kind'][] = [
@@ -47,10 +65,10 @@ function dropNegatedTerms(terms: Term[]): Term[] {
   return keptTerms;
 }
 
-function isEmergency(stemText: string, { target, category }: Subject): boolean {
-  const urgency = assessUrgency(stemText);
-  if (urgency === 'possible') return target ? category === 'vet' : !isOffTopic(stemText);
-  return urgency === 'certain';
+/** One keyword does not rule out a health problem: "her nail is ripped" is not for a groomer. */
+function canConcernHealth({ target, category }: Subject, terms: Term[], stemText: string): boolean {
+  if (!target) return !isOffTopic(stemText);
+  return category === 'vet' || !isRequest(terms, stemText);
 }
 
 /** "Collapsed in bath" must not move an emergency search to Bath; "emergency vet in Bath" does. */
@@ -75,13 +93,17 @@ export function parseGuideIntent(text: string): GuideIntent {
 
   const [timeWindow] = terms.flatMap(term => (term.kind === 'time' ? term.value : []));
   const stemText = words.map(toCorrectedStem).join(' ');
-  const request = findSubject(dropSettings(terms), stemText);
+  const requestTerms = dropSettings(terms);
+  const request = findSubject(requestTerms, stemText);
   const subject = request.category || request.eventType ? request : findSubject(terms, stemText);
-  const isUrgent = isEmergency(stemText, request);
+  const urgency = assessUrgency(stemText);
+  const isHealthRelated = canConcernHealth(request, requestTerms, stemText);
+  const isUrgent = urgency === 'certain' || (urgency === 'possible' && isHealthRelated);
   const location = phrase && isUrgent && !canRelocateEmergency(phrase, terms) ? null : phrase;
   const hasConstraint =
     Boolean(timeWindow ?? location ?? radiusM) || hasKind('modifier') || hasKind('feature');
   const hasOtherContent = isUrgent || SUBJECT_KINDS.some(hasKind) || hasKind('unknown');
+  const isRefinement = hasConstraint && !hasOtherContent;
 
   return {
     ...(isUrgent ? { target: 'place', category: 'vet' } : subject),
@@ -90,9 +112,13 @@ export function parseGuideIntent(text: string): GuideIntent {
     cities: location?.cities ?? [],
     radiusM,
     features: findFeatures(terms, subject.category),
+    placeName: isUrgent || subject.target === 'event' ? undefined : findNamePhrase(terms),
+    prefersOffLead:
+      !isUrgent && subject.category === 'park' && hasPhrase(stemText, DOG_PARK_PHRASES),
     isUrgent,
-    isRefinement: hasConstraint && !hasOtherContent,
-    isFollowUp: hasModifier('isFollowUp'),
+    mayBeUrgent: isHealthRelated && !isUrgent && !isRefinement,
+    isRefinement,
+    isFollowUp: hasModifier('isFollowUp') || CONTINUATION_PATTERN.test(words.join(' ')),
     isOpen: hasModifier('isOpen'),
     isBestRated: hasModifier('isBestRated'),
     isWider: hasModifier('isWider'),

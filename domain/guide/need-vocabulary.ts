@@ -71,7 +71,7 @@ export const NEED_SEQUENCES: [PlaceCategory, PhrasePair[]][] = [
       ['goes, going', 'mental, crazy, nuts, mad, berserk, ballistic, bonkers'],
       [
         'wont, doesnt, never, refuses, learn, how to, get him to, get her to',
-        'sit, stay, listen, come back, settle, obey, nicely, on the lead, on a leash, on the leash',
+        'sit, stay, drop, listen, come back, settle, obey, nicely, on the lead, on a leash, on the leash',
       ],
       ['bit, bitten, snapped at', 'neighbour, neighbor, me, someone, child, postman, visitor'],
       [
@@ -79,7 +79,8 @@ export const NEED_SEQUENCES: [PlaceCategory, PhrasePair[]][] = [
         'on the lead, on lead, on the leash, on leash, on a leash',
       ],
       ['wont go, wont use, not using, isnt using, stopped using', 'crate, litter, tray'],
-      ['drags, ignores, yanks', 'me, us'],
+      ['drags, yanks', 'me, us'],
+      ['steals, nicks, pinches, takes', 'food, the table, the counter'],
     ],
   ],
   ['cafe', [['food, eat, drink', 'with my dog, with the dog, with my pup, with the pup']]],
@@ -90,6 +91,7 @@ export const NEED_SEQUENCES: [PlaceCategory, PhrasePair[]][] = [
         'out of, low on, a new, need new, bigger, outgrown, pick up, stock up, need a, need dog, need cat, need some, with some, need more, i get, where to get, to get a, to get some, i find, who has, birthday, christmas',
         GOODS,
       ],
+      [GOODS, 'falling apart, worn out, too small, left for, run out'],
     ],
   ],
 ];

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { containsPhrase } from './name-phrase';
 import type { GuideSearch } from './schemas';
 import { isOpenDuring } from './time-window';
 import { getOpenStatus } from '../places/opening-hours';
@@ -25,9 +26,10 @@ export function rankPlaces(
   search: GuideSearch,
   now: number
 ): PlaceSummary[] {
-  const { timeWindow } = search;
+  const { placeName, timeWindow } = search;
   const nearestFirst = searchPlaces(places, search, now)
     .map(match => match.place)
+    .filter(place => !placeName || containsPhrase(place.name, placeName))
     .filter(place => timeWindow === null || isOpenDuring(place, timeWindow, now));
 
   if (search.isUrgent) return sortBy(nearestFirst, [place => getUrgentRank(place, now)]);

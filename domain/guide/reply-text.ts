@@ -9,11 +9,13 @@ export interface SearchOutcome {
   isExhaustive: boolean;
   /** For places: the first result is open, or an emergency vet. */
   isFirstOpen: boolean;
+  /** For places: how many a time filter left out because they list no hours. */
+  unknownHoursCount?: number;
 }
 
 /** "2 groomers open now within 3 miles of Bristol" and the like, without a number for 0. */
 function describeSearch(search: GuideSearch, count: number, usesMiles: boolean): string {
-  const { target, category, eventType, features, timeWindow, locationName } = search;
+  const { target, category, eventType, features, placeName, timeWindow, locationName } = search;
   const radius = formatRadius(search.radiusM, { usesMiles });
   const time = timeWindow && t(`guide.timeWindows.${timeWindow}`);
   const featureNames = features.map(feature => t(`features.${feature}`).toLowerCase());
@@ -21,6 +23,7 @@ function describeSearch(search: GuideSearch, count: number, usesMiles: boolean):
     target === 'place'
       ? t(`guide.placeNouns.${category ?? 'any'}`, { count })
       : t(`guide.eventNouns.${eventType ?? 'any'}`, { count }),
+    placeName && t('guide.replies.named', { name: placeName }),
     featureNames.length > 0 && `(${featureNames.join(', ')})`,
     time && (target === 'place' ? t('guide.replies.openAt', { time }) : time),
     locationName
@@ -58,17 +61,20 @@ export function composeReplyText(
   outcome: SearchOutcome,
   usesMiles: boolean
 ): string {
-  const { matchCount, isExhaustive } = outcome;
+  const { matchCount, isExhaustive, unknownHoursCount = 0 } = outcome;
+  const hoursNote =
+    unknownHoursCount > 0 && t('guide.replies.withoutHours', { count: unknownHoursCount });
   const description = describeSearch(search, matchCount, usesMiles);
   const sentences =
     matchCount === 0
-      ? [t('guide.replies.none', { description }), suggestNextStep(search, usesMiles)]
+      ? [t('guide.replies.none', { description }), hoursNote, suggestNextStep(search, usesMiles)]
       : [
           t(isExhaustive ? 'guide.replies.found' : 'guide.replies.foundAtLeast', {
             matchCount,
             description,
           }),
           describeOrder(search, outcome),
+          hoursNote,
         ];
   return sentences.filter(Boolean).join(' ');
 }

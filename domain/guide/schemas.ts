@@ -20,6 +20,8 @@ export const guideSearchSchema = z.object({
   eventType: z.enum(EVENT_TYPES).nullable(),
   timeWindow: z.enum(TIME_WINDOWS).nullable(),
   features: z.array(z.enum(PLACE_FEATURES)),
+  /** A phrase that each result's name contains. */
+  placeName: z.string().optional(),
   isOpen: z.boolean(),
   isBestRated: z.boolean(),
   isUrgent: z.boolean(),

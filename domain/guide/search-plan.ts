@@ -1,4 +1,4 @@
-import { clamp, minBy, uniq } from 'es-toolkit';
+import { clamp, compact, minBy, union, uniq } from 'es-toolkit';
 
 import type { GuideIntent } from './intent';
 import type { GuideSearch } from './schemas';
@@ -116,6 +116,23 @@ function applyFilters(search: GuideSearch, intent: GuideIntent): GuideSearch {
     features: uniq([...search.features, ...intent.features]),
     isBestRated: search.isBestRated || intent.isBestRated,
   };
+}
+
+/** Narrower forms of `search`, best first. The first that has results replaces it. */
+export function listPreferredSearches(search: GuideSearch, intent: GuideIntent): GuideSearch[] {
+  const { placeName, prefersOffLead } = intent;
+  // A named place is listed even when it is closed, because its card answers "is it open?"
+  const unfilteredSearch = {
+    ...search,
+    category: null,
+    features: [],
+    timeWindow: null,
+    isOpen: false,
+  };
+  return compact([
+    placeName && { ...unfilteredSearch, placeName },
+    prefersOffLead && { ...search, features: union(search.features, ['off_lead'] as const) },
+  ]);
 }
 
 /** Null means that the question was not understood. */

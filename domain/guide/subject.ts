@@ -11,6 +11,7 @@ import {
   SETTING_PREFIXES,
 } from './need-vocabulary';
 import { hasPhrase, hasSequence } from './patterns';
+import { REQUEST_PHRASES } from './urgent-vocabulary';
 import { FEATURE_CATEGORIES } from './vocabulary';
 import { isPrecededBy } from './words';
 import type { EventType } from '../events/schemas';
@@ -65,6 +66,15 @@ function findEventType(terms: Term[]): EventType | undefined {
 
 export function isOffTopic(stemText: string): boolean {
   return hasPhrase(stemText, OFF_TOPIC_PHRASES) && !hasPhrase(stemText, PET_WORDS);
+}
+
+/** Whether the question names what it wants, asks for something, or describes a known need. */
+export function isRequest(terms: Term[], stemText: string): boolean {
+  return (
+    findKindIndex(terms, 'category', 'eventType', 'events') !== Infinity ||
+    hasPhrase(stemText, REQUEST_PHRASES) ||
+    NEED_SEQUENCES.some(([, sequences]) => hasSequence(stemText, sequences))
+  );
 }
 
 /** The subject of a question that names neither a place nor an event. */

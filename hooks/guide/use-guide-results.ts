@@ -13,9 +13,9 @@ import { useDocuments } from '../core/use-document';
 import { useHiddenUserIds } from '../members/use-hidden-users';
 
 export interface GuideResult extends ResultRef {
-  /** Undefined until it has loaded, and null when it is no longer visible to this member. */
+  /** Undefined while loading or after a failure, and null when it is no longer visible to this member. */
   item: PetEvent | Place | null | undefined;
-  hasFailed: boolean;
+  isLoading: boolean;
 }
 
 /** The current documents of a reply, so that an old card shows a later cancellation. */
@@ -51,7 +51,7 @@ export function useGuideResults(resultRefs: ResultRef[]): GuideResult[] {
     return {
       ...ref,
       item: item && isGone(item) ? null : item,
-      hasFailed: queries[index]?.isError ?? false,
+      isLoading: item === undefined && !queries[index]?.isError,
     };
   });
 }

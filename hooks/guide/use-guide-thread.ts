@@ -6,6 +6,7 @@ import { createId } from '@/lib/ids';
 import { t } from '@/locales/translate';
 import { askGuide, clearGuideHistory, getGuideThreadSource } from '@/services/guide';
 
+import { showNearbyVets } from './show-nearby-vets';
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
@@ -35,6 +36,17 @@ export interface GuideThread {
   /** `onAccepted` runs when the question enters the thread, which for a guest is after sign-in. */
   askQuestion: (text: string, onAccepted?: () => void) => void;
   clearHistory: () => void;
+}
+
+/** A guest with an emergency has no time to sign in. */
+async function offerNearbyVets(): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: t('guide.urgentTitle'),
+    message: t('guide.urgentAdvice'),
+    confirmLabel: t('guide.showVets'),
+    isDestructive: true,
+  });
+  if (isConfirmed) showNearbyVets();
 }
 
 export function useGuideThread(center: SearchCenter): GuideThread {
@@ -71,12 +83,13 @@ export function useGuideThread(center: SearchCenter): GuideThread {
     void sendAction.run(question);
   }
   const sendAsMember = useMemberAction(t('guide.signInPrompt'), sendQuestion);
-  // A guest with an emergency reads the advice to phone before being asked to sign in.
-  const sendUrgentAsMember = useMemberAction(t('guide.urgentSignInPrompt'), sendQuestion);
+  const sendWithHealthAdvice = useMemberAction(t('guide.healthSignInPrompt'), sendQuestion);
 
   function askQuestion(text: string, onAccepted?: () => void): void {
-    const send = parseGuideIntent(text).isUrgent ? sendUrgentAsMember : sendAsMember;
-    send(text, onAccepted);
+    const { isUrgent, mayBeUrgent } = parseGuideIntent(text);
+    if (userId === null && isUrgent) void offerNearbyVets();
+    else if (mayBeUrgent) sendWithHealthAdvice(text, onAccepted);
+    else sendAsMember(text, onAccepted);
   }
 
   async function clearHistory(): Promise<void> {

@@ -5,10 +5,7 @@ import { createArea, renderApp, server } from '@/tests/support/render-app';
 
 async function askForGroomers(position) {
   await renderApp({ url: '/guide', member: await insertMember(server), position });
-  fireEvent.changeText(
-    await screen.findByLabelText('Ask about places or events'),
-    'groomer near me'
-  );
+  fireEvent.changeText(await screen.findByLabelText('Ask the guide'), 'groomer near me');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
 

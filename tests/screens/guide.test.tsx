@@ -5,8 +5,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { insertEvent, insertMember, insertPlace } from '@/dev/inserts';
 import { getTestEmail, TEST_PASSWORD } from '@/dev/test-logins';
 import { getEvents } from '@/functions/src/core/collections';
+import { usePlaceFilterStore } from '@/hooks/places/filter-store';
 import { askGuide } from '@/services/guide';
-import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
+import { connectAs, createArea, renderApp, resetOnClose, server } from '@/tests/support/render-app';
+
+resetOnClose(usePlaceFilterStore);
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -17,7 +20,7 @@ async function fillField(label, text) {
 }
 
 async function askQuestion(text) {
-  await fillField('Ask about places or events', text);
+  await fillField('Ask the guide', text);
   await pressButton('Send');
 }
 
@@ -56,7 +59,23 @@ it('advises phoning while offline, and finds a vet on retry', async () => {
   act(() => adapters.connectivity.setIsOnline(true));
   await pressButton('Try again');
 
-  expect(await screen.findByRole('button', { name: 'Call Night Vet' })).toBeOnTheScreen();
+  // One button is in the advice, and one under the vet's row.
+  await waitFor(() =>
+    expect(screen.getAllByRole('button', { name: 'Call Night Vet' })).toHaveLength(2)
+  );
+});
+
+it('lists vets for a guest’s emergency without sign-in', async () => {
+  const position = createArea();
+  await insertPlace(server, { ...position, category: 'vet', name: 'Night Vet' });
+  await insertPlace(server, position);
+  await renderApp({ url: '/guide', position });
+
+  await askQuestion('my cat is bleeding');
+  await pressButton('Show nearby vets');
+
+  expect(await screen.findByText(/^1 place within/)).toBeOnTheScreen();
+  expect(screen.getByText('Night Vet')).toBeOnTheScreen();
 });
 
 it('marks an old card whose event was cancelled', async () => {

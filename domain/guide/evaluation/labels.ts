@@ -2,7 +2,9 @@
 import { isEqual, pickBy } from 'es-toolkit';
 
 import { parseGuideIntent } from '../intent';
+import heldOutIndirectQuestions from './held-out-indirect-questions.json';
 import heldOutQuestions from './held-out-questions.json';
+import tuningIndirectQuestions from './tuning-indirect-questions.json';
 import tuningQuestions from './tuning-questions.json';
 
 /** An absent field means that the question does not state it. No `target`: out of scope. */
@@ -23,6 +25,18 @@ export interface LabeledQuestion {
 export const TUNING_QUESTIONS: LabeledQuestion[] = tuningQuestions;
 /** Only for scoring. A change that is made to fit one of these invalidates the score. */
 export const HELD_OUT_QUESTIONS: LabeledQuestion[] = heldOutQuestions;
+
+/**
+ * Questions that describe a situation, by label: `urgent`, `harmless` (any subject, but not urgent),
+ * or the expected category, event type or target. `unrecognized` lists known missed emergencies.
+ */
+export const TUNING_INDIRECT_QUESTIONS = tuningIndirectQuestions;
+export const HELD_OUT_INDIRECT_QUESTIONS = heldOutIndirectQuestions;
+
+export function getSubjectLabel(text: string): string | undefined {
+  const { isUrgent, category, eventType, target } = parseGuideIntent(text);
+  return isUrgent ? 'urgent' : (category ?? eventType ?? target);
+}
 
 /** The parser's reading of `text`, in the form of a label. */
 export function labelQuestion(text: string): LabeledQuestion {

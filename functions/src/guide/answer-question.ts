@@ -4,9 +4,15 @@ import { normalizeSearchText } from '@/domain/core/text';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { GuideQuestion } from '@/domain/guide/contracts';
 import { type GuideIntent, parseGuideIntent } from '@/domain/guide/intent';
+import { containsPhrase } from '@/domain/guide/name-phrase';
 import { composeReplyText } from '@/domain/guide/reply-text';
 import { type GuideMessage, type GuideSearch, MAX_RESULT_COUNT } from '@/domain/guide/schemas';
-import { findNearbyCity, planSearch, type SearchLocation } from '@/domain/guide/search-plan';
+import {
+  findNearbyCity,
+  listPreferredSearches,
+  planSearch,
+  type SearchLocation,
+} from '@/domain/guide/search-plan';
 import { getSearchRadiiM, searchPlaces } from '@/domain/places/search';
 import { t } from '@/locales/translate';
 
@@ -15,6 +21,12 @@ import { findPlaces, readPlacesAround } from './find-places';
 import type { CallContext } from '../core/callable';
 
 type Reply = Pick<GuideMessage, 'text' | 'resultRefs' | 'search'>;
+
+const NOT_UNDERSTOOD_REPLY: Reply = {
+  text: t('guide.replies.notUnderstood'),
+  resultRefs: [],
+  search: null,
+};
 
 /** About 100 m: the thread keeps where a search was centred, but not an exact position. */
 const STORED_DECIMAL_COUNT = 3;
@@ -48,11 +60,10 @@ async function resolveLocation(
   const places = nearbyPlaces
     .map(match => match.place)
     .filter(place => {
-      const placeName = normalizeSearchText(place.name);
       // "Bristol" means the city, even beside a "Bristol Road Vets".
       return largestCity
-        ? placeName === searchedName
-        : ` ${placeName} `.includes(` ${searchedName} `);
+        ? normalizeSearchText(place.name) === searchedName
+        : containsPhrase(place.name, name);
     });
   const match = minBy(places, place => place.name.length) ?? largestCity;
   return match ? toLocation(match, match.name) : null;
@@ -65,23 +76,31 @@ export async function answerQuestion(
 ): Promise<Reply> {
   const { usesMiles } = question;
   const intent = parseGuideIntent(question.text);
-  const isAnswerable = intent.target !== undefined || intent.isRefinement;
+  const isOnlyName =
+    intent.target === undefined && intent.placeName !== undefined && !intent.isRefinement;
+  const isAnswerable = intent.target !== undefined || intent.isRefinement || isOnlyName;
   const namedLocation = isAnswerable ? await resolveLocation(context, intent, question) : null;
   const ownLocation = toLocation(question.center, question.locationName);
   const plannedSearch = planSearch({
-    intent,
+    intent: isOnlyName ? { ...intent, target: 'place' } : intent,
     previousSearch,
     ownLocation,
     namedLocation,
     usesMiles,
   });
-  if (!plannedSearch)
-    return { text: t('guide.replies.notUnderstood'), resultRefs: [], search: null };
+  if (!plannedSearch) return NOT_UNDERSTOOD_REPLY;
 
   const { search, ids, outcome } =
     plannedSearch.target === 'place'
-      ? await findPlaces(context, plannedSearch, usesMiles)
+      ? await findPlaces(
+          context,
+          plannedSearch,
+          usesMiles,
+          listPreferredSearches(plannedSearch, intent)
+        )
       : await findEvents(context, plannedSearch);
+  if (isOnlyName && !search.placeName) return NOT_UNDERSTOOD_REPLY;
+
   const sentences = [
     intent.locationName &&
       !namedLocation &&

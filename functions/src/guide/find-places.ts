@@ -28,26 +28,47 @@ export async function readPlacesAround(
   return snapshots.flatMap(({ docs }) => docs.flatMap(doc => decodeTile(doc.data(), logError)));
 }
 
-/** An urgent search widens until it finds a vet that can help now. */
+function countUnknownHours(places: PlaceSummary[], search: GuideSearch, now: number): number {
+  if (search.timeWindow === null) return 0;
+  const anyTimePlaces = rankPlaces(places, { ...search, timeWindow: null }, now);
+  return anyTimePlaces.filter(place => place.hours.length === 0).length;
+}
+
+/**
+ * Runs the first of `preferredSearches` that has results, else `plannedSearch`. An urgent search,
+ * or one for a vet that is open now, widens until it finds a vet that can help.
+ */
 export async function findPlaces(
   context: ServerContext,
-  search: GuideSearch,
-  usesMiles: boolean
+  plannedSearch: GuideSearch,
+  usesMiles: boolean,
+  preferredSearches: GuideSearch[] = []
 ): Promise<SearchResult> {
   const { db, now } = context;
-  const places = rankPlaces(await readPlacesAround(db, search.center, search.radiusM), search, now);
+  const nearbyPlaces = await readPlacesAround(db, plannedSearch.center, plannedSearch.radiusM);
+  const search =
+    preferredSearches.find(candidate => rankPlaces(nearbyPlaces, candidate, now).length > 0) ??
+    plannedSearch;
+  const places = rankPlaces(nearbyPlaces, search, now);
   const [first] = places;
   const isFirstOpen =
     first !== undefined &&
     (search.isUrgent ? canHelpNow(first, now) : getOpenStatus(first, now).state === 'open');
 
+  const needsOpenVet =
+    search.isUrgent || (search.category === 'vet' && search.timeWindow === 'now');
   const widerRadiusM = getWiderRadiusM(search.radiusM, usesMiles);
-  if (search.isUrgent && !isFirstOpen && widerRadiusM) {
+  if (needsOpenVet && !isFirstOpen && widerRadiusM) {
     return findPlaces(context, { ...search, radiusM: widerRadiusM }, usesMiles);
   }
   return {
     search,
     ids: places.map(place => place.id),
-    outcome: { matchCount: places.length, isExhaustive: true, isFirstOpen },
+    outcome: {
+      matchCount: places.length,
+      isExhaustive: true,
+      isFirstOpen,
+      unknownHoursCount: countUnknownHours(nearbyPlaces, search, now),
+    },
   };
 }

@@ -5,14 +5,15 @@ import { getEvents } from '@/functions/src/core/collections';
 import { askGuide } from '@/functions/src/guide/ask-guide';
 
 import { captureScreen } from '../support/capture';
-import { openApp, server, setIsOnline } from '../support/device';
+import { navigateTo, openApp, server, setIsOnline } from '../support/device';
+import { holdRequests } from '../support/network';
 
 function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function askQuestion(page: Page, question: string) {
-  await page.getByLabel('Ask about places or events').fill(question);
+  await page.getByLabel('Ask the guide').fill(question);
   await tapButton(page, 'Send');
 }
 
@@ -36,8 +37,10 @@ test('conversation', async ({ page }) => {
 
   await askQuestion(page, 'my dog ate chocolate');
   await waitForText(page, /I found .*vet/);
-  await expect(page.getByText('Phone a vet now')).toBeInViewport();
-  await expect(page.getByRole('button', { name: /^Call / }).first()).toBeInViewport();
+  await page
+    .getByRole('alert')
+    .getByRole('button', { name: /^Call / })
+    .waitFor();
   await captureScreen(page, 'guide-urgent');
 
   await askQuestion(page, 'what is the capital of France');
@@ -96,6 +99,35 @@ test('cancelled and removed events', async ({ page }) => {
   await openApp(page, { url: '/guide', userId: member.id, position });
   await waitForText(page, /no longer available/);
   await captureScreen(page, 'guide-old-cards');
+});
+
+test('missed emergency on a small phone', async ({ page }) => {
+  const member = await insertMember(server);
+  await openApp(page, { url: '/guide', userId: member.id });
+  await askQuestion(page, 'she seems off');
+  await waitForText(page, /^1 · /);
+  await captureScreen(page, 'guide-health-prompt');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tapButton(page, 'Emergency vet');
+  const callButton = page.getByRole('alert').getByRole('button', { name: /^Call / });
+  await expect(callButton).toBeInViewport({ ratio: 1 });
+});
+
+test('loading and error', async ({ page }) => {
+  const member = await insertMember(server);
+  await openApp(page, { url: '/places', userId: member.id });
+  await waitForText(page, 'The Muddy Boot');
+  const releaseRequests = await holdRequests(page);
+  await navigateTo(page, '/guide');
+  await captureScreen(page, 'guide-loading');
+  await waitForText(page, 'Try again');
+  await captureScreen(page, 'guide-error');
+
+  await askQuestion(page, 'dog friendly pub');
+  await waitForText(page, 'Looking…');
+  await captureScreen(page, 'guide-searching');
+  releaseRequests();
 });
 
 test('guest with an emergency', async ({ page }) => {

@@ -51,7 +51,65 @@ async function countMessages(userId) {
   return (await getGuideMessages(server.db, userId).get()).size;
 }
 
+describe('a place name', () => {
+  it.each([
+    ['is Muddy Paws open', 'Muddy Paws Café'],
+    ['Petco', 'Petco Animal Supplies'],
+    ['where is fluff and fold?', 'Fluff & Fold'],
+    ['Wagtail', 'The Wagtail'],
+  ])('in "%s" finds only %s', async (text, name) => {
+    await insertPlace(server, { ...CENTER, category: 'store' });
+    const place = await insertPlace(server, { ...getPointNorth(1), name, category: 'cafe' });
+
+    expect((await askQuestion(text)).ids).toEqual([place.id]);
+  });
+
+  it('is not read from one keyword', async () => {
+    await insertPlace(server, { ...CENTER, name: 'Elm Grooming', category: 'groomer' });
+    await insertPlace(server, { ...CENTER, name: 'Tidy Tails', category: 'groomer' });
+
+    expect((await askQuestion('dog grooming')).ids).toHaveLength(2);
+  });
+
+  it('that no place has is not understood', async () => {
+    await insertPlace(server, CENTER);
+
+    expect(await askQuestion('Wagtail')).toMatchObject({ ids: [], search: null });
+  });
+});
+
 describe('places', () => {
+  it('lists off-lead parks for "dog park"', async () => {
+    await insertPlace(server, CENTER);
+    const dogPark = await insertPlace(server, { ...getPointNorth(1), knownFor: ['off_lead'] });
+
+    expect((await askQuestion('dog park')).ids).toEqual([dogPark.id]);
+  });
+
+  it('lists every park for "dog park" where none is off-lead', async () => {
+    const park = await insertPlace(server, CENTER);
+
+    expect((await askQuestion('dog park')).ids).toEqual([park.id]);
+  });
+
+  it('widens until it finds an open vet', async () => {
+    const vet = await insertPlace(server, {
+      ...getPointNorth(8),
+      category: 'vet',
+      hours: OPEN_HOURS,
+    });
+
+    expect((await askQuestion('vet open now')).ids).toEqual([vet.id]);
+  });
+
+  it('counts the places that a time filter left out for unknown hours', async () => {
+    await insertPlace(server, { ...CENTER, category: 'groomer', hours: [] });
+
+    expect((await askQuestion('groomer open now')).text).toContain(
+      '1 other doesn’t list its hours'
+    );
+  });
+
   it('returns only stored places that meet every constraint', async () => {
     const places = range(120).map(index =>
       buildPlace({
