@@ -29,6 +29,7 @@ export function getPendingSuggestionsSource({ db }: FirebaseClients): ListSource
     filters: [where('status', '==', 'pending')],
     sortBy: ['createdAt', 'asc'],
     schema: placeSuggestionSchema,
+    pageSize: 10,
   });
 }
 

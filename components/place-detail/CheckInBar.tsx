@@ -10,7 +10,6 @@ import { type CheckInStatus, useCheckIn } from '@/hooks/check-ins/use-check-in';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
 import { formatDistance } from '@/lib/format/distance';
-import { joinFacts } from '@/lib/format/text';
 import type { FormatContext } from '@/lib/format/time';
 import { t, type TranslationKey } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
@@ -26,7 +25,7 @@ function formatHint(status: CheckInStatus, place: Place, context: FormatContext)
   if (status.kind === 'wait') {
     const time = formatTime(status.nextCheckInAt, place.timeZone, context);
     const zone = formatZoneLabel(status.nextCheckInAt, place.timeZone, context);
-    return joinFacts(t('checkIns.waitHint', { time }), zone);
+    return t('checkIns.waitHint', { time: zone ? `${time} ${zone}` : time });
   }
   const distanceM = status.kind === 'tooFar' ? status.distanceM : CHECK_IN_RADIUS_M;
   return t(`checkIns.${status.kind}Hint`, { distance: formatDistance(distanceM, context) });

@@ -11,6 +11,7 @@ import type { PlaceDraft } from '@/domain/places/draft';
 import {
   type PlaceFormOutput,
   placeFormSchema,
+  type PlaceFormValues,
   type PlaceSubmission,
   toPlaceFormValues,
   toPlaceSubmission,
@@ -29,6 +30,8 @@ interface PlaceFormProps<Output> {
   submitLabel: string;
   /** Null for a new place. Only its first value is used. */
   draft: PlaceDraft | null;
+  /** Prefills the form for a new place. */
+  initialValues?: Partial<PlaceFormValues>;
   /** A member's form, which explains the moderation and takes a note. */
   isSuggestion?: boolean;
   /** Resolves with undefined when saving failed. */
@@ -40,16 +43,17 @@ export function PlaceForm<Output>({
   title,
   submitLabel,
   draft,
+  initialValues,
   isSuggestion = false,
   onSubmit,
   onSaved = goBack,
 }: PlaceFormProps<Output>): ReactNode {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [initialDraft] = useState(draft);
-  const { control, handleSubmit, setError, formState } = useZodForm(
-    placeFormSchema,
-    toPlaceFormValues(initialDraft)
-  );
+  const { control, handleSubmit, setError, formState } = useZodForm(placeFormSchema, {
+    ...toPlaceFormValues(initialDraft),
+    ...initialValues,
+  });
   const markSaved = useDiscardGuard(formState.isDirty);
 
   async function submitValues(values: PlaceFormOutput): Promise<void> {

@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/ui/SearchField';
-import type { PlaceFilters } from '@/domain/places/search';
 import type { SearchCenter } from '@/hooks/location/use-search-center';
+import { updatePlaceFilters, usePlaceFilterStore } from '@/hooks/places/filter-store';
 import { usePlaceSearch } from '@/hooks/places/use-place-search';
 import { useSearchRadius } from '@/hooks/places/use-search-radius';
 import { t } from '@/locales/translate';
@@ -14,21 +14,12 @@ import { PlaceFilterButton } from './PlaceFilterButton';
 import { PlaceResults } from './PlaceResults';
 import { SearchAreaButton } from './SearchAreaButton';
 
-const NO_FILTERS: Required<PlaceFilters> = {
-  category: null,
-  isOpenNow: false,
-  features: [],
-  name: '',
-};
-
 export function PlaceBrowser({ center }: { center: SearchCenter }): ReactNode {
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const filters = usePlaceFilterStore();
+  // The field and the chips respond before the list renders again.
+  const listFilters = useDeferredValue(filters);
   const radius = useSearchRadius();
-  const results = usePlaceSearch(center, radius.valueM, filters);
-
-  function updateFilters(changes: PlaceFilters): void {
-    setFilters(current => ({ ...current, ...changes }));
-  }
+  const results = usePlaceSearch(center, radius.valueM, listFilters);
 
   return (
     <>
@@ -39,26 +30,20 @@ export function PlaceBrowser({ center }: { center: SearchCenter }): ReactNode {
             <SearchField
               label={t('places.searchLabel')}
               value={filters.name}
-              onChangeText={name => updateFilters({ name })}
+              onChangeText={name => updatePlaceFilters({ name })}
             />
           </View>
           <PlaceFilterButton
             features={filters.features}
-            onChangeFeatures={features => updateFilters({ features })}
+            onChangeFeatures={features => updatePlaceFilters({ features })}
             radius={radius}
-            resultCount={results.isPending ? null : results.totalCount}
+            resultCount={results.totalCount}
           />
         </View>
       </View>
-      <PlaceChips filters={filters} onChange={updateFilters} />
+      <PlaceChips filters={filters} onChange={updatePlaceFilters} />
       <View style={styles.fill}>
-        <PlaceResults
-          results={results}
-          center={center}
-          radius={radius}
-          filters={filters}
-          onClearFilters={() => setFilters({ ...NO_FILTERS, category: filters.category })}
-        />
+        <PlaceResults results={results} center={center} radius={radius} filters={listFilters} />
       </View>
     </>
   );

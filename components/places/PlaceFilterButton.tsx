@@ -17,7 +17,7 @@ interface PlaceFilterButtonProps {
   features: readonly PlaceFeature[];
   onChangeFeatures: (features: PlaceFeature[]) => void;
   radius: SearchRadius;
-  /** Null while the results load. */
+  /** Null when it is not known yet. */
   resultCount: number | null;
 }
 

@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +11,11 @@ import { formatRadius } from '@/domain/geo/radius';
 import type { PlaceFilters } from '@/domain/places/search';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import type { SearchCenter } from '@/hooks/location/use-search-center';
+import { resetPlaceFilters } from '@/hooks/places/filter-store';
+import { useNewPlaceAction } from '@/hooks/places/use-new-place-action';
 import type { PlaceSearchResults } from '@/hooks/places/use-place-search';
 import type { SearchRadius } from '@/hooks/places/use-search-radius';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { useMemberAction } from '@/hooks/session/use-member-action';
 import { t } from '@/locales/translate';
 import { CATEGORY_ICONS } from '@/theme/icons';
 import { SPACE } from '@/theme/tokens';
@@ -30,7 +30,6 @@ interface PlaceResultsProps {
   center: SearchCenter;
   radius: SearchRadius;
   filters: PlaceFilters;
-  onClearFilters: () => void;
 }
 
 function describeNoResults(
@@ -39,7 +38,8 @@ function describeNoResults(
 ): { title: string; message: string; canClear: boolean } {
   if (name?.trim() || features?.length) {
     const message = t('places.noMatchMessage', params);
-    return { title: t('places.noMatchTitle'), message, canClear: true };
+    // The search field has its own clear button, and a missing name is a place to suggest.
+    return { title: t('places.noMatchTitle'), message, canClear: !name };
   }
   if (isOpenNow) {
     const message = t('places.noneOpenMessage', params);
@@ -54,7 +54,6 @@ export function PlaceResults({
   center,
   radius: { valueM, widerM, select },
   filters,
-  onClearFilters,
 }: PlaceResultsProps): ReactNode {
   const theme = useTheme();
   const context = useFormatContext();
@@ -66,16 +65,19 @@ export function PlaceResults({
     label: t('places.searchWider', { radius: formatRadius(widerM, context) }),
     onPress: () => select(widerM),
   };
-  const clearAction = canClear && { label: t('places.clearFilters'), onPress: onClearFilters };
+  const clearAction = canClear && {
+    label: t('places.clearFilters'),
+    onPress: () => resetPlaceFilters(filters.category),
+  };
   const suggestAction = {
     label: t(useIsModerator() ? 'places.add' : 'places.suggest'),
-    onPress: useMemberAction(t('places.suggestPrompt'), () => router.push('/place/new')),
+    onPress: useNewPlaceAction(),
   };
   const [action, secondaryAction] = compact([widenAction, clearAction, suggestAction]);
 
   const footer = (
     <View style={styles.footer}>
-      {!results.error && (
+      {!results.error && results.totalCount !== null && (
         <AppText variant="secondary" tone="secondary">
           {t('places.resultCount', { count: results.totalCount, radius })}
         </AppText>
@@ -88,7 +90,7 @@ export function PlaceResults({
   return (
     <PagedList
       // A new search starts at the top of the list.
-      key={JSON.stringify([center.name, filters])}
+      key={results.searchKey}
       list={results}
       getKey={place => place.id}
       renderItem={place => <PlaceRow place={place} origin={center} />}
@@ -100,7 +102,7 @@ export function PlaceResults({
           <AttributionNote places={results.items} />
         </>
       }
-      footer={results.totalCount > 0 && footer}
+      footer={results.items.length > 0 && !results.hasNextPage && footer}
       emptyState={
         <EmptyState
           {...emptyText}

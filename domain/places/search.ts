@@ -3,6 +3,8 @@ import type { PlaceCategory, PlaceFeature, PlaceSummary } from './schemas';
 import { normalizeSearchText } from '../core/text';
 import { type Coordinates, getDistanceM, METERS_PER_MILE } from '../geo/coordinates';
 
+export const PLACE_PAGE_SIZE = 20;
+
 export interface PlaceFilters {
   category?: PlaceCategory | null;
   /** Keeps the places known to be open, so it excludes those without hours. */
@@ -21,6 +23,7 @@ export interface PlaceSearch extends PlaceFilters {
 export interface PlaceMatch {
   place: PlaceSummary;
   distanceM: number;
+  searchName: string;
 }
 
 /** The radii that the Places tab offers, ascending, as round numbers in the device's unit. */
@@ -36,26 +39,55 @@ function toSearchWords(name: string): string[] {
   return words.filter((word, index) => index === 0 || !['an', 'and'].includes(word));
 }
 
-function matchesWords(placeName: string, words: string[]): boolean {
-  if (words.length === 0) return true;
-  const normalizedName = normalizeSearchText(placeName).replaceAll(' ', '');
-  return words.every(word => normalizedName.includes(word));
+/** Normalizing thousands of names takes longer than a frame, so each is done once. */
+const searchNames = new WeakMap<PlaceSummary, string>();
+
+function getSearchName(place: PlaceSummary): string {
+  let searchName = searchNames.get(place);
+  if (searchName === undefined) {
+    searchName = normalizeSearchText(place.name).replaceAll(' ', '');
+    searchNames.set(place, searchName);
+  }
+  return searchName;
 }
 
-/** Returns the places within `radiusM` of `center` that pass every filter, nearest first. */
-export function searchPlaces(
+/** Returns the places within `radiusM` of `center`, nearest first. */
+export function findNearbyPlaces(
   places: PlaceSummary[],
-  { center, radiusM, category, isOpenNow, features = [], name = '' }: PlaceSearch,
+  center: Coordinates,
+  radiusM: number
+): PlaceMatch[] {
+  return places
+    .map(place => ({
+      place,
+      distanceM: getDistanceM(center, place),
+      searchName: getSearchName(place),
+    }))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((a, b) => a.distanceM - b.distanceM);
+}
+
+/** Keeps the order, so a change of filters needs no new sort. */
+export function filterMatches(
+  matches: PlaceMatch[],
+  { category, isOpenNow, features = [], name = '' }: PlaceFilters,
   now: number
 ): PlaceMatch[] {
   const words = toSearchWords(name);
   const isOpen = createOpenChecker(now);
-  return places
-    .filter(place => !category || place.category === category)
-    .filter(place => features.every(feature => place.knownFor.includes(feature)))
-    .map(place => ({ place, distanceM: getDistanceM(center, place) }))
-    .filter(({ distanceM }) => distanceM <= radiusM)
-    .filter(({ place }) => !isOpenNow || isOpen(place))
-    .filter(({ place }) => matchesWords(place.name, words))
-    .sort((a, b) => a.distanceM - b.distanceM);
+  return matches.filter(
+    ({ place, searchName }) =>
+      (!category || place.category === category) &&
+      features.every(feature => place.knownFor.includes(feature)) &&
+      (!isOpenNow || isOpen(place)) &&
+      words.every(word => searchName.includes(word))
+  );
+}
+
+export function searchPlaces(
+  places: PlaceSummary[],
+  search: PlaceSearch,
+  now: number
+): PlaceMatch[] {
+  return filterMatches(findNearbyPlaces(places, search.center, search.radiusM), search, now);
 }

@@ -59,7 +59,7 @@ export function useCheckIn(place: Place): {
     invalidates: [['checkIns'], ['places', place.id, 'recentCheckInCount']],
     onSuccess() {
       playSuccessHaptic();
-      showToast(t('checkIns.done', { name: place.name }));
+      showToast(t('checkIns.done'));
     },
   });
 

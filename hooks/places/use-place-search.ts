@@ -1,49 +1,83 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { takeWhile } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 
 import { getBoundsAround } from '@/domain/geo/bounds';
-import type { Coordinates } from '@/domain/geo/coordinates';
-import { getTileIds } from '@/domain/geo/tiles';
+import { getTileId, getTileIds } from '@/domain/geo/tiles';
 import type { PlaceSummary } from '@/domain/places/schemas';
-import { type PlaceFilters, searchPlaces } from '@/domain/places/search';
+import {
+  filterMatches,
+  findNearbyPlaces,
+  PLACE_PAGE_SIZE,
+  type PlaceFilters,
+} from '@/domain/places/search';
 
-import { usePlaceTiles } from './use-place-tiles';
+import { useTileStore } from './tile-store';
+import { useCachedPlaces, usePlaceTiles } from './use-place-tiles';
 import { useNow } from '../core/use-format-context';
 import type { List } from '../core/use-list';
-
-const PAGE_SIZE = 20;
+import type { SearchCenter } from '../location/use-search-center';
 
 export interface PlaceSearchResults extends List<PlaceSummary> {
-  /** The number of matches on all pages. */
-  totalCount: number;
+  /** Changes when a new search starts at its first page. */
+  searchKey: string;
+  /** The number of matches on all pages; null while a tile within the radius is unread. */
+  totalCount: number | null;
 }
 
-/** Reads the tiles around `center`. Filters and further pages then cost no reads. */
+function useTileIdsAround(center: SearchCenter, radiusM: number): string[] {
+  return useMemo(() => getTileIds(getBoundsAround(center, radiusM)), [center, radiusM]);
+}
+
+/**
+ * Reads the tile at `center`, and then the tiles out to the first known match after the visible
+ * pages. No unread tile can hold a nearer place, so the order is exact after two requests.
+ */
 export function usePlaceSearch(
-  center: Coordinates,
+  center: SearchCenter,
   radiusM: number,
   filters: PlaceFilters
 ): PlaceSearchResults {
   const now = useNow();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const deferredFilters = useDeferredValue(filters);
-  const tileIds = useMemo(() => getTileIds(getBoundsAround(center, radiusM)), [center, radiusM]);
-  const { places, isPending, error, refetch } = usePlaceTiles(tileIds);
+  const searchKey = JSON.stringify([center.name, filters]);
+  const [paging, setPaging] = useState({ searchKey, visibleCount: PLACE_PAGE_SIZE });
+  if (paging.searchKey !== searchKey) setPaging({ searchKey, visibleCount: PLACE_PAGE_SIZE });
+  const { visibleCount } = paging;
 
-  const matches = useMemo(
-    () => searchPlaces(places, { ...deferredFilters, center, radiusM }, now),
-    [places, deferredFilters, center, radiusM, now]
+  const places = useCachedPlaces(useTileIdsAround(center, radiusM));
+  const nearbyPlaces = useMemo(
+    () => findNearbyPlaces(places, center, radiusM),
+    [places, center, radiusM]
   );
-  const hasNextPage = matches.length > visibleCount;
+  const matches = useMemo(
+    () => filterMatches(nearbyPlaces, filters, now),
+    [nearbyPlaces, filters, now]
+  );
+
+  const tiles = useTileStore(state => state.tiles);
+  const nextMatch = matches[visibleCount];
+  const readRadiusM = tiles.has(getTileId(center)) ? (nextMatch?.distanceM ?? radiusM) : 0;
+  const { isPending, error, refetch } = usePlaceTiles(useTileIdsAround(center, readRadiusM));
+
+  function isCachedWithin(distanceM: number): boolean {
+    return getTileIds(getBoundsAround(center, distanceM)).every(tileId => tiles.has(tileId));
+  }
+  // While tiles load, a match is listed only if none of them can hold a nearer one.
+  const visibleMatches = takeWhile(
+    matches.slice(0, visibleCount),
+    match => !isPending || isCachedWithin(match.distanceM)
+  );
 
   return {
-    items: matches.slice(0, visibleCount).map(match => match.place),
-    totalCount: matches.length,
+    searchKey,
+    items: visibleMatches.map(match => match.place),
+    totalCount: isCachedWithin(radiusM) ? matches.length : null,
     isPending,
     error,
-    hasNextPage,
-    isFetchingNextPage: isPending && matches.length > 0,
+    hasNextPage: nextMatch !== undefined,
+    isFetchingNextPage: isPending && visibleMatches.length > 0,
     fetchNextPage: () => {
-      if (hasNextPage) setVisibleCount(visibleCount + PAGE_SIZE);
+      if (nextMatch && !isPending)
+        setPaging({ searchKey, visibleCount: visibleCount + PLACE_PAGE_SIZE });
     },
     refetch,
   };

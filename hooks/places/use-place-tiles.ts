@@ -19,6 +19,12 @@ export interface PlaceTiles {
   refetch: () => Promise<unknown>;
 }
 
+/** The places of those of `tileIds` that are cached. It reads nothing. Memoize the array. */
+export function useCachedPlaces(tileIds: string[]): PlaceSummary[] {
+  const tiles = useTileStore(state => state.tiles);
+  return useMemo(() => tileIds.flatMap(id => tiles.get(id)?.places ?? []), [tileIds, tiles]);
+}
+
 /** Reads `tileIds` while the screen has focus. Memoize the array. */
 export function usePlaceTiles(tileIds: string[]): PlaceTiles {
   const firebase = useFirebase();
@@ -40,7 +46,7 @@ export function usePlaceTiles(tileIds: string[]): PlaceTiles {
   });
 
   return {
-    places: useMemo(() => tileIds.flatMap(id => tiles.get(id)?.places ?? []), [tileIds, tiles]),
+    places: useCachedPlaces(tileIds),
     isPending: !query.error && tileIds.some(tileId => !tiles.has(tileId)),
     error: query.error,
     refetch: async () => (query.error ? query.refetch() : expireTiles(tileIds)),

@@ -1,13 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { buildPlace } from '@/dev/builders';
 import { insertMember, insertPlace, insertPlaces } from '@/dev/inserts';
 import { insertReview } from '@/dev/review-inserts';
+import { getTileId, snapToTiles } from '@/domain/geo/tiles';
 import { getAccessRef, getPlaces } from '@/functions/src/core/collections';
 import { getCheckIns } from '@/functions/src/places/collections';
+import { usePlaceFilterStore } from '@/hooks/places/filter-store';
+import { useTileStore } from '@/hooks/places/tile-store';
 import { rejectSuggestion, suggestCorrection } from '@/services/place-suggestions';
-import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
+import { connectAs, createArea, renderApp, resetOnClose, server } from '@/tests/support/render-app';
+
+resetOnClose(usePlaceFilterStore);
 
 const DAYTIME_HOURS = Array(7).fill('09:00-17:00');
 
@@ -67,6 +73,21 @@ describe('the Places tab', () => {
     });
 
     await waitFor(() => expect(countImages()).toBe(0));
+  });
+
+  it('reads only the tiles that can hold a place of the first page', async () => {
+    const { lat, lng } = createArea();
+    const { north, west, east } = snapToTiles({ south: lat, north: lat, west: lng, east: lng });
+    const position = { lat: north - 0.001, lng: (west + east) / 2 };
+    const nearest = buildPlace({ ...position, lat: north + 0.001, name: 'Next Tile Park' });
+    const others = range(21).map(() => buildPlace({ ...position, lat: north - 0.005 }));
+    await insertPlaces(server, [nearest, ...others]);
+
+    await renderApp({ url: '/places', position });
+
+    const [firstRow] = await screen.findAllByText(/ Park$/);
+    expect(firstRow).toHaveTextContent('Next Tile Park');
+    expect([...useTileStore.getState().tiles.keys()]).toEqual([position, nearest].map(getTileId));
   });
 
   it('finds a distant place after widening the radius', async () => {

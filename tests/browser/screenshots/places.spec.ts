@@ -5,6 +5,7 @@ import { insertReview } from '@/dev/review-inserts';
 
 import { captureScreen } from '../support/capture';
 import { navigateTo, openApp, server, setIsOnline, setPosition, signIn } from '../support/device';
+import { holdRequests } from '../support/network';
 
 // In the Indiana countryside, away from the seeded cities.
 const REMOTE_POSITION = { lat: 40.6 + Math.random() / 2, lng: -87.2 + Math.random() / 2 };
@@ -27,7 +28,7 @@ test('list', async ({ page }) => {
 
   await tapButton(page, 'Open now');
   await tapButton(page, 'Vets');
-  await page.getByText('Night Owl Animal ER').waitFor();
+  await page.getByText(/ places within /).waitFor();
   await captureScreen(page, 'places-open-vets');
 
   await tapButton(page, 'Filters');
@@ -46,6 +47,45 @@ test('list without places', async ({ page }) => {
   await setIsOnline(page, false);
   await tapButton(page, 'Search 10 miles');
   await captureScreen(page, 'places-offline');
+});
+
+test('name without a match', async ({ page }) => {
+  await openApp(page, { url: '/places', userId: 'priya' });
+  await tapButton(page, 'Vets');
+  await page.getByLabel('Search by name').fill('Friendship');
+  await page.getByText('Nothing matches').waitFor();
+  await captureScreen(page, 'places-no-name-match');
+
+  await tapButton(page, 'Suggest a place');
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Friendship');
+  await captureScreen(page, 'place-form-prefilled');
+});
+
+test('loading, error and not found', async ({ page }) => {
+  await openApp(page, { url: '/place/unknown', position: { lat: 44.5, lng: -100.5 } });
+  await page.getByRole('button', { name: 'Go back' }).last().waitFor();
+  await captureScreen(page, 'place-not-found');
+
+  const releaseRequests = await holdRequests(page);
+  await navigateTo(page, '/places');
+  await captureScreen(page, 'places-loading');
+  await navigateTo(page, '/place/oz-park');
+  await captureScreen(page, 'place-loading');
+  await setIsOnline(page, false);
+  await navigateTo(page, '/place/the-muddy-boot');
+  await page.getByRole('button', { name: 'Try again' }).last().waitFor();
+  await captureScreen(page, 'place-error');
+  releaseRequests();
+});
+
+test('empty profile lists', async ({ page }) => {
+  const member = await insertMember(server);
+  await openApp(page, { url: '/places', userId: member.id });
+  for (const name of ['saved', 'check-ins', 'reviews', 'suggestions']) {
+    await navigateTo(page, `/profile/${name}`);
+    await page.getByRole('button', { name: 'Browse places' }).last().waitFor();
+    await captureScreen(page, `profile-${name}-empty`);
+  }
 });
 
 test('detail', async ({ page }) => {
