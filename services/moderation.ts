@@ -3,6 +3,7 @@ import { collection, where } from 'firebase/firestore';
 import { type Comment, commentSchema } from '@/domain/comments/schemas';
 import {
   decideReportCaseContract,
+  removePostContract,
   restoreMemberContract,
   suspendMemberContract,
 } from '@/domain/moderation/contracts';
@@ -13,15 +14,15 @@ import {
   type ReportDecision,
 } from '@/domain/moderation/report-cases';
 import { type Suspension, suspensionSchema } from '@/domain/moderation/suspensions';
-import { type Photo, photoSchema } from '@/domain/photos/schemas';
 import { type Review, reviewSchema } from '@/domain/reviews/schemas';
-import { type Report, reportSchema } from '@/domain/safety/reports';
+import { type PostTarget, type Report, reportSchema } from '@/domain/safety/reports';
 
 import { createDocumentSource, type DocumentSource } from './document-source';
 import type { FirebaseClients } from './firebase';
 import { createListSource, type ListSource } from './list-source';
 import { callFunction } from './request';
 
+const REPORT_QUEUE_PAGE_SIZE = 10;
 const CASE_REPORTS_PAGE_SIZE = 3;
 
 export function getReportQueueSource({ db }: FirebaseClients): ListSource<ReportCase> {
@@ -31,6 +32,7 @@ export function getReportQueueSource({ db }: FirebaseClients): ListSource<Report
     filters: [where('status', '==', 'open')],
     sortBy: ['openedAt', 'asc'],
     schema: reportCaseSchema,
+    pageSize: REPORT_QUEUE_PAGE_SIZE,
   });
 }
 
@@ -65,13 +67,6 @@ export function getReportedReviewSource(
   return createDocumentSource(firebase, ['places', placeId, 'reviews', authorId], reviewSchema);
 }
 
-export function getReportedPhotoSource(
-  firebase: FirebaseClients,
-  photoId: string
-): DocumentSource<Photo> {
-  return createDocumentSource(firebase, ['photos', photoId], photoSchema);
-}
-
 export function getModerationLogSource({ db }: FirebaseClients): ListSource<ModerationLogEntry> {
   return createListSource({
     key: ['moderationLog'],
@@ -103,6 +98,10 @@ export async function decideReportCase(
   decision: ReportDecision
 ): Promise<void> {
   await callFunction(firebase, decideReportCaseContract, { caseId, decision });
+}
+
+export async function removePost(firebase: FirebaseClients, target: PostTarget): Promise<void> {
+  await callFunction(firebase, removePostContract, { target });
 }
 
 export async function suspendMember(firebase: FirebaseClients, userId: string): Promise<void> {

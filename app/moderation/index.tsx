@@ -1,15 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MODERATION_TABS, ModerationTabs } from '@/components/moderation/ModerationTabs';
+import { ModerationTabs } from '@/components/moderation/ModerationTabs';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
+import { QUEUE_NAMES } from '@/hooks/moderation/use-queue-counts';
 import { t } from '@/locales/translate';
 
 export default function ModerationScreen(): ReactNode {
   const params = useLocalSearchParams<{ tab?: string }>();
-  const tab = MODERATION_TABS.find(name => name === params.tab) ?? 'events';
+  const tab = QUEUE_NAMES.find(name => name === params.tab) ?? 'events';
   const title = t('moderation.title');
   const menuItems: MenuItem[] = [
     {

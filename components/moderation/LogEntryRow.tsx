@@ -21,7 +21,7 @@ const ACTION_SYMBOLS: Record<ModerationLogEntry['action'], { icon: IconName; ton
   remove: { icon: 'trash-can-outline', tone: 'negative' },
   dismiss: { icon: 'flag-off-outline', tone: 'text' },
   suspend: { icon: 'account-lock-outline', tone: 'negative' },
-  restore: { icon: 'account-check-outline', tone: 'positive' },
+  restore: { icon: 'restore', tone: 'positive' },
   add: { icon: 'plus', tone: 'text' },
   edit: { icon: 'pencil-outline', tone: 'text' },
 };

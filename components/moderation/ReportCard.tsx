@@ -8,6 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Tag } from '@/components/ui/Tag';
 import { isHiddenByReports, type ReportCase } from '@/domain/moderation/report-cases';
 import { useReportDecision } from '@/hooks/moderation/use-report-queue';
+import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
@@ -18,13 +19,19 @@ import { ReportedOwnerRow } from './ReportedOwnerRow';
 export function ReportCard({ reportCase }: { reportCase: ReportCase }): ReactNode {
   const { target, ownerId, openReportCount } = reportCase;
   const { dismiss, remove, pendingDecision } = useReportDecision(reportCase);
+  const isHidden = isHiddenByReports(reportCase);
 
   return (
     <Card testID={`report-case-${target.id}`} style={styles.card}>
       <ChipGroup>
         <Tag label={t(`moderation.targetTypes.${target.type}`)} />
-        <Tag tone="caution" label={t('reportQueue.reportCount', { count: openReportCount })} />
-        {isHiddenByReports(reportCase) && <Tag tone="negative" label={t('reportQueue.hidden')} />}
+        <Tag
+          tone={isHidden ? 'negative' : 'caution'}
+          label={joinFacts(
+            t('reportQueue.reportCount', { count: openReportCount }),
+            isHidden && t('reportQueue.hidden')
+          )}
+        />
       </ChipGroup>
       <View style={styles.content}>
         {ownerId !== null && <ReportedOwnerRow userId={ownerId} />}

@@ -2,19 +2,18 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { openPhoto } from '@/components/photos/open-photo';
 import { AppText } from '@/components/ui/AppText';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Touchable } from '@/components/ui/Touchable';
 import type { PetEvent } from '@/domain/events/schemas';
 import { getEventExcerpt, type ReportCase } from '@/domain/moderation/report-cases';
 import { useEvent } from '@/hooks/events/use-event';
 import { useMember } from '@/hooks/members/use-member';
-import {
-  useReportedComment,
-  useReportedPhoto,
-  useReportedReview,
-} from '@/hooks/moderation/use-reported-content';
+import { useReportedComment, useReportedReview } from '@/hooks/moderation/use-reported-content';
+import { usePhoto } from '@/hooks/photos/use-photos';
 import { usePlace } from '@/hooks/places/use-place';
 import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
@@ -91,7 +90,7 @@ function ReportedReview({ id, excerpt, placeId }: TargetProps & { placeId: strin
 
 function ReportedPhoto({ id }: Pick<TargetProps, 'id'>): ReactNode {
   const styles = useStyles();
-  const { data: photo, error, refetch } = useReportedPhoto(id);
+  const { data: photo, error, refetch } = usePhoto(id);
   if (photo === null) return <ReportedText excerpt="" currentText={null} />;
   if (photo === undefined) {
     if (error) return <ErrorView error={error} onRetry={refetch} />;
@@ -99,13 +98,14 @@ function ReportedPhoto({ id }: Pick<TargetProps, 'id'>): ReactNode {
   }
   return (
     <>
-      <Image
-        source={photo.thumbnailUrl}
-        recyclingKey={photo.id}
-        contentFit="contain"
-        accessibilityLabel={t('reportQueue.photoLabel')}
-        style={[styles.photo, { aspectRatio: Math.max(1, photo.width / photo.height) }]}
-      />
+      <Touchable accessibilityLabel={t('reportQueue.photoLabel')} onPress={() => openPhoto(id)}>
+        <Image
+          source={photo.thumbnailUrl}
+          recyclingKey={photo.id}
+          contentFit="contain"
+          style={[styles.photo, { aspectRatio: Math.max(1, photo.width / photo.height) }]}
+        />
+      </Touchable>
       <AppText variant="caption" tone="secondary">
         {t(`reportQueue.photoContexts.${photo.context}`)}
       </AppText>

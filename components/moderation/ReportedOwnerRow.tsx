@@ -6,7 +6,6 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { useMember } from '@/hooks/members/use-member';
 import { useSuspensionMenuItem } from '@/hooks/moderation/use-suspension-menu-item';
 import { useIsSuspended } from '@/hooks/moderation/use-suspensions';
-import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
 
 /** The member behind a reported item, with the menu that suspends or restores them. */
@@ -15,7 +14,7 @@ export function ReportedOwnerRow({ userId }: { userId: string }): ReactNode {
   const name = member?.displayName ?? '';
   const isSuspended = useIsSuspended(userId);
   const menuItem = useSuspensionMenuItem(member ? userId : null, name);
-  const subtitle = joinFacts(member?.homeCity, isSuspended && t('reportQueue.suspended'));
+  const subtitle = isSuspended ? t('reportQueue.suspended') : member?.homeCity;
 
   return (
     <View style={styles.row}>

@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { PetPicker } from '@/components/pets/PetPicker';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
@@ -65,7 +66,6 @@ export function WalkFormScreen({ userId, original }: WalkFormScreenProps): React
               value={field.value ?? defaultStart}
               onChange={field.onChange}
               maxEpochDay={toLocalTime(context.now, context.timeZone).epochDay}
-              hint={t('streak.tooShort')}
               error={fieldState.error?.message}
             />
           )}
@@ -81,6 +81,7 @@ export function WalkFormScreen({ userId, original }: WalkFormScreenProps): React
             )}
           />
         )}
+        <Banner icon="fire" tone="text" message={t('streak.tooShort')} />
       </ScrollBody>
     </Screen>
   );

@@ -10,13 +10,18 @@ export const MAX_REPORT_NOTE_LENGTH = 500;
 /** This many different reporters hide an item until a moderator decides. */
 export const HIDING_REPORTER_COUNT = 3;
 
-/** A review's `id` is its author's. */
-export const reportTargetSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('event'), id: idSchema }),
+/** The targets that a moderator can remove without a report. A review's `id` is its author's. */
+export const postTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('photo'), id: idSchema }),
-  z.object({ type: z.literal('user'), id: idSchema }),
   z.object({ type: z.literal('comment'), id: idSchema, eventId: idSchema }),
   z.object({ type: z.literal('review'), id: idSchema, placeId: idSchema }),
+]);
+export type PostTarget = z.infer<typeof postTargetSchema>;
+
+export const reportTargetSchema = z.discriminatedUnion('type', [
+  ...postTargetSchema.options,
+  z.object({ type: z.literal('event'), id: idSchema }),
+  z.object({ type: z.literal('user'), id: idSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
@@ -51,4 +56,8 @@ export function getTargetPath(target: ReportTarget): string {
     case 'review':
       return `places/${target.placeId}/reviews/${target.id}`;
   }
+}
+
+export function isPostTarget(target: ReportTarget): target is PostTarget {
+  return target.type !== 'event' && target.type !== 'user';
 }

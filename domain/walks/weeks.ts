@@ -5,7 +5,8 @@ import { DAYS_PER_WEEK } from '../time/durations';
 import { getWeekdayIndex, toEpochDay } from '../time/local-time';
 
 export const RECENT_WEEK_COUNT = 6;
-export const WALK_PAGE_SIZE = 50;
+/** One page covers the chart's weeks at one walk a day, and two pages at two. */
+export const WALK_PAGE_SIZE = 45;
 
 export interface WalkWeek<Item extends Walk = Walk> {
   firstEpochDay: number;

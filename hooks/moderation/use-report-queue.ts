@@ -8,19 +8,12 @@ import {
   getReportQueueSource,
 } from '@/services/moderation';
 
+import { getDecisionQueryKeys, getRemovalConfirmation } from './removal';
 import { useQueueCount } from './use-queue-count';
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { type List, useList } from '../core/use-list';
-
-const QUERY_KEYS_BY_TYPE: Record<Report['targetType'], string[][]> = {
-  event: [['events']],
-  comment: [['comments']],
-  photo: [['photos']],
-  review: [['reviews'], ['places']],
-  user: [['users'], ['suspensions']],
-};
 
 export function useReportQueue(): List<ReportCase> {
   return useList(getReportQueueSource(useFirebase()), { isLive: true });
@@ -44,19 +37,13 @@ export function useReportDecision({ id, target }: ReportCase): ReportDecisionAct
   const firebase = useFirebase();
   const action = useAction({
     perform: (decision: ReportDecision) => decideReportCase(firebase, id, decision),
-    invalidates: [['reportCases'], ['moderationLog'], ...QUERY_KEYS_BY_TYPE[target.type]],
+    invalidates: getDecisionQueryKeys(target),
     onSuccess: (_output, decision) =>
       showToast(t(decision === 'dismiss' ? 'reportQueue.dismissed' : 'reportQueue.removed')),
   });
 
   async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t(`reportQueue.removeTitles.${target.type}`),
-      message: t(`reportQueue.removeMessages.${target.type}`),
-      confirmLabel: t('reportQueue.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await action.run('remove');
+    if (await confirmAction(getRemovalConfirmation(target))) await action.run('remove');
   }
 
   return {

@@ -7,6 +7,7 @@ import type { SafetyMenuItem } from './menu-item';
 import { openReportSheet } from './report-store';
 import { useBlockMember } from './use-blocks';
 import { useMember } from '../members/use-member';
+import { useRemovalMenuItem } from '../moderation/use-removal-menu-item';
 import { useSuspensionMenuItem } from '../moderation/use-suspension-menu-item';
 import { useIsModerator, useUserId } from '../session/session-store';
 import { useMemberAction } from '../session/use-member-action';
@@ -18,7 +19,7 @@ interface SafetyMenuOptions {
 }
 
 /**
- * Report and Block for anything that a member posted, and Suspend on a profile for a moderator.
+ * Report and Block for anything that a member posted, with Remove or Suspend for a moderator.
  * Empty for one's own content. Call it in a screen's tree, not inside a `Sheet`.
  */
 export function useSafetyMenuItems({ target, ownerId }: SafetyMenuOptions): SafetyMenuItem[] {
@@ -27,6 +28,7 @@ export function useSafetyMenuItems({ target, ownerId }: SafetyMenuOptions): Safe
   const name = useMember(ownerId).data?.displayName ?? t('block.unnamedMember');
   const canSuspend = useIsModerator() && target.type === 'user' && !isOwn;
   const suspensionItem = useSuspensionMenuItem(canSuspend ? ownerId : null, name);
+  const removalItem = useRemovalMenuItem(target);
   const block = useBlockMember(ownerId ?? '', name);
 
   // A guest who signs in can turn out to be the owner.
@@ -46,6 +48,7 @@ export function useSafetyMenuItems({ target, ownerId }: SafetyMenuOptions): Safe
       isDestructive: true,
       onPress: startBlock,
     },
+    removalItem,
     suspensionItem,
   ]);
 }

@@ -117,7 +117,7 @@ it('ends a walk left running for hours where the member stopped moving', async (
   act(() => adapters.clock.setNow(NOW + 6 * HOUR_MS));
 
   await pressButton('Finish');
-  await screen.findByText('When did this walk end?');
+  await screen.findByText('When did you finish?');
   await pressButton('Save walk');
 
   await waitForServerWalks(member, [{ durationSec: expect.closeTo(600, -2), distanceM: 800 }]);

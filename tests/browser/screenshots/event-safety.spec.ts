@@ -82,3 +82,31 @@ test('an edited event that is hidden and then removed', async ({ page }) => {
   await page.getByText('This event was removed').last().waitFor();
   await captureScreen(page, 'event-removed');
 });
+
+test('a moderator removes an unreported comment', async ({ page }) => {
+  const author = await insertMember(server, { displayName: 'Robin' });
+  const event = await insertEvent(server, REMOTE_VENUE);
+  await insertComment(server, { eventId: event.id, authorId: author.id, text: 'Cheap kibble' });
+  await openApp(page, { url: `/event/${event.id}`, userId: 'morgan' });
+  await pressButton(page, 'More options for Robin’s comment');
+  await captureScreen(page, 'moderation-comment-menu');
+
+  await pressButton(page, 'Remove for everyone');
+  await pressButton(page, 'Remove');
+
+  await expect(page.getByText('Cheap kibble')).toBeHidden();
+});
+
+test('an RSVP holder reads the comments and attendees of a pending event', async ({ page }) => {
+  const holder = await insertMember(server);
+  const other = await insertMember(server, { displayName: 'Robin' });
+  const event = await insertEvent(server, { ...REMOTE_VENUE, status: 'pending', goingCount: 2 });
+  for (const member of [holder, other]) await insertRsvp(server, event, member.id);
+  await insertComment(server, { eventId: event.id, authorId: other.id, text: 'Still coming' });
+
+  await openApp(page, { url: `/event/${event.id}`, userId: holder.id });
+
+  await expect(page.getByText('Still coming')).toBeVisible();
+  await navigateTo(page, `/event/${event.id}/attendees`);
+  await expect(page.getByText('Robin').filter({ visible: true })).toBeVisible();
+});

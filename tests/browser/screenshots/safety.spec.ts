@@ -11,6 +11,7 @@ import { submitReport } from '@/functions/src/safety/submit-report';
 import { captureScreen } from '../support/capture';
 import { pressButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline } from '../support/device';
+import { holdRequests } from '../support/network';
 
 const REMOTE_AREA = { lat: 44.5, lng: -100.2 };
 
@@ -70,6 +71,35 @@ test('delete account', async ({ page }) => {
   await captureScreen(page, 'safety-account-deleted');
 });
 
+test('delete account with a silent server', async ({ page }) => {
+  await openApp(page, { url: '/settings/delete-account', userId: (await insertMember(server)).id });
+  await pressButton(page, 'Delete my account');
+  await holdRequests(page);
+
+  await pressButton(page, 'Delete for good');
+
+  await expect(page.getByText('We couldn’t confirm the deletion')).toBeVisible({ timeout: 10_000 });
+  await captureScreen(page, 'safety-delete-account-unconfirmed');
+});
+
+test('loading and failed lists', async ({ page }) => {
+  const moderator = await insertMember(server, { role: 'moderator' });
+  await openApp(page, { url: '/settings', userId: moderator.id });
+  await page.getByText('Delete account').waitFor();
+  await holdRequests(page);
+
+  for (const [name, url] of [
+    ['safety-blocked', '/settings/blocked'],
+    ['moderation-log', '/moderation/log'],
+    ['moderation-reports', '/moderation?tab=reports'],
+  ]) {
+    await navigateTo(page, url);
+    await captureScreen(page, `${name}-loading`);
+  }
+  await expect(page.getByRole('button', { name: 'Try again' }).last()).toBeVisible();
+  await captureScreen(page, 'moderation-reports-error');
+});
+
 async function insertReportedTargets(owner) {
   const title = 'Crypto seminar';
   const description = 'Learn how I doubled my savings. Pets optional.';
@@ -96,8 +126,12 @@ test('reports queue, suspension and log', async ({ page }) => {
   const owner = await insertMember(server, { displayName: 'Victor Lund' });
   const targets = await insertReportedTargets(owner);
   await openApp(page, { userId: 'morgan' });
-  await page.getByRole('tab', { name: 'Profile' }).waitFor();
-  await navigateTo(page, '/moderation?tab=reports');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  const moderationRow = page.getByRole('button', { name: /^Moderation.*Reports\s\d/ });
+  await moderationRow.waitFor();
+  await captureScreen(page, 'moderation-profile-row');
+  await moderationRow.click();
+  await page.getByRole('tab', { name: /^Reports/ }).click();
   await page.getByText('Looks like a puppy mill.').waitFor();
   await captureScreen(page, 'moderation-reports');
 

@@ -9,6 +9,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { captureScreen } from '../support/capture';
 import { pressButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
+import { holdRequests } from '../support/network';
 
 function getNow(page) {
   return page.evaluate(() => globalThis.device.adapters.clock.getNow());
@@ -110,7 +111,7 @@ test('empty journal, manual entry and a forgotten time-only walk', async ({ page
   await captureScreen(page, 'walks-time-only');
   await setNow(page, (await getNow(page)) + 5 * HOUR_MS);
   await pressButton(page, 'Finish');
-  await page.getByText('When did this walk end?').waitFor();
+  await page.getByText('When did you finish?').waitFor();
   await captureScreen(page, 'walks-end-time');
 
   await pressButton(page, 'Close');
@@ -122,6 +123,8 @@ test('empty journal, manual entry and a forgotten time-only walk', async ({ page
   await page.getByRole('button', { name: /^More options/ }).click();
   await pressButton(page, 'Edit walk');
   await page.getByLabel('Minutes').fill('3');
+  await page.getByLabel(/^Distance in/).fill('');
+  await captureScreen(page, 'walks-edit');
   await pressButton(page, 'Save walk');
   await page.getByLabel('Time: 3:00').waitFor();
   await captureScreen(page, 'walks-detail-short');
@@ -169,4 +172,21 @@ test('refused, unreadable and unstorable walks', async ({ page }) => {
   await captureScreen(page, 'walks-storage-full');
   await pressButton(page, 'Finish');
   await expect(page.getByText(/couldn’t save that/)).toBeVisible();
+});
+
+test('loading, failed and missing walks', async ({ page }) => {
+  await openApp(page, { url: '/settings', userId: await insertWalker([1]) });
+  await page.getByText('Delete account').waitFor();
+  const releaseRequests = await holdRequests(page);
+  await navigateTo(page, '/walks');
+  await page.getByRole('button', { name: 'Start walk' }).waitFor();
+  await captureScreen(page, 'walks-loading');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'walks-error');
+
+  await navigateTo(page, '/walk/missing');
+  await captureScreen(page, 'walks-detail-loading');
+  releaseRequests();
+  await expect(page.getByRole('button', { name: 'Go back' })).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'walks-detail-missing');
 });

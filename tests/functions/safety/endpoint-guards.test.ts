@@ -33,6 +33,7 @@ const MODERATOR_NAMES = [
   'rejectEvent',
   'rejectSuggestion',
   'removeEvent',
+  'removePost',
   'restoreMember',
   'reviewPhoto',
   'setPlaceRemoved',

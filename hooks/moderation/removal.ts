@@ -1,0 +1,26 @@
+// What removing a target from the Reports queue and from its own menu have in common.
+import type { ReportTarget } from '@/domain/safety/reports';
+import { t } from '@/locales/translate';
+
+import type { ConfirmationRequest } from '../core/confirmation-store';
+
+const QUERY_KEYS_BY_TYPE: Record<ReportTarget['type'], string[][]> = {
+  event: [['events']],
+  comment: [['comments']],
+  photo: [['photos']],
+  review: [['reviews'], ['places']],
+  user: [['users'], ['suspensions']],
+};
+
+export function getDecisionQueryKeys({ type }: ReportTarget): string[][] {
+  return [['reportCases'], ['moderationLog'], ...QUERY_KEYS_BY_TYPE[type]];
+}
+
+export function getRemovalConfirmation({ type }: ReportTarget): ConfirmationRequest {
+  return {
+    title: t(`reportQueue.removeTitles.${type}`),
+    message: t(`reportQueue.removeMessages.${type}`),
+    confirmLabel: t('reportQueue.remove'),
+    isDestructive: true,
+  };
+}
