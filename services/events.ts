@@ -6,7 +6,7 @@ import { createDocumentSource, type DocumentSource } from './document-source';
 import type { FirebaseClients } from './firebase';
 import { createListSource, type ListSource } from './list-source';
 
-const SECTION_PAGE_SIZE = 5;
+const PAST_PAGE_SIZE = 5;
 
 function getLiveFilters(): QueryConstraint[] {
   return [where('status', '==', 'live'), where('isHidden', '==', false)];
@@ -57,14 +57,16 @@ export function getPastHostEventsSource(
     filters: [where('hostId', '==', hostId), ...getLiveFilters(), where('endAt', '<=', now)],
     sortBy: ['endAt', 'desc'],
     schema: eventSchema,
-    pageSize: SECTION_PAGE_SIZE,
+    pageSize: PAST_PAGE_SIZE,
   });
 }
 
-/** The public events of a host or a place that have not ended, soonest first. */
+export type EventGroupField = 'hostId' | 'placeId' | 'seriesId';
+
+/** The public events of a host, a place or a series that have not ended, soonest first. */
 export function getUpcomingEventsSource(
   { db }: FirebaseClients,
-  { field, id }: { field: 'hostId' | 'placeId'; id: string },
+  { field, id }: { field: EventGroupField; id: string },
   now: number
 ): ListSource<PetEvent> {
   return createListSource({
@@ -73,6 +75,5 @@ export function getUpcomingEventsSource(
     filters: [where(field, '==', id), ...getLiveFilters(), where('endAt', '>', now)],
     sortBy: ['endAt', 'asc'],
     schema: eventSchema,
-    pageSize: SECTION_PAGE_SIZE,
   });
 }

@@ -23,7 +23,7 @@ import { createListSource, type ListSource } from './list-source';
 import { callFunction } from './request';
 
 /** Larger than other pages, since the occurrences of a series collapse into one entry. */
-const QUEUE_PAGE_SIZE = 50;
+const QUEUE_PAGE_SIZE = 25;
 
 export async function createEvent(
   firebase: FirebaseClients,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import {
   CopiedEventForm,
+  DraftLoader,
   EditedEventForm,
   NewEventForm,
   PlaceEventForm,
@@ -13,8 +14,7 @@ import { t } from '@/locales/translate';
 
 type HostParams = Partial<Record<'eventId' | 'copyOf' | 'placeId' | 'lat' | 'lng', string>>;
 
-function HostForm({ eventId, copyOf, placeId, lat, lng }: HostParams): ReactNode {
-  if (eventId) return <EditedEventForm eventId={eventId} />;
+function CreationForm({ copyOf, placeId, lat, lng }: HostParams): ReactNode {
   if (copyOf) return <CopiedEventForm eventId={copyOf} />;
   if (placeId) return <PlaceEventForm placeId={placeId} />;
   const position = coordinatesSchema.safeParse({ lat: Number(lat), lng: Number(lng) }).data;
@@ -25,7 +25,13 @@ export default function HostScreen(): ReactNode {
   const params = useLocalSearchParams<HostParams>();
   return (
     <MemberGate title={t('hostForm.guestTitle')} prompt={t('hostForm.signInPrompt')}>
-      <HostForm {...params} />
+      {params.eventId ? (
+        <EditedEventForm eventId={params.eventId} />
+      ) : (
+        <DraftLoader>
+          <CreationForm {...params} />
+        </DraftLoader>
+      )}
     </MemberGate>
   );
 }

@@ -1,24 +1,22 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AttendeeAvatars } from '@/components/events/AttendeeAvatars';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { ListRow } from '@/components/ui/ListRow';
 import type { PetEvent } from '@/domain/events/schemas';
+import { isCancelledOrRemoved } from '@/domain/events/status';
 import { hasEventEnded } from '@/domain/events/time-filter';
 import { useNow } from '@/hooks/core/use-format-context';
 import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
-import { SPACE } from '@/theme/tokens';
 
 function formatGoingCount(event: PetEvent, now: number): string {
   const count = event.goingCount;
-  if (event.status === 'cancelled' || event.status === 'removed') {
+  const hasEnded = hasEventEnded(event, now);
+  if (event.status === 'live' && hasEnded) return t('attendance.went', { count });
+  if (hasEnded || isCancelledOrRemoved(event)) {
     return t('attendees.signedUp', { count });
   }
-  if (hasEventEnded(event, now)) return t('attendance.went', { count });
   return count === 0 ? t('attendees.none') : t('attendance.going', { count });
 }
 
@@ -29,24 +27,16 @@ export function AttendanceRow({ event }: { event: PetEvent }): ReactNode {
     event.interestedCount > 0 &&
     !hasEventEnded(event, now) &&
     t('attendees.interested', { count: event.interestedCount });
+  const hasPreviews = event.attendeePreviews.length > 0;
 
   return (
-    <Touchable
-      aria-label={t('attendees.open', { summary: joinFacts(goingLabel, interestedLabel) })}
+    <ListRow
+      icon={hasPreviews ? undefined : 'account-multiple-outline'}
+      leading={<AttendeeAvatars attendees={event.attendeePreviews} size={34} maxCount={4} />}
+      title={goingLabel}
+      subtitle={interestedLabel || undefined}
+      accessibilityLabel={t('attendees.open', { summary: joinFacts(goingLabel, interestedLabel) })}
       onPress={() => router.push(`/event/${event.id}/attendees`)}
-      style={styles.row}
-    >
-      <AttendeeAvatars attendees={event.attendeePreviews} size={34} maxCount={4} />
-      <AppText variant="secondary" tone="secondary" style={styles.text}>
-        <AppText variant="bodyStrong">{goingLabel}</AppText>
-        {interestedLabel && ` · ${interestedLabel}`}
-      </AppText>
-      <Icon name="chevron-right" tone="secondary" />
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  text: { flex: 1 },
-});

@@ -23,6 +23,7 @@ import { EventHeading } from './EventHeading';
 import type { LoadedEvent } from './EventLoader';
 import { EventMapSection } from './EventMapSection';
 import { EventNotice } from './EventNotice';
+import { OtherDatesSection } from './OtherDatesSection';
 import { RsvpBar } from './RsvpBar';
 
 export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEvent): ReactNode {
@@ -75,6 +76,7 @@ export function EventDetail({ event, rsvp, isHost, isStale, refetch }: LoadedEve
           <AppText selectable>{event.description}</AppText>
         </Section>
       )}
+      {event.seriesId && <OtherDatesSection seriesId={event.seriesId} eventId={event.id} />}
       <EventMapSection event={event} />
       <CommentsSection event={event} isOpen={canComment(event, isHost || Boolean(rsvp))} />
     </DetailScreen>

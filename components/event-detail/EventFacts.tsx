@@ -9,7 +9,6 @@ import { isOpenForRsvps } from '@/domain/rsvps/rules';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { useDistanceLabel } from '@/hooks/location/use-distance-label';
-import { getLocationParts } from '@/lib/format/event-location';
 import { formatEventDate, formatEventTimeRange } from '@/lib/format/event-time';
 import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
@@ -23,7 +22,8 @@ export function EventFacts({ event, isHost }: { event: PetEvent; isHost: boolean
   const context = useFormatContext();
   const links = useEventLinks(event);
   const distanceLabel = useDistanceLabel(event);
-  const [locationName = t('eventDetail.pinnedSpot'), locationDetail] = getLocationParts(event);
+  const { placeName, meetingPoint, city } = event;
+  const showsAttendance = event.status === 'live' || event.goingCount + event.interestedCount > 0;
 
   return (
     <View style={styles.facts}>
@@ -44,8 +44,8 @@ export function EventFacts({ event, isHost }: { event: PetEvent; isHost: boolean
       />
       <ListRow
         icon="map-marker-outline"
-        title={locationName}
-        subtitle={joinFacts(locationDetail, distanceLabel)}
+        title={placeName || city || t('eventDetail.pinnedSpot')}
+        subtitle={joinFacts(meetingPoint || (placeName && city), distanceLabel)}
         trailing={
           <IconButton
             icon="directions"
@@ -56,16 +56,20 @@ export function EventFacts({ event, isHost }: { event: PetEvent; isHost: boolean
         }
       />
       <HostRow hostId={event.hostId} isHost={isHost} />
-      <View style={styles.divider}>
-        <Divider />
-      </View>
-      <AttendanceRow event={event} />
+      {showsAttendance && (
+        <>
+          <View style={styles.divider}>
+            <Divider />
+          </View>
+          <AttendanceRow event={event} />
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { marginVertical: -SPACE.md },
+  facts: { marginTop: -SPACE.md, marginBottom: -SPACE.xs },
   rowAction: { marginRight: -SPACE.md },
   divider: { marginVertical: SPACE.xs },
 });

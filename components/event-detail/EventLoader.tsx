@@ -1,7 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { PetEvent } from '@/domain/events/schemas';
 import type { Rsvp } from '@/domain/rsvps/schemas';
 import { useEvent } from '@/hooks/events/use-event';
@@ -49,10 +52,17 @@ export function EventLoader({ skeleton, children }: EventLoaderProps): ReactNode
   }
   if (event === null || isHostBlocked) {
     return (
-      <NotFoundScreen
-        title={t('eventDetail.notFoundTitle')}
-        message={t('eventDetail.notFoundMessage')}
-      />
+      <Screen>
+        <ScrollBody>
+          {/* A refused listener has ended, so it does not see a later approval. */}
+          <EmptyState
+            illustration="paw-prints"
+            title={t('eventDetail.notFoundTitle')}
+            message={t('eventDetail.notFoundMessage')}
+            action={{ label: t('common.tryAgain'), onPress: query.refetch }}
+          />
+        </ScrollBody>
+      </Screen>
     );
   }
   return children({

@@ -34,7 +34,12 @@ export function GoingSummary({
   const [openSheet, setOpenSheet] = useState<'menu' | 'pets' | null>(null);
   const companions = formatCompanions(useRsvpPets(rsvp));
   const menuItems = compact<MenuItem | false>([
-    { title: t('rsvp.choosePets'), icon: 'paw', onPress: () => setOpenSheet('pets') },
+    {
+      title: t('rsvp.choosePets'),
+      subtitle: companions ?? t('rsvp.choosePetsHint'),
+      icon: 'paw',
+      onPress: () => setOpenSheet('pets'),
+    },
     canSwitchToInterested && {
       title: t('rsvp.interested'),
       subtitle: t('rsvp.interestedHint'),

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { useMember } from '@/hooks/members/use-member';
 import { usePets } from '@/hooks/pets/use-pets';
-import { formatPetNames } from '@/lib/format/pet-names';
+import { formatCompanions } from '@/lib/format/pet-names';
 import { t } from '@/locales/translate';
 
 export function HostRow({ hostId, isHost }: { hostId: string | null; isHost: boolean }): ReactNode {
@@ -29,9 +29,7 @@ export function HostRow({ hostId, isHost }: { hostId: string | null; isHost: boo
           ? t('eventDetail.hostedByYou')
           : t('eventDetail.hostedBy', { name: host.displayName })
       }
-      subtitle={
-        pets.length > 0 ? t('eventDetail.hostPets', { names: formatPetNames(pets) }) : host.homeCity
-      }
+      subtitle={formatCompanions(pets) ?? host.homeCity}
       onPress={() => router.push(`/member/${host.id}`)}
     />
   );

@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NotifyMeButton } from '@/components/notifications/NotifyMeButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { isEventFull } from '@/domain/events/capacity';
 import type { PetEvent } from '@/domain/events/schemas';
+import { isCancelledOrRemoved } from '@/domain/events/status';
 import { isOpenForRsvps } from '@/domain/rsvps/rules';
 import type { Rsvp, RsvpState } from '@/domain/rsvps/schemas';
 import { useNow } from '@/hooks/core/use-format-context';
@@ -38,8 +40,7 @@ export function RsvpBar({ event, rsvp }: RsvpBarProps): ReactNode {
 
   if (rsvp === undefined) return <Skeleton height={SIZES.button} radius={RADII.pill} />;
 
-  const isTerminal = event.status === 'cancelled' || event.status === 'removed';
-  if (rsvp?.state === 'going' && !isTerminal) {
+  if (rsvp?.state === 'going' && !isCancelledOrRemoved(event)) {
     return (
       <GoingSummary
         rsvp={rsvp}
@@ -83,6 +84,7 @@ export function RsvpBar({ event, rsvp }: RsvpBarProps): ReactNode {
           onPress={() => chooseState(isInterested ? null : 'interested')}
           style={[styles.interested, isFull && styles.main]}
         />
+        {isFull && isInterested && <NotifyMeButton style={styles.main} />}
         {!isFull && (
           <Button
             label={t('rsvp.going')}

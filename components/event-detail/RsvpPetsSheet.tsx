@@ -11,9 +11,11 @@ import { useChangeRsvp } from '@/hooks/rsvps/use-rsvp';
 import { t } from '@/locales/translate';
 
 export function RsvpPetsSheet({ rsvp, onClose }: { rsvp: Rsvp; onClose: () => void }): ReactNode {
-  const [petIds, setPetIds] = useState(rsvp.petIds);
+  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   const changeRsvp = useChangeRsvp(rsvp.eventId);
   const pets = usePets(rsvp.userId);
+  const defaultIds = pets.items.length === 1 ? pets.items.map(pet => pet.id) : rsvp.petIds;
+  const petIds = chosenIds ?? defaultIds;
   const hasNoPets = !pets.isPending && !pets.error && pets.items.length === 0;
 
   async function savePets(): Promise<void> {
@@ -40,7 +42,7 @@ export function RsvpPetsSheet({ rsvp, onClose }: { rsvp: Rsvp; onClose: () => vo
       <AppText variant="secondary" tone="secondary">
         {t(hasNoPets ? 'rsvp.noPets' : 'rsvp.petsHint')}
       </AppText>
-      <PetPicker selectedIds={petIds} onChange={setPetIds} />
+      <PetPicker selectedIds={petIds} onChange={setChosenIds} />
     </Sheet>
   );
 }

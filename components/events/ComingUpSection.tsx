@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { isCancelledOrRemoved } from '@/domain/events/status';
 import { useUpcomingOwnEvents } from '@/hooks/events/use-own-events';
 import { t } from '@/locales/translate';
 
@@ -13,6 +14,7 @@ const MAX_ROW_COUNT = 3;
 
 export function ComingUpSection(): ReactNode {
   const list = useUpcomingOwnEvents();
+  const items = list.items.filter(({ event }) => !isCancelledOrRemoved(event));
   return (
     <Section
       title={t('ownEvents.tabs.upcoming')}
@@ -23,7 +25,7 @@ export function ComingUpSection(): ReactNode {
       }}
     >
       <SectionListBody
-        list={list}
+        list={{ ...list, items }}
         emptyState={
           <ListRow
             icon="calendar-search"
@@ -33,7 +35,7 @@ export function ComingUpSection(): ReactNode {
           />
         }
       >
-        {list.items.slice(0, MAX_ROW_COUNT).map(item => (
+        {items.slice(0, MAX_ROW_COUNT).map(item => (
           <OwnEventRow key={item.event.id} {...item} />
         ))}
       </SectionListBody>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PetEvent } from '@/domain/events/schemas';
 import { isEventRunning } from '@/domain/events/time-filter';
@@ -18,6 +17,7 @@ import { RADII, SPACE } from '@/theme/tokens';
 
 import { AttendeeAvatars } from './AttendeeAvatars';
 import { EventCover } from './EventCover';
+import { EventStatusTag } from './EventStatusTag';
 
 interface EventRowProps {
   event: PetEvent;
@@ -35,6 +35,7 @@ const COVER_SIZE = 88;
 export function EventRow({ event, note, titlePrefix, origin }: EventRowProps): ReactNode {
   const context = useFormatContext();
   const distanceLabel = useDistanceLabel(event, origin);
+  const venueName = event.placeName ?? (event.meetingPoint || event.city);
   const isLive = event.status === 'live';
 
   return (
@@ -53,9 +54,16 @@ export function EventRow({ event, note, titlePrefix, origin }: EventRowProps): R
         <AppText variant="bodyStrong" numberOfLines={2}>
           {joinFacts(titlePrefix, event.title)}
         </AppText>
-        <AppText variant="caption" tone="secondary" numberOfLines={1}>
-          {joinFacts(event.placeName ?? (event.meetingPoint || event.city), distanceLabel)}
-        </AppText>
+        <View style={styles.location}>
+          <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.venue}>
+            {venueName}
+          </AppText>
+          {distanceLabel ? (
+            <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.distance}>
+              {venueName ? `· ${distanceLabel}` : distanceLabel}
+            </AppText>
+          ) : null}
+        </View>
         <View style={styles.attendance}>
           {isLive ? (
             <>
@@ -65,10 +73,7 @@ export function EventRow({ event, note, titlePrefix, origin }: EventRowProps): R
               </AppText>
             </>
           ) : (
-            <Tag
-              label={t(`eventStatuses.${event.status}`)}
-              tone={event.status === 'pending' ? 'caution' : 'negative'}
-            />
+            <EventStatusTag event={event} />
           )}
         </View>
       </View>
@@ -85,5 +90,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { flex: 1, gap: 1 },
+  location: { flexDirection: 'row', gap: SPACE.xs },
+  distance: { flexShrink: 0 },
+  venue: { flexShrink: 1 },
   attendance: { marginTop: SPACE.xs, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

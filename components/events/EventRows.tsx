@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,21 +9,30 @@ import { SPACE } from '@/theme/tokens';
 
 import { EventRow } from './EventRow';
 
-/** The loaded events of a section, and a button for the next page. */
+const ROWS_PER_STEP = 5;
+
+/** The first events of a section, and a button for more. */
 export function EventRows({ list }: { list: List<PetEvent> }): ReactNode {
+  const [rowCount, setRowCount] = useState(ROWS_PER_STEP);
+
+  function showMore(): void {
+    setRowCount(rowCount + ROWS_PER_STEP);
+    if (list.items.length < rowCount + ROWS_PER_STEP) list.fetchNextPage();
+  }
+
   return (
     <View>
-      {list.items.map(event => (
+      {list.items.slice(0, rowCount).map(event => (
         <EventRow key={event.id} event={event} />
       ))}
-      {list.hasNextPage && (
+      {(list.items.length > rowCount || list.hasNextPage) && (
         <Button
           variant="outline"
           isCompact
           label={t('common.showMore')}
           accessibilityLabel={t('eventSections.showMoreLabel')}
           isBusy={list.isFetchingNextPage}
-          onPress={list.fetchNextPage}
+          onPress={showMore}
           style={styles.button}
         />
       )}

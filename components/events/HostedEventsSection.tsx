@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { mergeLists } from '@/hooks/events/merge-lists';
-import { usePastHostEvents, useUpcomingEvents } from '@/hooks/events/use-public-events';
+import { useNextEvents, usePastHostEvents } from '@/hooks/events/use-public-events';
 import { t } from '@/locales/translate';
 
 import { EventRows } from './EventRows';
@@ -11,7 +11,7 @@ import { SectionListBody } from './SectionListBody';
 
 /** A member's public events: the upcoming ones, then the past ones. */
 export function HostedEventsSection({ hostId }: { hostId: string }): ReactNode {
-  const upcomingList = useUpcomingEvents('hostId', hostId);
+  const upcomingList = useNextEvents('hostId', hostId);
   const pastList = usePastHostEvents(hostId);
   return (
     <Section title={t('eventSections.hosted')}>

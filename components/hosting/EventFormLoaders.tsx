@@ -6,6 +6,7 @@ import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Skeleton } from '@/components/ui/Skeleton';
+import type { PetEvent } from '@/domain/events/schemas';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import {
   type EventFormValues,
@@ -14,8 +15,10 @@ import {
   getNewFormValues,
 } from '@/domain/hosting/form';
 import { canApplyAction } from '@/domain/hosting/transitions';
+import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useEvent } from '@/hooks/events/use-event';
+import { useStoredDraft } from '@/hooks/hosting/draft-store';
 import { useSearchCenter } from '@/hooks/location/use-search-center';
 import { usePhoto } from '@/hooks/photos/use-photos';
 import { usePlace } from '@/hooks/places/use-place';
@@ -24,7 +27,7 @@ import { goBack } from '@/lib/navigation';
 import { t } from '@/locales/translate';
 import { RADII, SIZES } from '@/theme/tokens';
 
-import { EventFormScreen } from './EventFormScreen';
+import { EventFormScreen, type EventFormScreenProps } from './EventFormScreen';
 
 function FormSkeleton(): ReactNode {
   return (
@@ -41,6 +44,47 @@ function FormSkeleton(): ReactNode {
 
 function MissingSourceScreen(): ReactNode {
   return <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />;
+}
+
+/** For values from an earlier time, whose cover may have been rejected or deleted since. */
+function ReusedValuesForm({ initialValues, ...props }: EventFormScreenProps): ReactNode {
+  const { data: cover, isLoading, isFetched } = usePhoto(initialValues.coverPhotoId);
+  if (isLoading && !isFetched) return <FormSkeleton />;
+
+  const isCoverGone = cover === null || cover?.status === 'rejected';
+  const coverPhotoId = isCoverGone ? null : initialValues.coverPhotoId;
+  return <EventFormScreen {...props} initialValues={{ ...initialValues, coverPhotoId }} />;
+}
+
+interface DraftLoaderProps {
+  editedEvent?: PetEvent | null;
+  children: ReactNode;
+}
+
+/** Shows the member's stored draft instead of `children`, until they start over. */
+export function DraftLoader({ editedEvent = null, children }: DraftLoaderProps): ReactNode {
+  const { draft, discardDraft } = useStoredDraft(editedEvent);
+  if (draft === undefined) return <FormSkeleton />;
+  if (draft === null) return children;
+
+  async function confirmStartOver(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('hostForm.startOverTitle'),
+      message: t('hostForm.startOverMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) discardDraft();
+  }
+
+  return (
+    <ReusedValuesForm
+      initialValues={draft.values}
+      editedEvent={editedEvent}
+      restoredDraft={{ eventId: draft.eventId, onStartOver: confirmStartOver }}
+    />
+  );
 }
 
 /** Starts on the map, centred on `position` or else on the search centre. */
@@ -74,14 +118,10 @@ export function CopiedEventForm({ eventId }: { eventId: string }): ReactNode {
   const now = useNow();
   const userId = useUserId();
   const { data: event, isPending, isLoadingError, error, refetch } = useEvent(eventId);
-  const coverQuery = usePhoto(event?.coverPhotoId ?? null);
-  if (isPending || (coverQuery.isLoading && !coverQuery.isFetched)) return <FormSkeleton />;
+  if (isPending) return <FormSkeleton />;
   if (isLoadingError) return <ErrorScreen error={error} onRetry={refetch} />;
   if (event?.hostId !== userId) return <MissingSourceScreen />;
-
-  const isCoverGone = coverQuery.data === null || coverQuery.data?.status === 'rejected';
-  const coverPhotoId = isCoverGone ? null : event.coverPhotoId;
-  return <EventFormScreen initialValues={{ ...getCopyFormValues(event, now), coverPhotoId }} />;
+  return <ReusedValuesForm initialValues={getCopyFormValues(event, now)} />;
 }
 
 export function EditedEventForm({ eventId }: { eventId: string }): ReactNode {
@@ -104,5 +144,9 @@ export function EditedEventForm({ eventId }: { eventId: string }): ReactNode {
       />
     );
   }
-  return <EventFormScreen initialValues={getEditFormValues(event)} editedEvent={event} />;
+  return (
+    <DraftLoader editedEvent={event}>
+      <EventFormScreen initialValues={getEditFormValues(event)} editedEvent={event} />
+    </DraftLoader>
+  );
 }

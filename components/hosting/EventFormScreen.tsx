@@ -34,9 +34,11 @@ import { SCHEDULE_FIELDS, ScheduleFields } from './ScheduleFields';
 /** This order fills two lines on most phones. */
 const TYPE_CHIP_ORDER: EventType[] = ['meetup', 'walk', 'class', 'adoption', 'contest', 'other'];
 
-interface EventFormScreenProps {
+export interface EventFormScreenProps {
   initialValues: EventFormValues;
   editedEvent?: PetEvent | null;
+  /** Set when `initialValues` are a draft from before the app closed. */
+  restoredDraft?: { eventId: string; onStartOver: () => void };
 }
 
 function ScreeningNote({
@@ -84,10 +86,12 @@ function getSubmitLabel(editedEvent: PetEvent | null): string {
 export function EventFormScreen({
   initialValues,
   editedEvent = null,
+  restoredDraft,
 }: EventFormScreenProps): ReactNode {
   const { form, eventId, isSubmitting, setHasFailedUpload, submitValues } = useEventForm(
     initialValues,
-    editedEvent
+    editedEvent,
+    restoredDraft?.eventId
   );
   const { control } = form;
   const rejectionReason = useRejectionReason(editedEvent);
@@ -123,6 +127,14 @@ export function EventFormScreen({
       }
     >
       <ScrollBody ref={scrollRef}>
+        {restoredDraft && (
+          <Banner
+            icon="history"
+            tone="text"
+            message={t('hostForm.draftRestored')}
+            action={{ label: t('hostForm.startOver'), onPress: restoredDraft.onStartOver }}
+          />
+        )}
         {editedEvent?.status === 'rejected' && rejectionReason !== null && (
           <Banner
             icon="alert-circle-outline"

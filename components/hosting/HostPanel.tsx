@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NotifyMeButton } from '@/components/notifications/NotifyMeButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { type StatusTone, useStatusFill } from '@/components/ui/Tag';
 import type { PetEvent } from '@/domain/events/schemas';
 import { hasEventEnded } from '@/domain/events/time-filter';
+import { hasEventExpired } from '@/domain/hosting/decisions';
 import { canApplyAction } from '@/domain/hosting/transitions';
 import { useNow } from '@/hooks/core/use-format-context';
 import { openEditEvent, openHostAgain } from '@/hooks/hosting/navigation';
@@ -28,10 +30,8 @@ const APPEARANCES = {
 } satisfies Record<string, { icon: IconName; tone: StatusTone }>;
 
 function getPanelState(event: PetEvent, now: number): keyof typeof APPEARANCES {
-  if (event.status === 'pending') {
-    if (hasEventEnded(event, now)) return 'expired';
-    return event.approvedContent ? 'rescreening' : 'pending';
-  }
+  if (hasEventExpired(event, now)) return 'expired';
+  if (event.status === 'pending') return event.approvedContent ? 'rescreening' : 'pending';
   if (event.status !== 'live') return event.status;
   if (event.isHidden) return 'hidden';
   return hasEventEnded(event, now) ? 'ended' : 'live';
@@ -49,6 +49,7 @@ export function HostPanel({ event, isCoverPending }: HostPanelProps): ReactNode 
   const state = getPanelState(event, now);
   const { icon, tone } = APPEARANCES[state];
   const backgroundColor = useStatusFill(tone);
+  const isWaiting = state === 'pending' || state === 'rescreening';
 
   const action = canApplyAction(event, 'edit', now)
     ? {
@@ -74,12 +75,15 @@ export function HostPanel({ event, isCoverPending }: HostPanelProps): ReactNode 
         <AppText variant="secondary">{t('hostPanel.coverPending')}</AppText>
       )}
       {state !== 'removed' && (
-        <Button
-          isCompact
-          label={action.label}
-          onPress={() => action.open(event.id)}
-          style={styles.action}
-        />
+        <View style={styles.actions}>
+          {isWaiting && <NotifyMeButton isCompact />}
+          <Button
+            isCompact
+            variant={isWaiting || state === 'live' ? 'outline' : 'primary'}
+            label={action.label}
+            onPress={() => action.open(event.id)}
+          />
+        </View>
       )}
     </View>
   );
@@ -89,5 +93,5 @@ const styles = StyleSheet.create({
   panel: { gap: SPACE.xs, padding: SPACE.lg, borderRadius: RADII.card },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   title: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginTop: SPACE.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
 });

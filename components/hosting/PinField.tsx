@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PinPicker } from '@/components/map/PinPicker';
 import { AppText } from '@/components/ui/AppText';
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/components/ui/font-scale';
 import { Touchable } from '@/components/ui/Touchable';
 import { findNearestCity } from '@/domain/cities/nearest';
 import type { Coordinates } from '@/domain/geo/coordinates';
@@ -41,14 +42,16 @@ export function PinField({ form }: { form: EventForm }): ReactNode {
         onPress={() => setIsPickerOpen(true)}
       >
         <PinMap position={pin} style={styles.map} />
-        <View style={styles.pill}>
-          <AppText variant="captionStrong" numberOfLines={1} style={styles.venue}>
-            {venueName}
-          </AppText>
-          <AppText variant="captionStrong" style={styles.link}>
-            {t('hostForm.movePin')}
-          </AppText>
-        </View>
+        <FontScaleLimitContext value={BAR_FONT_SCALE_LIMIT}>
+          <View style={styles.pill}>
+            <AppText variant="captionStrong" numberOfLines={1} style={styles.venue}>
+              {venueName}
+            </AppText>
+            <AppText variant="captionStrong" style={styles.link}>
+              {t('hostForm.movePin')}
+            </AppText>
+          </View>
+        </FontScaleLimitContext>
       </Touchable>
       {isPickerOpen && (
         <PinPicker
@@ -74,6 +77,8 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },

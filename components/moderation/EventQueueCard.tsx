@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
+import { Tag } from '@/components/ui/Tag';
 import type { PetEvent } from '@/domain/events/schemas';
 import { hasPinMoved } from '@/domain/hosting/pin';
 import { useRemoveEvent } from '@/hooks/hosting/use-remove-event';
@@ -29,6 +30,11 @@ function EventPictures({ event }: { event: PetEvent }): ReactNode {
     <View style={styles.pictures}>
       <View style={styles.cover}>
         <EventCover type={event.type} url={cover?.thumbnailUrl ?? null} illustrationSize={84} />
+        {cover?.status === 'pending' && (
+          <View style={styles.coverTag}>
+            <Tag tone="caution" label={t('eventQueue.coverPending')} />
+          </View>
+        )}
       </View>
       <PinMap position={event} style={styles.map} />
     </View>
@@ -61,7 +67,8 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
   const { event, hasNewRevision, showNewRevision, approval, rejection } =
     useEventReview(latestEvent);
   const removal = useRemoveEvent(event);
-  const [isRejecting, setIsRejecting] = useState(false);
+  // A new revision closes the sheet, so that the moderator reads it first.
+  const [sheetRevision, setSheetRevision] = useState<number | null>(null);
   const { title, approvedContent } = event;
   const isBusy = approval.isPending || rejection.isPending || removal.isPending;
   // A live event cannot be rejected, so its refusal is a removal.
@@ -82,8 +89,7 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
   ];
 
   async function submitRejection(reason: string): Promise<void> {
-    await rejection.run(reason);
-    setIsRejecting(false);
+    if (await rejection.run(reason)) setSheetRevision(null);
   }
 
   return (
@@ -106,7 +112,9 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
             accessibilityLabel={t(`eventQueue.${refusal}Label`, { title })}
             isBusy={removal.isPending}
             isDisabled={isBusy}
-            onPress={refusal === 'remove' ? removal.confirmRemoval : () => setIsRejecting(true)}
+            onPress={
+              refusal === 'remove' ? removal.confirmRemoval : () => setSheetRevision(event.revision)
+            }
             style={styles.action}
           />
           <Button
@@ -120,10 +128,10 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
         </View>
       </View>
       <RejectEventSheet
-        isOpen={isRejecting}
+        isOpen={sheetRevision === event.revision}
         isBusy={rejection.isPending}
         onReject={submitRejection}
-        onClose={() => setIsRejecting(false)}
+        onClose={() => setSheetRevision(null)}
       />
     </Card>
   );
@@ -132,6 +140,7 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
 const styles = StyleSheet.create({
   pictures: { height: 150, flexDirection: 'row', gap: 2 },
   cover: { flex: 3 },
+  coverTag: { position: 'absolute', left: SPACE.sm, right: SPACE.sm, bottom: SPACE.sm },
   map: { flex: 2 },
   body: { gap: SPACE.sm, padding: SPACE.lg },
   actions: { flexDirection: 'row', gap: SPACE.sm },

@@ -2,6 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EventChanges, formatSchedule, formatVenue } from '@/components/events/EventChanges';
 import { AppText } from '@/components/ui/AppText';
 import { ChipGroup } from '@/components/ui/ChipRow';
 import { Tag } from '@/components/ui/Tag';
@@ -14,8 +15,6 @@ import { useRejectionReason } from '@/hooks/hosting/use-rejection-reason';
 import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
-
-import { EventChanges, formatSchedule, formatVenue } from './EventChanges';
 
 const URGENT_LEAD_MS = 2 * DAY_MS;
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -26,6 +27,7 @@ export function RejectEventSheet({
   onClose,
 }: RejectEventSheetProps): ReactNode {
   const { control, handleSubmit, setValue } = useZodForm(rejectionSchema, { reason: '' });
+  const reasonText = useWatch({ control, name: 'reason' });
   if (!isOpen) return null;
 
   return (
@@ -46,6 +48,7 @@ export function RejectEventSheet({
           <Chip
             key={reason}
             label={t(`eventQueue.reasonLabels.${reason}`)}
+            isSelected={reasonText === t(`eventQueue.reasonTexts.${reason}`)}
             onPress={() =>
               setValue('reason', t(`eventQueue.reasonTexts.${reason}`), { shouldValidate: true })
             }

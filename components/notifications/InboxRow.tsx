@@ -30,6 +30,7 @@ const BADGES: Record<NotificationKind, { icon: IconName; tone: StatusTone }> = {
   on_hold: { icon: 'pause', tone: 'caution' },
   removed: { icon: 'shield-remove', tone: 'negative' },
   capacity_available: { icon: 'account-plus', tone: 'positive' },
+  host_comment: { icon: 'bullhorn', tone: 'text' },
   comment: { icon: 'comment', tone: 'text' },
 };
 
@@ -38,14 +39,14 @@ const BADGE_SIZE = 26;
 const DOT_SIZE = 8;
 
 export function InboxRow({ entry, isNew }: { entry: InboxEntry; isNew: boolean }): ReactNode {
-  const { kind, eventStartAt, timeZone } = entry;
+  const { kind } = entry;
   const styles = useStyles();
   const { colors } = useTheme();
   const context = useFormatContext();
   const commenter = useMember(kind === 'comment' ? entry.actorId : null).data;
   const body = commenter
     ? t('notifications.commentBy', { name: commenter.displayName })
-    : formatNotificationBody(kind, { startAt: eventStartAt, timeZone }, context);
+    : formatNotificationBody(entry, context);
 
   return (
     <Touchable onPress={() => router.push(`/event/${entry.eventId}`)} style={styles.row}>

@@ -8,7 +8,7 @@ import type { SeedImage } from './photos';
 export type SeedStart =
   | { inHours: number }
   | { inDays: number; hour: number }
-  | { weekday: (typeof WEEKDAYS)[number]; hour: number };
+  | { weekday: (typeof WEEKDAYS)[number]; inWeeks?: number; hour: number };
 
 export interface EventRow {
   id: string;
@@ -31,7 +31,7 @@ export const EVENT_ROWS: EventRow[] = [
   { id: 'loose-leash-clinic', title: 'Loose-leash clinic', type: 'class', hostId: 'jamal', placeId: 'slack-leash-school', start: { inHours: 1.5 }, goingCount: 5, capacity: 8, description: 'An hour on walking without the tug of war. Reward-based, all ages. Bring a six-foot leash and very good treats.' },
   { id: 'yappy-hour', title: 'Yappy hour', type: 'other', hostId: 'tom', placeId: 'the-sleeping-lurcher', start: { inHours: 4 }, goingCount: 7, description: 'We have the back room, water bowls and a jar of biscuits. Calm dogs on leashes, please.' },
   { id: 'lakefront-loop', title: 'Lakefront loop', type: 'walk', hostId: 'priya', placeId: 'lincoln-park', start: { weekday: 'saturday', hour: 9.5 }, goingCount: 9, capacity: 12, cover: 'park-meadow-and-hills', seriesId: 'lakefront-loop', meetingPoint: 'By the conservatory steps', description: 'An easy, flat three miles on leashes, with a coffee stop half way. Nervous dogs are welcome at the back.' },
-  { id: 'lakefront-loop-2', title: 'Lakefront loop', type: 'walk', hostId: 'priya', placeId: 'lincoln-park', start: { inDays: 15, hour: 9.5 }, goingCount: 2, capacity: 12, seriesId: 'lakefront-loop', meetingPoint: 'By the conservatory steps', description: 'An easy, flat three miles on leashes, with a coffee stop half way. Nervous dogs are welcome at the back.' },
+  { id: 'lakefront-loop-2', title: 'Lakefront loop', type: 'walk', hostId: 'priya', placeId: 'lincoln-park', start: { weekday: 'saturday', inWeeks: 1, hour: 9.5 }, goingCount: 2, capacity: 12, seriesId: 'lakefront-loop', meetingPoint: 'By the conservatory steps', description: 'An easy, flat three miles on leashes, with a coffee stop half way. Nervous dogs are welcome at the back.' },
   { id: 'pup-parade', title: 'Best-dressed pup parade', type: 'contest', hostId: 'rosa', placeId: 'oz-park', start: { weekday: 'saturday', hour: 14 }, goingCount: 11, meetingPoint: 'At the Tin Man statue', description: 'Ribbons for best costume, best duo and best refusal to wear a costume. Outfits must let your dog see, breathe and sit.' },
   { id: 'rescue-cats', title: 'Meet the rescue cats', type: 'adoption', hostId: 'lena', placeId: 'sunbeam-cat-lounge', start: { weekday: 'sunday', hour: 15 }, goingCount: 6, cover: 'cat-close-up', description: 'Fourteen cats are looking for homes, including two bonded pairs. Fosters will be there to tell you who is who. Please leave your own pets at home.' },
   { id: 'sniffari', title: 'Slow Sunday sniffari', type: 'walk', hostId: 'aiko', placeId: 'humboldt-park', start: { weekday: 'sunday', hour: 16 }, goingCount: 4, cover: 'park-woodland-stream', meetingPoint: 'The boathouse', description: 'The dogs set the pace and we follow. We rarely cover a mile, and nobody minds.' },

@@ -23,7 +23,9 @@ function getStartAt(start: SeedStart, timeZone: string, now: number): number {
   const dayOffset =
     'inDays' in start
       ? start.inDays
-      : (WEEKDAYS.indexOf(start.weekday) - getWeekdayIndex(today) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+      : ((WEEKDAYS.indexOf(start.weekday) - getWeekdayIndex(today) + DAYS_PER_WEEK) %
+          DAYS_PER_WEEK) +
+        (start.inWeeks ?? 0) * DAYS_PER_WEEK;
   return toInstant({ epochDay: today + dayOffset, minuteOfDay: start.hour * 60 }, timeZone) ?? now;
 }
 

@@ -38,17 +38,20 @@ export const eventContentSchema = coordinatesSchema.extend({
 export type EventContent = z.infer<typeof eventContentSchema>;
 
 /** A change that must reach the RSVPs and inboxes. */
-export const eventNoticeSchema = z.object({
+const eventNoticeSchema = z.object({
   kind: z.enum([
     'approved',
     'rejected',
     'expired',
     'rescheduled',
     'spot_opened',
+    'host_comment',
     'cancelled',
     'removed',
   ]),
   revision: z.number().int().positive(),
+  /** For a reschedule that changes the start and keeps the pin. */
+  previousStartAt: instantSchema.optional(),
   createdAt: instantSchema,
 });
 export type EventNotice = z.infer<typeof eventNoticeSchema>;

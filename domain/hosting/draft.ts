@@ -9,7 +9,7 @@ import { toEpochDay, toLocalTime } from '../time/local-time';
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_MEETING_POINT_LENGTH = 120;
-export const MAX_CAPACITY = 10_000;
+const MAX_CAPACITY = 10_000;
 export const MIN_SERIES_OCCURRENCE_COUNT = 2;
 export const MAX_OCCURRENCE_COUNT = 12;
 

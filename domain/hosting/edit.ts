@@ -45,6 +45,9 @@ export function applyEdit(
       event.approvedContent ?? (event.status === 'live' ? eventContentSchema.parse(event) : null),
     ...(event.status === 'live' && { wasFullBeforeScreening: isEventFull(event) }),
   };
+  if (content.startAt !== event.startAt && !changes.includes('pin')) {
+    return queueNotice(edited, 'rescheduled', now, { previousStartAt: event.startAt });
+  }
   // A rejection told the RSVP holders that the event was on hold, so a resubmission tells them too.
   if (isRescheduled || event.status === 'rejected') return queueNotice(edited, 'rescheduled', now);
   const hasGainedSpot = status === 'live' && isEventFull(event) && !isEventFull(edited);

@@ -45,6 +45,14 @@ const formFieldsSchema = eventDraftSchema.extend({
 });
 export type EventFormValues = z.infer<typeof formFieldsSchema>;
 
+/** Accepts unfinished text, for a form that is stored while it is being filled in. */
+export const unfinishedFormSchema = formFieldsSchema.extend({
+  title: z.string(),
+  description: z.string(),
+  meetingPoint: z.string(),
+  capacity: z.string(),
+});
+
 export function toEventDraft({ occurrenceCount: _count, ...values }: EventFormValues): EventDraft {
   return { ...values, capacity: parseCapacity(values.capacity) };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../core/schemas';
 import { EVENT_TYPES } from '../events/schemas';
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'reminder',
   'cancelled',
   'rescheduled',
@@ -15,6 +15,7 @@ export const notificationKindSchema = z.enum([
   'removed',
   'capacity_available',
   'comment',
+  'host_comment',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
@@ -41,6 +42,8 @@ export const inboxEntrySchema = z.object({
   eventTitle: z.string(),
   eventType: z.enum(EVENT_TYPES),
   eventStartAt: instantSchema,
+  /** For a reschedule that changes the start and keeps the pin. */
+  previousStartAt: instantSchema.nullable().default(null),
   timeZone: z.string(),
   /** The member who caused it, so that a block hides it and account deletion finds it. */
   actorId: idSchema.nullable(),

@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../time/durations';
 export const REMINDER_LEAD_MINUTES = [15, 30, 60, 120, 1440] as const;
 
 /** iOS keeps only 64 local notifications. The server pushes the later ones. */
-export const MAX_LOCAL_REMINDER_COUNT = 60;
+const MAX_LOCAL_REMINDER_COUNT = 60;
 
 /** The rules' limit for an entry of `localReminders`. */
 const MAX_KEY_LENGTH = 200;

@@ -4,7 +4,7 @@ import { RSVP_STATES } from './schemas';
 import { defineContract, emptySchema } from '../core/contract';
 import { idSchema } from '../core/schemas';
 
-export const MAX_RSVP_PET_COUNT = 20;
+const MAX_RSVP_PET_COUNT = 20;
 
 export const setRsvpContract = defineContract({
   name: 'setRsvp',

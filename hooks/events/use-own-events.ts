@@ -1,4 +1,5 @@
 import type { PetEvent } from '@/domain/events/schemas';
+import { isCancelledOrRemoved } from '@/domain/events/status';
 import { hasEventEnded } from '@/domain/events/time-filter';
 import { hasAttended } from '@/domain/rsvps/rules';
 import type { Rsvp, RsvpState } from '@/domain/rsvps/schemas';
@@ -73,7 +74,12 @@ export function useUpcomingOwnEvents(): List<OwnEvent> {
   const hosted = useUpcomingHostedEvents({ isLive: true });
   const joined = useRsvpEvents(useUpcomingRsvps(), true);
   const list = mergeLists([toHostedList(hosted), joined], ({ event }) => event.startAt);
-  return { ...list, items: list.items.filter(({ event }) => !hasEventEnded(event, now)) };
+  // An RSVP holder can take a cancelled event off this list, but its host cannot.
+  const items = list.items.filter(
+    ({ event, role }) =>
+      !hasEventEnded(event, now) && (role !== 'host' || !isCancelledOrRemoved(event))
+  );
+  return { ...list, items };
 }
 
 export function useHostedOwnEvents(): List<OwnEvent> {

@@ -1,5 +1,6 @@
+import { cloneDeep, isEqual } from 'es-toolkit';
 import { router, useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -12,6 +13,7 @@ import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { createEvent, updateEvent } from '@/services/hosting';
 
+import { deleteDraft, saveDraft, useDraftKey } from './draft-store';
 import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useAdapters, useFirebase } from '../core/use-dependencies';
@@ -43,18 +45,42 @@ function confirmRescreening(): Promise<boolean> {
   });
 }
 
-/** A null `editedEvent` creates an event. */
+/** Stores the values while they differ from the saved ones, so that they outlast the app. */
+function useDraftStorage(form: EventForm, key: string, eventId: string, isRestored: boolean): void {
+  useEffect(() => {
+    let previousValues = cloneDeep(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        // The form also calls this without a change, which must not restore a deleted draft.
+        if (isEqual(values, previousValues)) return;
+        previousValues = cloneDeep(values);
+        const hasChanges = isRestored || !isEqual(values, form.formState.defaultValues);
+        if (hasChanges) saveDraft(key, { eventId, values: previousValues });
+        else deleteDraft(key);
+      },
+    });
+  }, [form, key, eventId, isRestored]);
+}
+
+/** A null `editedEvent` creates an event. `restoredEventId` is that of a restored draft. */
 export function useEventForm(
   initialValues: EventFormValues,
-  editedEvent: PetEvent | null
+  editedEvent: PetEvent | null,
+  restoredEventId?: string
 ): EventFormState {
   const firebase = useFirebase();
   const navigation = useNavigation();
   const { clock } = useAdapters();
-  const [eventId] = useState(() => editedEvent?.id ?? createId());
+  const [eventId] = useState(() => editedEvent?.id ?? restoredEventId ?? createId());
   const [hasFailedUpload, setHasFailedUpload] = useState(false);
   const form = useZodForm(createEventFormSchema(editedEvent, clock.getNow), initialValues);
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const draftKey = useDraftKey(editedEvent);
+  const isRestored = restoredEventId !== undefined;
+  useDraftStorage(form, draftKey, eventId, isRestored);
+  const markSaved = useDiscardGuard(form.formState.isDirty || isRestored, () =>
+    deleteDraft(draftKey)
+  );
 
   const submission = useAction({
     async perform(values: EventFormValues) {
@@ -67,6 +93,7 @@ export function useEventForm(
     onSuccess(status) {
       showToast(t(status === 'pending' ? 'hostForm.submitted' : 'hostForm.saved'));
       markSaved();
+      deleteDraft(draftKey);
       // The member can leave while the request runs.
       if (!navigation.isFocused()) return;
       if (editedEvent) goBack();

@@ -1,5 +1,6 @@
 import type { PetEvent } from '@/domain/events/schemas';
 import { canApplyAction } from '@/domain/hosting/transitions';
+import { formatEventDate } from '@/lib/format/event-time';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { cancelEvent } from '@/services/hosting';
@@ -39,7 +40,12 @@ function useCancelItems(event: PetEvent): EventMenuItem[] {
           title: includesFollowing
             ? t('eventActions.cancelFollowingTitle')
             : t('eventActions.cancelTitle', { title: event.title }),
-          message: t('eventActions.cancelMessage'),
+          message: t(
+            includesFollowing
+              ? 'eventActions.cancelFollowingMessage'
+              : 'eventActions.cancelMessage',
+            { date: formatEventDate(event) }
+          ),
           confirmLabel: title,
           cancelLabel: t('eventActions.keep'),
           isDestructive: true,

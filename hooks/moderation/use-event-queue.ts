@@ -25,7 +25,7 @@ export function useEventQueue(): List<PetEvent> {
   return { ...list, items };
 }
 
-/** Such as "3" or "50+". Null until the queue has loaded. */
+/** Such as "3" or "25+". Null until the queue has loaded. */
 export function useEventQueueCount(): string | null {
   const { items, isPending, error, hasNextPage } = useEventQueue();
   if (isPending || (error && items.length === 0)) return null;

@@ -27,7 +27,15 @@ export async function reconcileLocalReminders(
       key,
       dueAt,
       title: event.title,
-      body: formatNotificationBody('reminder', event, preferences),
+      body: formatNotificationBody(
+        {
+          kind: 'reminder',
+          eventStartAt: event.startAt,
+          previousStartAt: null,
+          timeZone: event.timeZone,
+        },
+        preferences
+      ),
       data: { kind: 'reminder', eventId: event.id },
     });
   }

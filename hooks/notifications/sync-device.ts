@@ -1,11 +1,12 @@
 import { Mutex } from 'es-toolkit';
 
+import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 import { readDevicePreferences } from '@/lib/device-preferences';
 import { createId } from '@/lib/ids';
 import { logError } from '@/lib/log';
 import { assertOnline } from '@/lib/query-client';
 import { releasePushToken, saveDevice } from '@/services/devices';
-import { getSettingsSource } from '@/services/members';
+import { getAccessSource, getSettingsSource } from '@/services/members';
 import { fetchGoingEvents } from '@/services/reminders';
 
 import { type Registration, useDeviceStore } from './device-store';
@@ -64,9 +65,12 @@ async function syncAccount(dependencies: Dependencies, userId: string): Promise<
   const settings = await getSettingsSource(firebase, userId).fetch();
   if (!settings) return;
   const events = isGranted ? await fetchGoingEvents(firebase, userId, adapters.clock.getNow()) : [];
+  // A block removes the RSVPs a moment after it starts this sync.
+  const hiddenUserIds = (await getAccessSource(firebase, userId).fetch())?.hiddenUserIds ?? [];
+  const unblockedEvents = excludeHiddenUsers(events, hiddenUserIds, event => event.hostId);
 
   useDeviceStore.setState({ userId });
-  await reconcileLocalReminders(adapters, events, settings.reminderMinutes);
+  await reconcileLocalReminders(adapters, unblockedEvents, settings.reminderMinutes);
 
   const registration = await refreshRegistration(dependencies);
   if (!registration) return;

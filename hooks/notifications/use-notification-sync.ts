@@ -9,6 +9,7 @@ import { syncDevice } from './sync-device';
 import { useUnreadEntries } from './use-inbox';
 import { useNotificationPermission } from './use-notification-permission';
 import { useAdapters, useFirebase } from '../core/use-dependencies';
+import { useHiddenUserIds } from '../members/use-hidden-users';
 import { useOwnSettings } from '../members/use-member';
 import { useUserId } from '../session/session-store';
 
@@ -22,9 +23,15 @@ function useDeviceSync(newestEntryId: string | undefined): void {
   const userId = useUserId();
   const permission = useNotificationPermission();
   const reminderMinutes = useOwnSettings().data?.reminderMinutes;
+  const hiddenUserIds = useHiddenUserIds();
 
   useQuery({
-    queryKey: ['rsvps', userId, 'deviceSync', { permission, reminderMinutes, newestEntryId }],
+    queryKey: [
+      'rsvps',
+      userId,
+      'deviceSync',
+      { permission, reminderMinutes, hiddenUserIds, newestEntryId },
+    ],
     queryFn: () => syncDevice({ firebase, adapters }, userId).then(() => null),
     enabled: permission !== undefined,
     // Without data, an invalidation would join a run that has already read the RSVPs.

@@ -34,7 +34,7 @@ export function useChangeRsvp(eventId: string): Action<RsvpChoice, void> {
   return useAction({
     perform: ({ state, petIds }: RsvpChoice) =>
       state ? setRsvp(firebase, { eventId, state, petIds }) : deleteRsvp(firebase, eventId),
-    invalidates: [['rsvps'], ['events', eventId]],
+    invalidates: [['rsvps'], ['events', eventId], ['events', 'upcoming']],
     onSuccess: playSuccessHaptic,
   });
 }

@@ -54,6 +54,17 @@ it('keeps the draft after a failed submit, and submits it on the next try', asyn
   ]);
 });
 
+it('restores the draft after a restart', async () => {
+  const host = await insertMember(server);
+  const place = await insertPlace(server, createArea());
+  await renderApp({ url: `/host?placeId=${place.id}`, member: host });
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Pa');
+
+  await renderApp({ url: '/host', member: host });
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pa');
+});
+
 it('moves the pin to a place that is tapped in the picker', async () => {
   const { host, event } = await insertHostedEvent();
   await insertPlace(server, { name: 'Mill Green', lat: event.lat + 0.005, lng: event.lng });

@@ -8,7 +8,7 @@ import { insertEvent, insertMember } from '@/dev/inserts';
 import { getEventDraft } from '@/domain/hosting/draft';
 import { getReminderKey } from '@/domain/reminders/reminders';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
-import { getEvents, getSettingsRef } from '@/functions/src/core/collections';
+import { getAccessRef, getEvents, getSettingsRef } from '@/functions/src/core/collections';
 import { notifyUsers } from '@/functions/src/notifications/notify';
 import { sendDueReminders } from '@/functions/src/notifications/send-reminders';
 import { syncDevice } from '@/hooks/notifications/sync-device';
@@ -63,6 +63,14 @@ describe('reminders', () => {
 
     await waitForDevices(member, [{ localReminders: [] }]);
     expect(notifications.scheduled.size).toBe(0);
+  });
+
+  it('cancels the reminder when the host blocks the member', async () => {
+    const { member, host, notifications } = await renderAttendee();
+
+    await getAccessRef(server.db, member.id).set({ hiddenUserIds: [host.id], isSuspended: false });
+
+    await waitFor(() => expect(notifications.scheduled.size).toBe(0));
   });
 
   it('moves the reminder when the lead time changes', async () => {

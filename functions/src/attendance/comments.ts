@@ -2,10 +2,12 @@ import { deleteCommentContract, postCommentContract } from '@/domain/comments/co
 import { canComment } from '@/domain/comments/rules';
 import type { Comment } from '@/domain/comments/schemas';
 import { AppError } from '@/domain/core/errors';
+import { queueNotice } from '@/domain/events/notices';
+import { hasEventEnded } from '@/domain/events/time-filter';
 
 import { readEventForCaller } from './read-event';
 import { defineCallable } from '../core/callable';
-import { getComments, getRsvps } from '../core/collections';
+import { getComments, getEvents, getRsvps } from '../core/collections';
 import { consumeRateLimits } from '../core/rate-limit';
 import { type Notice, notifyUsers } from '../notifications/notify';
 
@@ -44,6 +46,10 @@ export const postComment = defineCallable(
         isHidden: false,
         createdAt: stored?.createdAt ?? now,
       });
+      if (!stored && storedEvent.hostId === userId && !hasEventEnded(storedEvent, now)) {
+        const { unsentNotices } = queueNotice(storedEvent, 'host_comment', now);
+        transaction.update(getEvents(db).doc(eventId), { unsentNotices });
+      }
       return storedEvent;
     });
 

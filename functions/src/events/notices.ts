@@ -41,7 +41,7 @@ async function refreshRsvpCopies({ db }: ServerContext, event: PetEvent): Promis
 async function sendNotice(
   context: ServerContext,
   event: PetEvent,
-  { kind, revision, createdAt }: EventNotice
+  { kind, revision, previousStartAt, createdAt }: EventNotice
 ): Promise<void> {
   const hostIds = event.hostId ? [event.hostId] : [];
   function createNotice(notificationKind: NotificationKind): Notice {
@@ -66,8 +66,11 @@ async function sendNotice(
       // Otherwise they would come at the new time that the reschedule announced.
       return notifyRsvpHolders(context, createNotice('on_hold'));
     case 'rescheduled':
+      return notifyRsvpHolders(context, { ...createNotice(kind), previousStartAt });
     case 'cancelled':
       return notifyRsvpHolders(context, createNotice(kind));
+    case 'host_comment':
+      return notifyRsvpHolders(context, createNotice(kind), rsvp => rsvp.state === 'going');
     case 'spot_opened':
       if (!isOpenForRsvps(event, context.now) || isEventFull(event)) return;
       // `updatedAt` excludes the member who freed the spot by becoming Interested.

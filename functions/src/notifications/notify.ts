@@ -21,11 +21,15 @@ export interface Notice {
   dedupeKey: string;
   /** The member who caused it. They, and members blocked in either direction, are not notified. */
   actorId?: string;
+  previousStartAt?: number;
 }
 
 const MAX_CONCURRENT_RECIPIENT_COUNT = 100;
 
-function createInboxEntry({ kind, event, dedupeKey, actorId }: Notice, now: number): InboxEntry {
+function createInboxEntry(
+  { kind, event, dedupeKey, actorId, previousStartAt }: Notice,
+  now: number
+): InboxEntry {
   return {
     id: createHash('sha256').update(`${kind}:${event.id}:${dedupeKey}`).digest('hex'),
     kind,
@@ -33,6 +37,7 @@ function createInboxEntry({ kind, event, dedupeKey, actorId }: Notice, now: numb
     eventTitle: event.title,
     eventType: event.type,
     eventStartAt: event.startAt,
+    previousStartAt: previousStartAt ?? null,
     timeZone: event.timeZone,
     actorId: actorId ?? null,
     isRead: false,

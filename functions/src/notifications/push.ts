@@ -14,11 +14,10 @@ import type { PushSender } from '../gateways/push-sender';
 /** Members write their own device documents, so the count that one push reaches is bounded. */
 const MAX_DEVICE_COUNT = 10;
 
-function formatPushBody({ kind, eventStartAt, timeZone }: InboxEntry, device: Device): string {
+function formatPushBody(entry: InboxEntry, device: Device): string {
   // Members write their own device documents, so the zone can be any text.
   const deviceZone = isKnownTimeZone(device.timeZone) ? device.timeZone : 'UTC';
-  const timing = { startAt: eventStartAt, timeZone };
-  return formatNotificationBody(kind, timing, { ...device, timeZone: deviceZone });
+  return formatNotificationBody(entry, { ...device, timeZone: deviceZone });
 }
 
 async function pushToDevice(

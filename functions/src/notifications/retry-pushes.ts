@@ -1,6 +1,6 @@
 import { type DocumentReference, FieldValue } from 'firebase-admin/firestore';
 
-import type { InboxEntry } from '@/domain/notifications/schemas';
+import type { InboxEntry, NotificationKind } from '@/domain/notifications/schemas';
 import { HOUR_MS } from '@/domain/time/durations';
 
 import { getAllInboxEntries } from './collections';
@@ -10,6 +10,7 @@ import { defineJob } from '../core/job';
 import { iteratePages } from '../core/paging';
 
 const RETRY_WINDOW_MS = HOUR_MS;
+const COMMENT_KINDS: NotificationKind[] = ['comment', 'host_comment'];
 
 function isStillRelevant(entry: InboxEntry, now: number): boolean {
   const isLateReminder = entry.kind === 'reminder' && entry.eventStartAt <= now;
@@ -30,13 +31,13 @@ async function retryPush(
   const userId = ref.parent.parent?.id;
   if (!entry || !userId || !isStillRelevant(entry, context.now)) return;
 
-  // A reminder must not follow the cancellation of its event.
   const newerEntries = await ref.parent
     .where('eventId', '==', entry.eventId)
     .where('createdAt', '>', entry.createdAt)
-    .limit(1)
     .get();
-  if (newerEntries.empty) await pushInboxEntry(context, userId, entry);
+  // A reminder must not follow the cancellation of its event, but a comment replaces nothing.
+  const isReplaced = newerEntries.docs.some(doc => !COMMENT_KINDS.includes(doc.data().kind));
+  if (!isReplaced) await pushInboxEntry(context, userId, entry);
 }
 
 export const retryFailedPushes = defineJob(

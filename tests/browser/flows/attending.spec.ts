@@ -54,9 +54,8 @@ test('an attendee’s device follows a walk that its host moves', async ({ brows
   await moderatorPage.getByText('Event approved').waitFor();
   await moderatorPage.close();
 
-  // Reading the inbox starts a sync, as a return to the foreground does.
   await navigateTo(attendeePage, '/inbox');
-  await pressButton(attendeePage, /New time or place.*3pm Brisbane time/);
+  await pressButton(attendeePage, /The change is confirmed.*3pm Brisbane time/);
   await attendeePage.getByRole('button', { name: 'Add to calendar' }).waitFor();
   await expectReminders(attendeePage, [START_AT + 5 * HOUR_MS]);
 });

@@ -1,13 +1,16 @@
 import { expect, test } from '@playwright/test';
 
 import { insertComment, insertRsvp } from '@/dev/attendance-inserts';
+import { buildEvent } from '@/dev/builders';
 import { insertEvent, insertMember, insertPet } from '@/dev/inserts';
+import { eventContentSchema } from '@/domain/events/schemas';
 import { DAY_MS } from '@/domain/time/durations';
 import { t } from '@/locales/translate';
 
 import { captureScreen } from '../support/capture';
 import { getButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline } from '../support/device';
+import { holdRequests } from '../support/network';
 import { pickPhotos } from '../support/photos';
 
 // Far from the seeded city, so that these events stay off its map.
@@ -23,10 +26,11 @@ test('event as a guest', async ({ page }) => {
   await openApp(page, { url: '/event/lakefront-loop' });
   await page.getByText('Hosted by Priya Nair').waitFor();
   await captureScreen(page, 'event-guest');
+  await captureAt(page, 'Other dates', 'event-other-dates');
   await captureAt(page, 'Comments', 'event-guest-scrolled');
 
   await page.getByRole('button', { name: /See who/ }).click();
-  await captureAt(page, 'See who’s coming', 'event-attendees-guest');
+  await captureAt(page, 'Meet the pack', 'event-attendees-guest');
 
   await navigateTo(page, '/event/puppy-social');
   await captureAt(page, /This event is full/, 'event-full');
@@ -69,7 +73,7 @@ test('joining and commenting', async ({ page }) => {
 
 test('events of a host', async ({ page }) => {
   await openApp(page, { url: '/event/retriever-meetup', userId: 'priya' });
-  await page.getByText('Lives with Koda and Miso').waitFor();
+  await page.getByText('with Koda and Miso').waitFor();
   await captureScreen(page, 'event-running-host');
 
   await page.getByRole('button', { name: /See who/ }).click();
@@ -103,22 +107,73 @@ test('events that are not live', async ({ page }) => {
   await openApp(page, { url: '/profile/events?tab=hosted', userId: member.id });
   await captureAt(page, 'You haven’t hosted yet', 'own-events-empty');
 
+  const fields = {
+    ...REMOTE_VENUE,
+    title: 'The very long midwinter lantern walk for senior dogs and their patient humans',
+    meetingPoint: 'Under the third arch of the Stone Arch Bridge, on the downtown side',
+    type: 'walk',
+  };
   for (const status of ['pending', 'rejected', 'cancelled']) {
     const event = await insertEvent(server, {
-      ...REMOTE_VENUE,
-      title: 'The very long midwinter lantern walk for senior dogs and their patient humans',
-      meetingPoint: 'Under the third arch of the Stone Arch Bridge, on the downtown side',
-      type: 'walk',
+      ...fields,
       status,
       goingCount: 1,
+      approvedContent: eventContentSchema.parse(
+        buildEvent({ ...fields, startAt: Date.now() + DAY_MS })
+      ),
     });
     await insertRsvp(server, event, member.id);
     await navigateTo(page, `/event/${event.id}`);
     await page.getByText(t(`eventStatuses.${status}`), { exact: true }).waitFor();
     await captureScreen(page, `event-${status}`);
   }
+});
 
+test('an event that nobody has joined, then without a connection', async ({ page }) => {
+  const member = await insertMember(server);
+  const event = await insertEvent(server, { ...REMOTE_VENUE, title: 'Mill ruins meetup' });
+  await openApp(page, { url: `/event/${event.id}`, userId: member.id });
+  await page.getByRole('button', { name: /See who/ }).click();
+  await captureAt(page, t('attendees.emptyTitle'), 'event-attendees-empty');
+
+  await getButton(page, 'Back').click();
   await setIsOnline(page, false);
+  await getButton(page, 'Going').click();
+  await page
+    .getByText(/You’re offline/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'event-offline-cached');
+
   await navigateTo(page, '/event/sniffari');
   await captureAt(page, 'We couldn’t load this', 'event-offline');
+});
+
+test('waiting for a spot', async ({ page }) => {
+  const member = await insertMember(server);
+  const event = await insertEvent(server, { ...REMOTE_VENUE, capacity: 8, goingCount: 8 });
+  await openApp(page, { url: `/event/${event.id}`, userId: member.id });
+
+  await getButton(page, 'Interested').click();
+
+  await getButton(page, 'Notify me').waitFor();
+  await captureScreen(page, 'event-full-interested');
+});
+
+test('event screens while loading', async ({ page }) => {
+  const member = await insertMember(server);
+  await openApp(page, { url: '/event/lakefront-loop', userId: member.id });
+  await getButton(page, 'Going').waitFor();
+  await holdRequests(page);
+
+  for (const [url, name] of [
+    ['/event/lakefront-loop/attendees', 'event-attendees-loading'],
+    ['/event/sniffari', 'event-loading'],
+    ['/profile/events?tab=attended', 'own-events-loading'],
+    ['/host?copyOf=puppy-social', 'host-form-loading'],
+    ['/inbox', 'inbox-loading'],
+  ]) {
+    await navigateTo(page, url);
+    await captureScreen(page, name);
+  }
 });

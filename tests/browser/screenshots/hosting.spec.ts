@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { insertEvent, insertMember } from '@/dev/inserts';
+import { DAY_MS } from '@/domain/time/durations';
 
 import { captureScreen } from '../support/capture';
 import { pressButton } from '../support/controls';
@@ -37,6 +38,62 @@ test('new event', async ({ page }) => {
   await pressButton(page, 'Submit event');
   await expect(page.getByText(/Enter a whole number/)).toBeVisible();
   await captureScreen(page, 'host-form-details');
+});
+
+test('a draft after a restart, until it is discarded', async ({ page }) => {
+  const host = await insertMember(server);
+  await openApp(page, { url: '/host', userId: host.id });
+  await pressButton(page, 'Use this spot');
+  await page.getByLabel('Title', { exact: true }).fill('Puppy social hour');
+
+  await page.reload();
+  await page.getByText('We kept your draft.').waitFor({ timeout: 60_000 });
+  await expect(page.getByLabel('Title', { exact: true })).toHaveValue('Puppy social hour');
+  await captureScreen(page, 'host-form-draft');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+  await navigateTo(page, '/host');
+  await expect(page.getByRole('button', { name: 'Use this spot' })).toBeVisible();
+});
+
+test('no draft after a submission', async ({ page }) => {
+  await openApp(page, {
+    url: '/host?lat=-27.47&lng=153.03',
+    userId: (await insertMember(server)).id,
+  });
+  await pressButton(page, 'Use this spot');
+  await page.getByLabel('Title', { exact: true }).fill('River walk');
+  await pressButton(page, 'Submit event');
+  await page.getByText('Waiting for approval').waitFor();
+
+  await navigateTo(page, '/host');
+
+  await expect(page.getByRole('button', { name: 'Use this spot' })).toBeVisible();
+});
+
+test('pending and expired events', async ({ page }) => {
+  const host = await insertMember(server);
+  const fields = {
+    ...BRISBANE,
+    city: 'Brisbane',
+    hostId: host.id,
+    status: 'pending',
+    isAwaitingReview: false,
+  };
+  const pending = await insertEvent(server, fields);
+  const expired = await insertEvent(server, { ...fields, startAt: Date.now() - DAY_MS });
+  await openApp(page, { url: `/event/${pending.id}`, userId: host.id });
+  await page.getByRole('button', { name: 'Notify me' }).waitFor();
+  await captureScreen(page, 'host-panel-pending');
+
+  await navigateTo(page, `/event/${expired.id}`);
+  await page.getByText('Not approved in time').waitFor();
+  await captureScreen(page, 'host-panel-expired');
+
+  await navigateTo(page, '/profile/events?tab=hosted');
+  await page.getByRole('button', { name: /Expired/ }).waitFor();
+  await captureScreen(page, 'own-events-hosted');
 });
 
 test('rejected event', async ({ page }) => {
@@ -147,6 +204,16 @@ test('events queue', async ({ page }) => {
 
   await page.getByText('Boulevard loop').evaluate(node => node.scrollIntoView());
   await captureScreen(page, 'moderation-events-edited');
+});
+
+test('empty events queue', async ({ page }) => {
+  // Other specs need the seeded queue, so this page's query names a field that no event has.
+  await page.route(/Firestore\/Listen/, route =>
+    route.fallback({ postData: route.request().postData()?.replace('isAwaitingReview', 'absent') })
+  );
+  await openApp(page, { url: '/moderation', userId: 'morgan' });
+  await page.getByText('No events waiting').waitFor();
+  await captureScreen(page, 'moderation-events-empty');
 });
 
 test('no neighbours yet', async ({ page }) => {

@@ -13,6 +13,8 @@ const LONG_TITLE =
 const NOTICES = [
   { kind: 'comment', title: 'Lakefront loop', type: 'walk', actorId: 'sam' },
   { kind: 'cancelled', title: LONG_TITLE, type: 'contest' },
+  { kind: 'confirmed', title: 'Boulevard loop', type: 'walk' },
+  { kind: 'expired', title: 'Frisbee hour', type: 'meetup' },
   { kind: 'capacity_available', title: 'Puppy social hour', type: 'meetup' },
   { kind: 'rescheduled', title: 'Recall games', type: 'class' },
   { kind: 'approved', title: 'Meet the rescue cats', type: 'adoption' },

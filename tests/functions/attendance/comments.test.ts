@@ -3,6 +3,7 @@ import { insertEvent, insertMember } from '@/dev/inserts';
 import { deleteComment, postComment } from '@/functions/src/attendance/comments';
 import { getComments } from '@/functions/src/core/collections';
 import { getRateLimits } from '@/functions/src/core/rate-limit';
+import { sendUnsentEventNotices } from '@/functions/src/events/notices';
 import { callAs, server } from '@/tests/support/server';
 
 import { readInboxKinds, setAccess } from './support';
@@ -106,6 +107,23 @@ describe('postComment', () => {
 
     expect(await readInboxKinds(host)).toEqual(['comment']);
   });
+
+  it.each([
+    ['going', ['host_comment']],
+    ['interested', []],
+  ])(
+    'tells a member who is %s %j for a repeated comment by the host',
+    async (state, expectedKinds) => {
+      await insertRsvp(server, event, member.id, { state });
+
+      await postText(host);
+      server.now += 1;
+      await postText(host);
+      await sendUnsentEventNotices.run(server);
+
+      expect(await readInboxKinds(member)).toEqual(expectedKinds);
+    }
+  );
 
   it('does not notify the host of their own comment', async () => {
     await postText(host);

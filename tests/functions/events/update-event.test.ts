@@ -147,6 +147,18 @@ it('copies a new time and status to the RSVPs', async () => {
   });
 });
 
+it.each([
+  [0, 'Moving from Thu 3 Jun at 6pm to Thu 3 Jun at 8pm, once a moderator approves.'],
+  [0.001, 'New time or place, waiting for approval. It would start Thu 3 Jun at 8pm.'],
+])('describes a new start with a pin moved by %d degrees as "%s"', async (latOffset, text) => {
+  const event = await insertJoinedEvent();
+  const device = await insertDevice(server, attendee);
+
+  await postponeEvent(host, event, 2, { pin: { lat: event.lat + latOffset, lng: event.lng } });
+
+  expect(await readPushes(server, device)).toMatchObject([{ text }]);
+});
+
 it('notifies once for a reschedule that is sent twice', async () => {
   const event = await insertJoinedEvent();
 

@@ -71,3 +71,12 @@ it('does not push a reminder after the cancellation of its event', async () => {
 
   expect(await readPushes(server, device)).toMatchObject([{ data: { kind: 'cancelled' } }]);
 });
+
+it('pushes a cancellation that a comment has followed', async () => {
+  await notifyMember('cancelled');
+  await notifyMember('host_comment', { now: server.now + MINUTE_MS });
+
+  await retryFailedPushes.run(server);
+
+  expect(await readPushes(server, device)).toHaveLength(2);
+});
