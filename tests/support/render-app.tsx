@@ -19,6 +19,7 @@ import { registerBackgroundTasks } from '@/hooks/core/background-tasks';
 import { useConfirmationStore } from '@/hooks/core/confirmation-store';
 import { usePositionStore } from '@/hooks/location/position-store';
 import { useMapFilterStore } from '@/hooks/map/filter-store';
+import { usePlaceFilterStore } from '@/hooks/places/filter-store';
 import { useTileStore } from '@/hooks/places/tile-store';
 import { useSessionStore } from '@/hooks/session/session-store';
 
@@ -34,6 +35,7 @@ routes.keys().forEach(routes);
 const openClients = [];
 const memoryStores = new Set([
   useMapFilterStore,
+  usePlaceFilterStore,
   useConfirmationStore,
   usePositionStore,
   useTileStore,
