@@ -2,7 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
-import { invalidateByPrefix, listenToSource } from './query-updates';
+import { invalidateByPrefix, listenToSource, resetAccountQueries } from './query-updates';
 
 const KEY = ['events', 'parade'];
 
@@ -11,14 +11,15 @@ function mountQuery() {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const fetches = [];
   const queryFn = () => new Promise((resolve, reject) => fetches.push({ resolve, reject }));
-  new QueryObserver(queryClient, { queryKey: KEY, queryFn, retry: false }).subscribe(() => {});
+  const observer = new QueryObserver(queryClient, { queryKey: KEY, queryFn, retry: false });
+  const unmountQuery = observer.subscribe(() => {});
 
   async function resolveFetch(value) {
     await flushPromises();
     fetches.at(-1).resolve(value);
     await flushPromises();
   }
-  return { queryClient, fetches, resolveFetch };
+  return { queryClient, fetches, resolveFetch, unmountQuery };
 }
 
 function startListening(queryClient) {
@@ -43,6 +44,40 @@ describe('invalidateByPrefix', () => {
     await resolveFetch('after the change');
 
     expect(queryClient.getQueryData(KEY)).toBe('after the change');
+  });
+});
+
+describe('resetAccountQueries', () => {
+  async function resetLoadedQuery() {
+    const query = mountQuery();
+    await query.resolveFetch('private');
+    jest.useFakeTimers();
+    resetAccountQueries(query.queryClient, () => true);
+    return query;
+  }
+  afterEach(() => jest.useRealTimers());
+
+  it('removes the data at once', async () => {
+    const { queryClient } = await resetLoadedQuery();
+
+    expect(queryClient.getQueryData(KEY)).toBeUndefined();
+  });
+
+  it('fetches a query that stays mounted', async () => {
+    const { fetches } = await resetLoadedQuery();
+
+    jest.runOnlyPendingTimers();
+
+    expect(fetches).toHaveLength(2);
+  });
+
+  it('does not fetch a query that the change of account unmounts', async () => {
+    const { fetches, unmountQuery } = await resetLoadedQuery();
+
+    unmountQuery();
+    jest.runOnlyPendingTimers();
+
+    expect(fetches).toHaveLength(1);
   });
 });
 

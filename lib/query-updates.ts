@@ -1,4 +1,4 @@
-import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 
 export interface Subscribable<Value> {
@@ -25,6 +25,21 @@ export async function invalidateByPrefix(
 ): Promise<void> {
   const queries = queryClient.getQueryCache().findAll({ queryKey: keyPrefix });
   await Promise.all(queries.map(({ queryKey }) => invalidateQuery(queryClient, queryKey)));
+}
+
+/**
+ * `resetQueries` for a change of account. It fetches only once React has unmounted the previous
+ * account's queries, which Firestore would still answer from their open listeners.
+ */
+export function resetAccountQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean
+): void {
+  const queries = queryClient.getQueryCache().findAll({ predicate });
+  queries.forEach(query => query.reset());
+  setTimeout(() =>
+    queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false })
+  );
 }
 
 /**
