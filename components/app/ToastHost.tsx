@@ -6,7 +6,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/theme/icons';
-import { RADII, SIZES, SPACE } from '@/theme/tokens';
+import { MOTION_MS, RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 interface ToastMessageProps {
@@ -39,8 +39,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Toasts appear below the header, so that its buttons stay in reach. */
 export function ToastHost(): ReactNode {
+  const topOffset = useSafeAreaInsets().top + SIZES.button + SPACE.md;
+  const duration = MOTION_MS.normal;
   return (
-    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SIZES.button + SPACE.md} />
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={topOffset}
+      animationConfig={{ type: 'timing', duration }}
+    />
   );
 }
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
-import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from './font-scale-limit';
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from './font-scale';
 
 export const ActionBarHeightContext = createContext(0);
 

@@ -5,7 +5,7 @@ import type { Tone } from '@/theme/themes';
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { FontScaleLimitContext } from './font-scale-limit';
+import { FontScaleLimitContext } from './font-scale';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

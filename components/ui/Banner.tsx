@@ -5,7 +5,7 @@ import type { IconName } from '@/theme/icons';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { useTextWidth } from './font-scale-limit';
+import { useTextWidth } from './font-scale';
 import { Icon } from './Icon';
 import { type StatusTone, useStatusFill } from './Tag';
 import { Touchable } from './Touchable';

@@ -11,7 +11,7 @@ import { createStylesHook, useTheme } from '@/theme/use-theme';
 
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
-import { BAR_FONT_SCALE_LIMIT } from './font-scale-limit';
+import { BAR_FONT_SCALE_LIMIT } from './font-scale';
 import { IconButton } from './IconButton';
 import { RowSkeletons, Skeleton } from './Skeleton';
 

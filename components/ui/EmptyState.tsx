@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
 import { getTint } from '@/theme/themes';
@@ -26,6 +26,9 @@ interface EmptyStateProps {
   secondaryAction?: EmptyStateAction;
 }
 
+/** Below this window height, the full size would push the action under the tab bar. */
+const MIN_FULL_SIZE_HEIGHT = 650;
+
 /** Says what is missing and what to do next. */
 export function EmptyState({
   title,
@@ -37,13 +40,18 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View
-        style={[styles.disc, { backgroundColor: iconColor ? getTint(iconColor) : colors.fill }]}
+        style={[
+          styles.disc,
+          isCompact && styles.compactDisc,
+          { backgroundColor: iconColor ? getTint(iconColor) : colors.fill },
+        ]}
       >
-        {illustration && <Illustration name={illustration} size={60} />}
-        {icon && <Icon name={icon} size={42} color={iconColor} />}
+        {illustration && <Illustration name={illustration} size={isCompact ? 40 : 60} />}
+        {icon && <Icon name={icon} size={isCompact ? 30 : 42} color={iconColor} />}
       </View>
       <AppText variant="heading" style={styles.text}>
         {title}
@@ -51,7 +59,7 @@ export function EmptyState({
       <AppText variant="secondary" tone="secondary" style={styles.text}>
         {message}
       </AppText>
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} style={[styles.action, isCompact && styles.compactAction]} />}
       {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </View>
   );
@@ -75,4 +83,7 @@ const styles = StyleSheet.create({
   },
   text: { textAlign: 'center', maxWidth: 310 },
   action: { marginTop: SPACE.lg, minWidth: 220 },
+  compactContainer: { paddingVertical: SPACE.sm },
+  compactDisc: { width: 64, height: 64, marginBottom: 0 },
+  compactAction: { marginTop: SPACE.sm },
 });

@@ -6,7 +6,7 @@ import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
-import { useTextWidth } from './font-scale-limit';
+import { useTextWidth } from './font-scale';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

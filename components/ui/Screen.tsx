@@ -7,7 +7,7 @@ import { createStylesHook } from '@/theme/use-theme';
 import { ActionBar, ActionBarHeightContext } from './ActionBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-export interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends ScreenHeaderProps {
   /** The background of the header and the status bar. */
   headerColor?: string;
   /** The content of the action bar. */

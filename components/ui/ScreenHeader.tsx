@@ -6,7 +6,7 @@ import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { BAR_FONT_SCALE_LIMIT } from './font-scale-limit';
+import { BAR_FONT_SCALE_LIMIT } from './font-scale';
 import { IconButton } from './IconButton';
 
 export interface ScreenHeaderProps {

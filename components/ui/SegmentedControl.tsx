@@ -5,6 +5,7 @@ import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
+import { BAR_FONT_SCALE_LIMIT } from './font-scale';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -36,7 +37,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, option.value === value && styles.selected]}
           >
-            <AppText variant="captionStrong">{option.label}</AppText>
+            <AppText variant="captionStrong" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+              {option.label}
+            </AppText>
           </Touchable>
         ))}
       </ScrollView>

@@ -10,7 +10,7 @@ import { MOTION_MS, RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
-import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from './font-scale-limit';
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from './font-scale';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 

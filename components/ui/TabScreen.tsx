@@ -6,7 +6,7 @@ import { SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
-import { FontScaleLimitContext } from './font-scale-limit';
+import { FontScaleLimitContext } from './font-scale';
 
 interface TabScreenProps {
   title?: string;

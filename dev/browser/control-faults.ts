@@ -40,13 +40,17 @@ function findFaults(element: HTMLElement): string[] {
   if (!element.role && !isTextInput(element)) faults.push(`"${label}" has no role`);
   if (!label)
     faults.push(`A ${element.role ?? element.localName} of ${width}×${height} has no label`);
+  // VoiceOver treats a control as one element, so it cannot reach a control inside it.
+  if ([...element.querySelectorAll<HTMLElement>('*')].some(isControl)) {
+    faults.push(`"${label}" contains another control`);
+  }
   if (!isInline && Math.min(width, height) < SIZES.touchTarget) {
     faults.push(`"${label}" has a target of ${width}×${height}, below ${SIZES.touchTarget}`);
   }
   return faults;
 }
 
-/** Describes each visible control that lacks a role, a label or a full touch target. */
+/** Describes each visible control that lacks a role, a label or a full target, or nests another. */
 export function findControlFaults(): string[] {
   return [...document.querySelectorAll<HTMLElement>('#root *')]
     .filter(isControl)

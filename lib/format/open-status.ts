@@ -8,7 +8,7 @@ import type { FormatContext } from './time';
 
 const CLOSES_SOON_MINUTES = 60;
 
-export interface OpenStatusText {
+interface OpenStatusText {
   tone: 'positive' | 'caution' | 'negative' | 'secondary';
   /** "Open", "Closes soon", "Closed" or "Hours not listed". */
   label: string;

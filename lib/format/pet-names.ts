@@ -4,7 +4,7 @@ import { t } from '@/locales/translate';
 type NamedPet = Pick<Pet, 'name'>;
 
 /** "Koda" or "Koda, Miso and Pip". */
-export function formatPetNames(pets: NamedPet[]): string {
+function formatPetNames(pets: NamedPet[]): string {
   const leadingNames = pets.map(pet => pet.name);
   const last = leadingNames.pop() ?? '';
   const first = leadingNames.join(', ');

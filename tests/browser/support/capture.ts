@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 import { setSafeAreaInsets } from './device';
@@ -53,7 +54,8 @@ async function takeSettledScreenshot(page) {
 
 /**
  * Writes `screenshots/NAME.png`: the screen in both themes at both phone sizes, side by side. With
- * `LARGE_TEXT=1` it writes `screenshots/large-text/NAME.png`: both sizes with text at 200%.
+ * `LARGE_TEXT=1` it writes `screenshots/large-text/NAME.png`: both sizes with text at 200%. The
+ * test fails for each control that `findControlFaults` reports.
  */
 export async function captureScreen(page, name) {
   const layers = [];
@@ -62,6 +64,8 @@ export async function captureScreen(page, name) {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     const input = await takeSettledScreenshot(page);
+    const controlFaults = await page.evaluate(() => globalThis.device.findControlFaults());
+    expect.soft(controlFaults, `The controls of ${name}`).toEqual([]);
     const size = await sharp(input).metadata();
     layers.push({ input, left, top: 0 });
     left += size.width + GAP;
