@@ -1,14 +1,30 @@
 import { chunk } from 'es-toolkit';
-import { collection, documentId, getDocsFromServer, limit, query, where } from 'firebase/firestore';
+import {
+  collection,
+  documentId,
+  getDocsFromServer,
+  limit,
+  query,
+  type QuerySnapshot,
+  where,
+} from 'firebase/firestore';
 
 import { MAX_TILE_IDS_PER_QUERY } from '@/domain/geo/tiles';
 import type { PlaceSummary } from '@/domain/places/schemas';
-import { decodeTile, placeTileSchema } from '@/domain/places/tile';
+import { decodeTilesInTasks, type PlaceTile, placeTileSchema } from '@/domain/places/tile';
 import { logError } from '@/lib/log';
 
 import type { FirebaseClients } from './firebase';
-import { parseDocuments } from './parse';
+import { parseDocument } from './parse';
 import { awaitRequest } from './request';
+
+/** Parses each tile only when it is decoded, which spreads this work over the same tasks. */
+function* parseTiles(snapshots: QuerySnapshot[]): Generator<PlaceTile> {
+  for (const snapshot of snapshots.flatMap(({ docs }) => docs)) {
+    const tile = parseDocument(snapshot, placeTileSchema);
+    if (tile) yield tile;
+  }
+}
 
 /** Returns the places of each tile that has any. */
 export async function fetchPlaceTiles(
@@ -21,8 +37,5 @@ export async function fetchPlaceTiles(
     )
   );
   const snapshots = await awaitRequest(Promise.all(requests), `${tileIds.length} place tiles`);
-  const tiles = snapshots.flatMap(({ docs }) => parseDocuments(docs, placeTileSchema));
-  return new Map(
-    tiles.map(tile => [tile.id, decodeTile(tile, error => logError('Skipped a place', error))])
-  );
+  return decodeTilesInTasks(parseTiles(snapshots), error => logError('Skipped a place', error));
 }

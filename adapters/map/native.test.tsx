@@ -5,7 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { nativeMap } from './native';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Callout: 'Callout',
+}));
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 const REGION = { lat: 1, lng: 2, latDelta: 0.1, lngDelta: 0.2 };
@@ -30,7 +35,7 @@ function renderReadyMap(props) {
 
 function createMarker(appearanceKey) {
   return (
-    <nativeMap.Marker position={REGION} appearanceKey={appearanceKey}>
+    <nativeMap.Marker position={REGION} appearanceKey={appearanceKey} accessibilityLabel="Elm Park">
       <View />
     </nativeMap.Marker>
   );
@@ -134,6 +139,14 @@ describe('a marker', () => {
   beforeEach(() => {
     render(createMarker('Sat'), renderOptions);
     commands.redraw.mockClear();
+  });
+
+  it('gives screen readers its label as the title', () => {
+    expect(screen.root.props.title).toBe('Elm Park');
+  });
+
+  it('replaces the default callout, which would show the title', () => {
+    expect(screen.root.findByType('Callout').props.tooltip).toBe(true);
   });
 
   it('is redrawn when its appearance changes', () => {

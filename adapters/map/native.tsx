@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { type MapMarker, Marker, Polyline } from 'react-native-maps';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Callout, type MapMarker, Marker, Polyline } from 'react-native-maps';
 
 import { useTheme } from '@/theme/use-theme';
 
@@ -66,9 +66,22 @@ function NativeMapView({
   );
 }
 
+/**
+ * Screen readers announce a marker's `title` and ignore its `accessibilityLabel`. A tap would show
+ * that title in the default callout, which this replaces. Android needs a child with a size.
+ */
+function InvisibleCallout(): ReactNode {
+  return (
+    <Callout tooltip>
+      <View collapsable={false} style={styles.calloutContent} />
+    </Callout>
+  );
+}
+
 function NativeMarker({
   position,
   appearanceKey,
+  zIndex,
   accessibilityLabel,
   onPress,
   children,
@@ -83,11 +96,13 @@ function NativeMarker({
       ref={markerRef}
       coordinate={toLatLng(position)}
       anchor={CENTER_ANCHOR}
-      accessibilityLabel={accessibilityLabel}
+      zIndex={zIndex}
+      title={accessibilityLabel}
       stopPropagation
       onPress={onPress}
     >
       {children}
+      {accessibilityLabel !== undefined && <InvisibleCallout />}
     </Marker>
   );
 }
@@ -101,3 +116,5 @@ export const nativeMap: MapAdapter = {
   Marker: NativeMarker,
   Route: NativeRoute,
 };
+
+const styles = StyleSheet.create({ calloutContent: { width: 1, height: 1 } });

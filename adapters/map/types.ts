@@ -26,6 +26,8 @@ export interface MapMarkerProps {
   position: Coordinates;
   /** Android draws a marker as a bitmap, which is redrawn only when this value changes. */
   appearanceKey?: string;
+  /** A marker covers those with a lower value. Android reads it only when the marker mounts. */
+  zIndex?: number;
   accessibilityLabel?: string;
   onPress?: () => void;
   children: ReactNode;

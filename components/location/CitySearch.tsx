@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
@@ -45,17 +44,12 @@ export function CitySearch({ onSelect, leadingRow }: CitySearchProps): ReactNode
             onPress={() => onSelect(city)}
           />
         ))}
-        {cities.length === 0 && hasQuery && (
+        {cities.length === 0 && (
           <EmptyState
             illustration="world-map"
-            title={t('citySearch.emptyTitle')}
-            message={t('citySearch.emptyMessage')}
+            title={t(hasQuery ? 'citySearch.emptyTitle' : 'citySearch.hintTitle')}
+            message={t(hasQuery ? 'citySearch.emptyMessage' : 'citySearch.hint')}
           />
-        )}
-        {cities.length === 0 && !hasQuery && (
-          <AppText variant="secondary" tone="secondary">
-            {t('citySearch.hint')}
-          </AppText>
         )}
       </ScrollView>
     </>

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { clearSearchedCity, selectCity } from '@/hooks/location/search-store';
 import { useRequestLocation } from '@/hooks/location/use-request-location';
+import { expireEmptyTiles } from '@/hooks/places/tile-store';
 import { t } from '@/locales/translate';
 
 import { CitySearch } from './CitySearch';
@@ -16,6 +17,7 @@ export function SearchCenterSheet({ onClose }: { onClose: () => void }): ReactNo
       <CitySearch
         onSelect={city => {
           selectCity(city);
+          expireEmptyTiles();
           onClose();
         }}
         leadingRow={

@@ -2,79 +2,76 @@ import { router } from 'expo-router';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { createPinIndex, isEvent } from '@/domain/map/pins';
+import { getPins, isEvent } from '@/domain/map/pins';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { useDevicePosition } from '@/hooks/location/position-store';
 import { useMapFilterStore } from '@/hooks/map/filter-store';
+import { useCityInView } from '@/hooks/map/use-city-in-view';
+import { ContentInViewContext, useClippedContent } from '@/hooks/map/use-content-in-view';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapContent } from '@/hooks/map/use-map-content';
 import { usePinSelection } from '@/hooks/map/use-pin-selection';
-import { useMemberAction } from '@/hooks/session/use-member-action';
+import { useStableCallback } from '@/hooks/map/use-stable-callback';
+import { usePostAction } from '@/hooks/session/use-member-action';
 import { getTimeBadge } from '@/lib/format/event-time';
 import { t } from '@/locales/translate';
 
-import { MapEmptyState } from './MapEmptyState';
 import { MapOverlay } from './MapOverlay';
 import { MapSheet, SHEET_PEEK_HEIGHT } from './MapSheet';
 import { PositionDot } from './PinDisc';
-import { PinMarker } from './PinMarker';
+import { MARKER_Z_INDEXES, PinMarker } from './PinMarker';
 import { PreviewCard } from './PreviewCard';
-
-const ZOOM_OUT_FACTOR = 3;
 
 export function DiscoveryMap(): ReactNode {
   const { map } = useAdapters();
   const { width } = useWindowDimensions();
   const formatContext = useFormatContext();
   const position = useDevicePosition();
-  const { mapRef, initialRegion, region, needsCenter, handleRegionChange, moveTo, recenter } =
-    useMapCamera();
+  const { mapRef, region, ...camera } = useMapCamera();
   // A chip shows its new state at once, and the pins follow.
   const content = useMapContent(region, useDeferredValue(useMapFilterStore()));
 
-  const items = useMemo(
-    () => [...content.events, ...content.places],
-    [content.events, content.places]
+  const { events, places } = content;
+  const pins = useMemo(
+    () => getPins({ events, places }, region, width),
+    [events, places, region, width]
   );
-  const pinIndex = useMemo(() => createPinIndex(items), [items]);
-  const pins = useMemo(() => pinIndex.getPins(region, width), [pinIndex, region, width]);
+  const contentInView = useClippedContent(content, region);
+  const city = useCityInView(region);
 
   const { selectedItems, selectedKey, selectPin, clearSelection } = usePinSelection(
-    items,
+    content,
     region,
-    moveTo
+    camera.moveTo
   );
 
-  const hostEvent = useMemberAction(t('map.hostPrompt'), () =>
-    router.push({
-      pathname: '/host',
-      params: content.detail === 'places' ? { lat: region.lat, lng: region.lng } : {},
-    })
+  const hostEvent = useStableCallback(
+    usePostAction(t('map.hostPrompt'), () =>
+      router.push({
+        pathname: '/host',
+        params: content.detail === 'places' ? { lat: region.lat, lng: region.lng } : {},
+      })
+    )
   );
-
-  function zoomOut(): void {
-    moveTo({
-      ...region,
-      latDelta: region.latDelta * ZOOM_OUT_FACTOR,
-      lngDelta: region.lngDelta * ZOOM_OUT_FACTOR,
-    });
-  }
+  const hasPreview = selectedItems.length > 0;
 
   return (
     <View style={styles.screen}>
       <map.View
         ref={mapRef}
-        initialRegion={initialRegion}
+        initialRegion={camera.initialRegion}
         bottomInset={useBottomInset() + SHEET_PEEK_HEIGHT}
-        onRegionChange={handleRegionChange}
+        onRegionChange={camera.handleRegionChange}
         onPress={clearSelection}
       >
         {position && (
-          <map.Marker position={position} accessibilityLabel={t('map.yourPosition')}>
+          <map.Marker
+            position={position}
+            zIndex={MARKER_Z_INDEXES.position}
+            accessibilityLabel={t('map.yourPosition')}
+          >
             <PositionDot />
           </map.Marker>
         )}
@@ -88,35 +85,22 @@ export function DiscoveryMap(): ReactNode {
           />
         ))}
       </map.View>
-      <MapOverlay region={region} content={content} />
-      {selectedItems.length > 0 ? (
-        <PreviewCard items={selectedItems} onClose={clearSelection} />
-      ) : (
+      <MapOverlay
+        city={city}
+        isStale={content.error !== null && events.length + places.length > 0}
+        onRetry={content.refetch}
+      />
+      <ContentInViewContext value={contentInView}>
         <MapSheet
-          key={String(needsCenter)}
-          content={content}
-          region={region}
-          needsAttention={needsCenter}
-          emptyState={<MapEmptyState content={content} onZoomOut={zoomOut} onHost={hostEvent} />}
-          floatingButtons={
-            <>
-              <IconButton
-                variant="floating"
-                icon="crosshairs-gps"
-                accessibilityLabel={t('map.recenter')}
-                onPress={recenter}
-              />
-              <Button
-                isCompact
-                icon="plus"
-                label={t('map.host')}
-                accessibilityLabel={t('map.hostEvent')}
-                onPress={hostEvent}
-              />
-            </>
-          }
+          key={String(camera.needsCenter)}
+          needsAttention={camera.needsCenter}
+          isHidden={hasPreview}
+          onRecenter={camera.recenter}
+          onHost={hostEvent}
+          onZoomOut={camera.zoomOut}
         />
-      )}
+      </ContentInViewContext>
+      {hasPreview && <PreviewCard items={selectedItems} onClose={clearSelection} />}
     </View>
   );
 }

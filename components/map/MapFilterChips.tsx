@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -17,7 +17,7 @@ import { t } from '@/locales/translate';
 import { CATEGORY_ICONS, EVENT_TYPE_ICONS } from '@/theme/icons';
 import { useTheme } from '@/theme/use-theme';
 
-export const MapFilterChips = memo(function MapFilterChips(): ReactNode {
+export function MapFilterChips(): ReactNode {
   const { categories } = useTheme();
   const filters = useMapFilterStore();
   const timeFilters = filters.category ? (['now'] as const) : TIME_FILTERS;
@@ -77,4 +77,4 @@ export const MapFilterChips = memo(function MapFilterChips(): ReactNode {
       </ChipRow>
     </View>
   );
-});
+}

@@ -1,29 +1,32 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LocationBanner } from '@/components/location/LocationBanner';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { StaleBanner } from '@/components/ui/StaleBanner';
-import type { Region } from '@/domain/geo/bounds';
-import type { MapContent } from '@/hooks/map/use-map-content';
+import type { City } from '@/domain/cities/catalog';
 import { SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { MapFilterChips } from './MapFilterChips';
 import { MapSearchBar } from './MapSearchBar';
 
+interface MapOverlayProps {
+  city: City | null;
+  /** Reading failed, and the map shows cached items. */
+  isStale: boolean;
+  onRetry: () => void;
+}
+
 /** The search bar, chips and banner at the top of the map. */
-export function MapOverlay({
-  region,
-  content,
-}: {
-  region: Region;
-  content: MapContent;
-}): ReactNode {
+export const MapOverlay = memo(function MapOverlay({
+  city,
+  isStale,
+  onRetry,
+}: MapOverlayProps): ReactNode {
   const { land } = useTheme().map;
-  const isStale = content.error && content.events.length + content.places.length > 0;
   return (
     <View style={[styles.overlay, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}>
       <LinearGradient
@@ -32,16 +35,16 @@ export function MapOverlay({
         style={styles.fade}
       />
       <View style={styles.searchRow}>
-        <MapSearchBar region={region} />
+        <MapSearchBar city={city} />
         <InboxButton />
       </View>
       <MapFilterChips />
       <View style={styles.banner}>
-        {isStale ? <StaleBanner onRetry={content.refetch} /> : <LocationBanner />}
+        {isStale ? <StaleBanner onRetry={onRetry} /> : <LocationBanner />}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: {

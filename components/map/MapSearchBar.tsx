@@ -1,14 +1,10 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { SearchCenterSheet } from '@/components/location/SearchCenterSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { City } from '@/domain/cities/catalog';
-import { findNearestCity } from '@/domain/cities/nearest';
-import { getRegionBounds, isInBounds, type Region } from '@/domain/geo/bounds';
-import { getMapDetail } from '@/domain/map/viewport';
-import { useSearchStore } from '@/hooks/location/search-store';
 import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
@@ -18,16 +14,9 @@ function getAreaName({ name, region, countryName }: City): string {
 }
 
 /** Names the city in view, and opens city search. */
-export function MapSearchBar({ region }: { region: Region }): ReactNode {
+export function MapSearchBar({ city }: { city: City | null }): ReactNode {
   const styles = useStyles();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const searchedCity = useSearchStore(state => state.searchedCity);
-  const city = useMemo(() => {
-    if (getMapDetail(region) !== 'places') return null;
-    return searchedCity && isInBounds(searchedCity, getRegionBounds(region))
-      ? searchedCity
-      : findNearestCity(region);
-  }, [searchedCity, region]);
 
   return (
     <>
@@ -64,6 +53,8 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     alignItems: 'center',
     gap: SPACE.sm,
     borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -1,47 +1,60 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { AttributionNote } from '@/components/places/AttributionNote';
-import { getRegionBounds, isInBounds, type Region } from '@/domain/geo/bounds';
-import { getItemKey, type MapItem } from '@/domain/map/pins';
-import { sortByProximity } from '@/domain/map/viewport';
 import { useBackHandler } from '@/hooks/core/use-back-handler';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
-import { useMapFilterStore } from '@/hooks/map/filter-store';
-import type { MapContent } from '@/hooks/map/use-map-content';
-import { RADII, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
+import { RADII, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
-import { MapItemRow } from './MapItemRow';
+import { MapButtons } from './MapButtons';
+import { MapCredits } from './MapCredits';
+import { MapEmptyState } from './MapEmptyState';
 import { MapSheetHeader } from './MapSheetHeader';
+import { MapSheetList } from './MapSheetList';
 
 /** The height of the collapsed sheet above the tab bar. */
 export const SHEET_PEEK_HEIGHT = 86;
 const HALF_HEIGHT_RATIO = 0.56;
 const SEARCH_BAR_CLEARANCE = 61;
 const SNAP_INDEXES = { collapsed: 0, half: 1, full: 2 };
+/** The sheet's index is fractional between snap points. Above this, its list is uncovered. */
+const MIN_EXPANDED_INDEX = 0.02;
 
 interface MapSheetProps {
-  content: MapContent;
-  region: Region;
   /** Mounts the sheet fully open, for a prompt that the member must answer first. */
   needsAttention: boolean;
-  emptyState: ReactNode;
-  /** Floats above the sheet and moves with it. */
-  floatingButtons: ReactNode;
+  /** The sheet stays mounted, so that it returns with its height and its scroll position. */
+  isHidden: boolean;
+  onRecenter: () => void;
+  onHost: () => void;
+  onZoomOut: () => void;
 }
 
-/** The list of what is in view, which is also how a screen reader uses the map. */
-export function MapSheet({
-  content,
-  region,
+// The library's own background and handle are announced as sliders that cannot be adjusted.
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  return <View pointerEvents={pointerEvents} style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+/** Lists `ContentInViewContext`, which is also how a screen reader uses the map. */
+export const MapSheet = memo(function MapSheet({
   needsAttention,
-  emptyState,
-  floatingButtons,
+  isHidden,
+  onRecenter,
+  onHost,
+  onZoomOut,
 }: MapSheetProps): ReactNode {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
@@ -53,33 +66,33 @@ export function MapSheet({
     () => [bottomInset + SHEET_PEEK_HEIGHT, halfHeight, fullHeight],
     [bottomInset, halfHeight, fullHeight]
   );
+  const initialIndex = needsAttention ? SNAP_INDEXES.full : SNAP_INDEXES.collapsed;
+
+  // `onAnimate` and `onChange` fire only after a drag, which would uncover a blank list.
   const [isExpanded, setIsExpanded] = useState(needsAttention);
+  const sheetIndex = useSharedValue(initialIndex);
+  useAnimatedReaction(
+    () => sheetIndex.get() > MIN_EXPANDED_INDEX,
+    (isRaised, wasRaised) => {
+      if (isRaised !== wasRaised) scheduleOnRN(setIsExpanded, isRaised);
+    }
+  );
 
-  const bounds = useMemo(() => getRegionBounds(region), [region]);
-  const events = useMemo(
-    () => content.events.filter(event => isInBounds(event, bounds)),
-    [content.events, bounds]
-  );
-  const places = useMemo(
-    () => content.places.filter(place => isInBounds(place, bounds)),
-    [content.places, bounds]
-  );
-  // A collapsed sheet lists nothing, so that a pan sorts and renders no rows.
-  const items = useMemo(
-    (): MapItem[] => (isExpanded ? [...events, ...sortByProximity(places, region)] : []),
-    [isExpanded, events, places, region]
-  );
-  const isEmpty = events.length === 0 && places.length === 0;
-
-  function toggleSheet(): void {
-    const expandedIndex = isEmpty ? SNAP_INDEXES.full : SNAP_INDEXES.half;
-    sheetRef.current?.snapToIndex(isExpanded ? SNAP_INDEXES.collapsed : expandedIndex);
-    setIsExpanded(!isExpanded);
+  function expandSheet(index: number): void {
+    sheetRef.current?.snapToIndex(index);
+    setIsExpanded(true);
   }
-  useBackHandler(useIsFocused() && isExpanded, toggleSheet);
 
-  // Other filters give another list, which starts at its top.
-  const filters = useMapFilterStore();
+  function collapseSheet(): void {
+    sheetRef.current?.collapse();
+  }
+
+  function showWiderArea(): void {
+    collapseSheet();
+    onZoomOut();
+  }
+
+  useBackHandler(useIsFocused() && isExpanded && !isHidden, collapseSheet);
 
   const sheetTop = useSharedValue(height);
   const floatingStyle = useAnimatedStyle(() => ({
@@ -87,50 +100,45 @@ export function MapSheet({
   }));
 
   return (
-    <>
+    <View
+      collapsable={false}
+      aria-hidden={isHidden}
+      style={[StyleSheet.absoluteFill, isHidden ? styles.hidden : styles.shown]}
+    >
       <Animated.View style={[styles.floating, floatingStyle]}>
-        <View style={styles.buttons}>{floatingButtons}</View>
-        <AttributionNote places={places} style={styles.credit} />
+        <MapButtons onRecenter={onRecenter} onHost={onHost} />
+        <MapCredits />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
-        index={needsAttention ? SNAP_INDEXES.full : SNAP_INDEXES.collapsed}
+        index={initialIndex}
         animateOnMount={false}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={sheetIndex}
         animatedPosition={sheetTop}
-        onAnimate={(_fromIndex, toIndex) => toIndex > SNAP_INDEXES.collapsed && setIsExpanded(true)}
-        onChange={index => setIsExpanded(index > SNAP_INDEXES.collapsed)}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
         <MapSheetHeader
-          content={content}
-          eventCount={events.length}
-          placeCount={places.length}
           isExpanded={isExpanded}
-          onToggle={toggleSheet}
+          onExpand={isEmpty => expandSheet(isEmpty ? SNAP_INDEXES.full : SNAP_INDEXES.half)}
+          onCollapse={collapseSheet}
         />
-        <BottomSheetFlatList
-          key={JSON.stringify(filters)}
-          data={items}
-          keyExtractor={getItemKey}
-          renderItem={({ item }: { item: MapItem }) => <MapItemRow item={item} />}
-          ListEmptyComponent={isEmpty && isExpanded ? <View>{emptyState}</View> : null}
-          ListFooterComponent={isExpanded ? <AttributionNote places={places} /> : null}
-          windowSize={5}
-          contentContainerStyle={{
-            paddingHorizontal: SPACE.edge,
-            paddingBottom: bottomInset + SPACE.xl,
-          }}
-        />
+        {isExpanded && (
+          <MapSheetList emptyState={<MapEmptyState onZoomOut={showWiderArea} onHost={onHost} />} />
+        )}
       </BottomSheet>
-    </>
+    </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
+  shown: { pointerEvents: 'box-none' },
+  hidden: { pointerEvents: 'none', transform: [{ translateY: '100%' }] },
   // The left corner stays free for the map provider's logo.
   floating: {
     position: 'absolute',
@@ -141,19 +149,21 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     gap: SPACE.xs,
     pointerEvents: 'box-none',
   },
-  buttons: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm, marginBottom: SPACE.xs },
-  credit: {
-    ...TEXT_VARIANTS.micro,
-    fontWeight: '400',
-    paddingHorizontal: SPACE.sm,
-    borderRadius: RADII.pill,
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-  },
   background: {
     borderRadius: RADII.sheet,
+    // The border shows along the top only.
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  handle: { width: 36, backgroundColor: colors.outline },
+  handle: {
+    width: 36,
+    height: SPACE.xs,
+    marginVertical: 10,
+    alignSelf: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.outline,
+  },
 }));

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { includesPlaces } from '@/domain/map/filters';
 import { useIsLocating } from '@/hooks/location/position-store';
 import { useMapFilterStore } from '@/hooks/map/filter-store';
-import type { MapContent } from '@/hooks/map/use-map-content';
+import { useContentInView } from '@/hooks/map/use-content-in-view';
 import { formatMapCounts, formatMapTitle } from '@/lib/format/map-summary';
 import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
@@ -15,22 +15,22 @@ import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
 interface MapSheetHeaderProps {
-  content: MapContent;
-  eventCount: number;
-  placeCount: number;
   isExpanded: boolean;
-  onToggle: () => void;
+  onExpand: (isEmpty: boolean) => void;
+  onCollapse: () => void;
 }
 
 /** Says what is in view. A tap opens or closes the list, so that no drag is needed. */
 export function MapSheetHeader({
-  content,
-  eventCount,
-  placeCount,
   isExpanded,
-  onToggle,
+  onExpand,
+  onCollapse,
 }: MapSheetHeaderProps): ReactNode {
   const styles = useStyles();
+  const content = useContentInView();
+  const eventCount = content.events.length;
+  const placeCount = content.places.length;
+  const isEmpty = eventCount + placeCount === 0 && !content.isPending;
   const filters = useMapFilterStore();
   const isLocating = useIsLocating();
 
@@ -49,7 +49,7 @@ export function MapSheetHeader({
     <Touchable
       aria-expanded={isExpanded}
       accessibilityHint={t(isExpanded ? 'map.hideList' : 'map.showList')}
-      onPress={onToggle}
+      onPress={() => (isExpanded ? onCollapse() : onExpand(isEmpty))}
       style={styles.header}
     >
       <View style={styles.text}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { arePinsEqual, isEvent, type Pin } from '@/domain/map/pins';
+import { arePinsEqual, getSharedCategory, isEvent, type Pin } from '@/domain/map/pins';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import type { TimeBadge } from '@/lib/format/event-time';
 import { t } from '@/locales/translate';
@@ -13,6 +13,7 @@ import { CATEGORY_FILLS, FIXED_COLORS } from '@/theme/themes';
 import { RADII, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+import { ClusterDisc } from './ClusterDisc';
 import { PinDisc } from './PinDisc';
 import { TimeBadgeLabel } from './TimeBadgeLabel';
 
@@ -24,15 +25,17 @@ interface PinMarkerProps {
   onPress: (pin: Pin) => void;
 }
 
-const DISC_SIZES = { event: 48, cluster: 42, place: 32 };
+export const MARKER_Z_INDEXES = { place: 1, position: 2, event: 3 };
+const DISC_SIZES = { event: 48, place: 32 };
 const SELECTED_GROWTH = 10;
 
-function getPinLabel({ firstItem, count, isCluster }: Pin, badge: TimeBadge | null): string {
+function getPinLabel({ firstItem, items, isCluster }: Pin, badge: TimeBadge | null): string {
+  const count = items.length;
   const itemLabel = isEvent(firstItem)
     ? firstItem.title
     : `${firstItem.name}, ${t(`categories.${firstItem.category}`)}`;
   const parts = isCluster
-    ? [t('map.clusterLabel', { count }), badge?.text]
+    ? [t(isEvent(firstItem) ? 'map.eventCount' : 'map.placeCount', { count }), badge?.text]
     : [itemLabel, badge?.text, count > 1 && t('map.atThisSpot', { count })];
   return parts.filter(Boolean).join(', ');
 }
@@ -41,24 +44,13 @@ function PinMarkerView({ pin, badge, isSelected, onPress }: PinMarkerProps): Rea
   const { map } = useAdapters();
   const { colors } = useTheme();
   const [displayedUrl, setDisplayedUrl] = useState<string | null>(null);
-  const { firstItem: item, count, isCluster } = pin;
-  const isEventAtOwnPlace = count === 2 && isEvent(item) && pin.getItems()[1]?.id === item.placeId;
+  const { firstItem: item, items, isCluster } = pin;
+  const count = items.length;
+  const isEventAtOwnPlace = count === 2 && isEvent(item) && items[1]?.id === item.placeId;
   const label = getPinLabel(pin, badge);
 
   function renderDisc(): ReactNode {
-    if (isCluster) {
-      return (
-        <PinDisc size={DISC_SIZES.cluster} color={colors.surface}>
-          <AppText
-            variant="secondaryStrong"
-            allowFontScaling={false}
-            style={badge && styles.raised}
-          >
-            {count < 1000 ? count : t('map.thousands', { value: Math.floor(count / 1000) })}
-          </AppText>
-        </PinDisc>
-      );
-    }
+    if (isCluster) return <ClusterDisc pin={pin} />;
     const size =
       (isEvent(item) ? DISC_SIZES.event : DISC_SIZES.place) + (isSelected ? SELECTED_GROWTH : 0);
     const icon = isEvent(item) ? EVENT_TYPE_ICONS[item.type] : CATEGORY_ICONS[item.category];
@@ -86,7 +78,8 @@ function PinMarkerView({ pin, badge, isSelected, onPress }: PinMarkerProps): Rea
   return (
     <map.Marker
       position={pin}
-      appearanceKey={`${label}:${isSelected}:${displayedUrl}`}
+      zIndex={isEvent(item) ? MARKER_Z_INDEXES.event : MARKER_Z_INDEXES.place}
+      appearanceKey={`${label}:${isSelected}:${isCluster && getSharedCategory(pin)}:${displayedUrl}`}
       accessibilityLabel={label}
       onPress={() => onPress(pin)}
     >

@@ -66,6 +66,8 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   close: { alignSelf: 'flex-end' },
   card: {
     borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
     overflow: 'hidden',
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

@@ -1,3 +1,4 @@
+import { CITY_NAME_ALIASES } from './name-aliases';
 import { findNearestCity } from './nearest';
 import { searchCities } from './search';
 
@@ -35,4 +36,8 @@ it.each([
   [{ lat: 0, lng: -140 }, undefined],
 ])('names the city at %j', (point, expected) => {
   expect(findNearestCity(point)?.name).toBe(expected);
+});
+
+it.each([...CITY_NAME_ALIASES])('suggests first for the alias %s: %s', (alias, query) => {
+  expect(searchCities(alias)[0].name).toBe(query.split(',')[0]);
 });

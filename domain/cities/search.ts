@@ -5,6 +5,7 @@ import {
   iterateCitiesByLaterWord,
 } from './catalog';
 import { toCityKey } from './key';
+import { CITY_NAME_ALIASES } from './name-aliases';
 import { getQualifierAliases } from './qualifier-aliases';
 import { normalizeSearchText } from '../core/text';
 
@@ -31,6 +32,8 @@ function* iterateMatches(query: string): Generator<City> {
   const key = words.join(' ');
   if (!key) return;
 
+  const aliasedQuery = CITY_NAME_ALIASES.get(key);
+  if (aliasedQuery) yield* iterateMatches(aliasedQuery);
   if (!/,\s*\S/.test(query)) {
     yield* iterateCitiesByKeyPrefix(key);
     yield* iterateCitiesByLaterWord(key);

@@ -53,10 +53,21 @@ export function splitAtAntimeridian(bounds: Bounds): Bounds[] {
   ];
 }
 
-export function isInBounds({ lat, lng }: Coordinates, bounds: Bounds): boolean {
-  if (lat < bounds.south || lat > bounds.north) return false;
-  const degreesEastOfWest = (lng - bounds.west + 720) % 360;
-  return degreesEastOfWest <= bounds.east - bounds.west;
+/** Keeps the order of `points`. */
+export function filterInBounds<Point extends Coordinates>(
+  points: Point[],
+  { south, north, west, east }: Bounds
+): Point[] {
+  return points.filter(
+    ({ lat, lng }) =>
+      lat >= south &&
+      lat <= north &&
+      ((lng >= west && lng <= east) || lng + 360 <= east || lng - 360 >= west)
+  );
+}
+
+export function isInBounds(point: Coordinates, bounds: Bounds): boolean {
+  return filterInBounds([point], bounds).length > 0;
 }
 
 const DEFAULT_MARGIN_FACTORS = { lat: 1.5, lng: 1.5 };

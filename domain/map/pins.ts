@@ -1,11 +1,9 @@
-import { memoize } from 'es-toolkit';
-import Supercluster, { type PointFeature } from 'supercluster';
-
+import { type Cluster, clusterPoints } from './clusters';
 import { haveSameItems } from '../core/have-same-items';
 import type { PetEvent } from '../events/schemas';
-import { getRegionBounds, type Region } from '../geo/bounds';
-import type { Coordinates } from '../geo/coordinates';
-import type { PlaceSummary } from '../places/schemas';
+import { type Bounds, getRegionBounds, type Region } from '../geo/bounds';
+import { type Coordinates, RADIANS_PER_DEGREE, wrapLongitude } from '../geo/coordinates';
+import type { PlaceCategory, PlaceSummary } from '../places/schemas';
 
 export type MapItem = PetEvent | PlaceSummary;
 
@@ -20,106 +18,103 @@ export function getItemKey(item: MapItem): string {
 /** One marker: a single item, several items at one spot, or a cluster that zooming separates. */
 export interface Pin extends Coordinates {
   key: string;
-  count: number;
+  items: MapItem[];
   /** The soonest event among the items, or a place when there is none. */
   firstItem: MapItem;
   isCluster: boolean;
-  getItems: () => MapItem[];
 }
 
-/** Holds across indexes, which a pan rebuilds when it loads further items. */
 export function arePinsEqual(a: Pin, b: Pin): boolean {
-  return a === b || (a.count === b.count && haveSameItems(a.getItems(), b.getItems()));
+  return a.lat === b.lat && a.lng === b.lng && haveSameItems(a.items, b.items);
+}
+
+/** The category that all items of `pin` have, or null. */
+export function getSharedCategory({ firstItem, items }: Pin): PlaceCategory | null {
+  if (isEvent(firstItem)) return null;
+  const { category } = firstItem;
+  return items.every(item => !isEvent(item) && item.category === category) ? category : null;
 }
 
 export const MAX_PIN_COUNT = 80;
-const CLUSTER_RADIUS_PX = 48;
+const MAX_EVENT_PIN_COUNT = 40;
+/** Above this many loaded places they form larger clusters, which leaves room for the events. */
+const DENSE_PLACE_COUNT = 500;
+const EVENT_PIN_CLEARANCE_PX = 38;
 /** About 20 m. Zooming in cannot separate items that are closer than this. */
 const SAME_SPOT_DEGREES = 0.0002;
-/** Clusters are recomputed in half steps of zoom. */
+/** Clusters change in half steps of zoom. */
 const LEVELS_PER_ZOOM = 2;
 
-interface Summary extends Coordinates {
-  itemIndex: number;
-  isCluster: boolean;
+function getWorldWidthPx(level: number): number {
+  return 2 ** (level / LEVELS_PER_ZOOM);
 }
 
-function mergeSummary(total: Summary, other: Summary): void {
-  total.itemIndex = Math.min(total.itemIndex, other.itemIndex);
-  total.isCluster ||=
-    other.isCluster ||
-    Math.abs(total.lat - other.lat) > SAME_SPOT_DEGREES ||
-    Math.abs(total.lng - other.lng) > SAME_SPOT_DEGREES;
+function isSameSpot(a: Coordinates, b: Coordinates): boolean {
+  return (
+    Math.abs(a.lat - b.lat) <= SAME_SPOT_DEGREES && Math.abs(a.lng - b.lng) <= SAME_SPOT_DEGREES
+  );
 }
 
-export interface PinIndex {
-  /** The same pin is the same object after a pan, so its marker does not render again. */
-  getPins: (region: Region, viewportWidth: number) => Pin[];
+function createPin({ points: items, ...center }: Cluster<MapItem>): Pin {
+  const [firstItem] = items;
+  if (!firstItem) throw new RangeError(`The cluster at ${center.lat}, ${center.lng} has no points`);
+  const isCluster = !items.every(item => isSameSpot(item, firstItem));
+  const { lat, lng } = isCluster ? center : firstItem;
+  return { key: getItemKey(firstItem), lat, lng, items, firstItem, isCluster };
 }
 
-/** `items` lists events first, soonest first. Each zoom level is clustered when first shown. */
-export function createPinIndex(items: MapItem[]): PinIndex {
-  const points = items.map(({ lat, lng }, itemIndex): PointFeature<Summary> => ({
-    type: 'Feature',
-    geometry: { type: 'Point', coordinates: [lng, lat] },
-    properties: { lat, lng, itemIndex, isCluster: false },
-  }));
+/** Clusters at `level`, or at the next lower one that gives at most `maxCount` pins. */
+function clusterItems(items: MapItem[], bounds: Bounds, level: number, maxCount: number): Pin[] {
+  const clusters = clusterPoints(items, bounds, getWorldWidthPx(level));
+  return clusters.length <= maxCount
+    ? clusters.map(createPin)
+    : clusterItems(items, bounds, level - 1, maxCount);
+}
 
-  const getLevelIndex = memoize((level: number) => {
-    // One level at zoom 0, with the radius scaled instead: `extent` is the world's width in pixels.
-    const clusters = new Supercluster<Summary, Summary>({
-      maxZoom: 0,
-      radius: CLUSTER_RADIUS_PX,
-      extent: 2 ** (level / LEVELS_PER_ZOOM),
-      map: summary => ({ ...summary }),
-      reduce: mergeSummary,
-    }).load(points);
-    return { clusters, pinsByItemIndex: new Map<number, Pin>() };
-  });
-
-  function getLevelPins(level: number, region: Region): Pin[] {
-    const { clusters, pinsByItemIndex } = getLevelIndex(level);
-    const { west, south, east, north } = getRegionBounds(region);
-
-    return clusters
-      .getClusters([west, south, east, north], 0)
-      .flatMap(({ geometry, properties }) => {
-        const { itemIndex, isCluster } = properties;
-        const firstItem = items[itemIndex];
-        if (!firstItem) return [];
-        const group = 'cluster_id' in properties ? properties : null;
-        const [lng = firstItem.lng, lat = firstItem.lat] = isCluster ? geometry.coordinates : [];
-        const pin = pinsByItemIndex.get(itemIndex) ?? {
-          key: getItemKey(firstItem),
-          lat,
-          lng,
-          firstItem,
-          isCluster,
-          count: group?.point_count ?? 1,
-          getItems: () => (group ? getGroupItems(clusters, group.cluster_id) : [firstItem]),
-        };
-        pinsByItemIndex.set(itemIndex, pin);
-        return pin;
-      });
+/** An event's pin would cover that of its venue at any zoom, so it takes in the venue. */
+function mergeVenues(eventPins: Pin[], placePins: Pin[]): Pin[] {
+  const pins = [...eventPins];
+  for (const placePin of placePins) {
+    const eventPin = placePin.isCluster
+      ? undefined
+      : eventPins.find(pin => !pin.isCluster && isSameSpot(pin, placePin));
+    if (eventPin) eventPin.items = [...eventPin.items, ...placePin.items];
+    else pins.push(placePin);
   }
+  return pins;
+}
 
-  function getGroupItems(clusters: Supercluster<Summary, Summary>, clusterId: number): MapItem[] {
-    const itemIndexes = clusters
-      .getLeaves(clusterId, Infinity)
-      .map(leaf => leaf.properties.itemIndex);
-    return itemIndexes.sort((a, b) => a - b).flatMap(itemIndex => items[itemIndex] ?? []);
-  }
+/** A cluster has no true position, so one that an event's pin would cover moves clear of it. */
+function avoidEventPins(placePin: Pin, eventPins: Pin[], worldWidthPx: number): Pin {
+  if (!placePin.isCluster) return placePin;
+  const lngClearance = (360 * EVENT_PIN_CLEARANCE_PX) / worldWidthPx;
+  const latClearance = lngClearance * Math.cos(placePin.lat * RADIANS_PER_DEGREE);
+  const coveringPin = eventPins.find(
+    ({ lat, lng }) =>
+      Math.abs(lat - placePin.lat) < latClearance && Math.abs(lng - placePin.lng) < lngClearance
+  );
+  if (!coveringPin) return placePin;
+  const lngOffset = placePin.lng < coveringPin.lng ? -lngClearance : lngClearance;
+  return { ...placePin, lng: wrapLongitude(coveringPin.lng + lngOffset) };
+}
 
-  return {
-    getPins(region, viewportWidth) {
-      const worldWidth = (viewportWidth * 360) / region.lngDelta;
-      let level = Math.floor(Math.log2(worldWidth) * LEVELS_PER_ZOOM);
-      let pins = getLevelPins(level, region);
-      while (pins.length > MAX_PIN_COUNT) {
-        level -= 1;
-        pins = getLevelPins(level, region);
-      }
-      return pins.sort((a, b) => (a.key < b.key ? -1 : 1));
-    },
-  };
+/**
+ * Events cluster apart from places, so that a city's parks do not absorb them. `events` is sorted
+ * soonest first. The result is sorted by key, so a pan reorders no marker.
+ */
+export function getPins(
+  { events, places }: { events: PetEvent[]; places: PlaceSummary[] },
+  region: Region,
+  viewportWidthPx: number
+): Pin[] {
+  const bounds = getRegionBounds(region);
+  const worldWidthPx = (viewportWidthPx * 360) / region.lngDelta;
+  const level = Math.floor(Math.log2(worldWidthPx) * LEVELS_PER_ZOOM);
+  const placeLevel = places.length > DENSE_PLACE_COUNT ? level - 1 : level;
+
+  const eventPins = clusterItems(events, bounds, level, MAX_EVENT_PIN_COUNT);
+  const placePins = clusterItems(places, bounds, placeLevel, MAX_PIN_COUNT - eventPins.length).map(
+    pin => avoidEventPins(pin, eventPins, getWorldWidthPx(level))
+  );
+  return mergeVenues(eventPins, placePins).sort((a, b) => (a.key < b.key ? -1 : 1));
 }

@@ -17,7 +17,7 @@ export function getMapDetail(region: Region): MapDetail {
 
 /**
  * The tiles to keep on the map after a pan. It returns `loadedIds` itself when they include
- * `visibleIds`, so that panning over known ground rebuilds no cluster index.
+ * `visibleIds`, so that a pan within loaded tiles keeps the list of places.
  */
 export function extendTileIds(loadedIds: string[], visibleIds: string[]): string[] {
   const loadedIdSet = new Set(loadedIds);

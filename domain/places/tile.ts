@@ -1,3 +1,4 @@
+import { chunk, delay, isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 
 import { PLACE_CATEGORIES, type PlaceSummary, placeSummarySchema } from './schemas';
@@ -9,7 +10,8 @@ import { idSchema } from '../core/schemas';
  */
 export const placeTileSchema = z.object({
   id: idSchema,
-  entries: z.record(z.string(), z.string()),
+  // Entries are checked as they are decoded. `z.record` would copy thousands in one task.
+  entries: z.custom<Record<string, string>>(isPlainObject),
 });
 export type PlaceTile = z.infer<typeof placeTileSchema>;
 
@@ -47,14 +49,47 @@ export function decodeTileEntry(placeId: string, entry: string): PlaceSummary {
   return place;
 }
 
-/** Passes each invalid entry to `onError` and skips it. */
-export function decodeTile(tile: PlaceTile, onError: (error: unknown) => void): PlaceSummary[] {
-  return Object.entries(tile.entries).flatMap(([placeId, entry]) => {
+function decodeEntries(
+  tile: PlaceTile,
+  placeIds: string[],
+  onError: (error: unknown) => void
+): PlaceSummary[] {
+  return placeIds.flatMap(placeId => {
     try {
-      return [decodeTileEntry(placeId, entry)];
+      return decodeTileEntry(placeId, tile.entries[placeId] ?? '');
     } catch (cause) {
       onError(new Error(`Entry ${placeId} of tile ${tile.id} is invalid`, { cause }));
       return [];
     }
   });
+}
+
+/** Passes each invalid entry to `onError` and skips it. */
+export function decodeTile(tile: PlaceTile, onError: (error: unknown) => void): PlaceSummary[] {
+  return decodeEntries(tile, Object.keys(tile.entries), onError);
+}
+
+/** Leaves most of a frame for parsing the next tile's document. */
+const ENTRIES_PER_TASK = 500;
+
+/** Like `decodeTile`, by tile id. It yields to the event loop, so that a city delays no tap. */
+export async function decodeTilesInTasks(
+  tiles: Iterable<PlaceTile>,
+  onError: (error: unknown) => void
+): Promise<Map<string, PlaceSummary[]>> {
+  const placesByTileId = new Map<string, PlaceSummary[]>();
+  let taskEntryCount = 0;
+  for (const tile of tiles) {
+    const places: PlaceSummary[] = [];
+    for (const placeIds of chunk(Object.keys(tile.entries), ENTRIES_PER_TASK)) {
+      taskEntryCount += placeIds.length;
+      if (taskEntryCount > ENTRIES_PER_TASK) {
+        await delay(0);
+        taskEntryCount = placeIds.length;
+      }
+      places.push(...decodeEntries(tile, placeIds, onError));
+    }
+    placesByTileId.set(tile.id, places);
+  }
+  return placesByTileId;
 }

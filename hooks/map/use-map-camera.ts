@@ -6,13 +6,16 @@ import { getRegionAround, getRegionBounds, isInBounds, type Region } from '@/dom
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { getMapDetail } from '@/domain/map/viewport';
 
+import { useStableCallback } from './use-stable-callback';
 import { useDevicePosition, useIsLocating } from '../location/position-store';
 import { clearSearchedCity, saveLastRegion, useSearchStore } from '../location/search-store';
 import { useRequestLocation } from '../location/use-request-location';
 import { type SearchCenter, useSearchCenter } from '../location/use-search-center';
+import { expireEmptyTiles } from '../places/tile-store';
 
 const NEARBY_RADIUS_M = 1300;
 const CITY_RADIUS_M = 3500;
+const ZOOM_OUT_FACTOR = 5;
 const WORLD_REGION: Region = { lat: 25, lng: -40, latDelta: 100, lngDelta: 100 };
 
 export interface MapCamera {
@@ -24,6 +27,7 @@ export interface MapCamera {
   handleRegionChange: (region: Region) => void;
   moveTo: (region: Region) => void;
   recenter: () => void;
+  zoomOut: () => void;
 }
 
 /** Starts at the last view, and moves when the shared search centre changes. */
@@ -66,6 +70,20 @@ export function useMapCamera(): MapCamera {
     if (followedSource) showCenter();
   }, [followedSource, searchedCity, centerName]);
 
+  const recenter = useStableCallback(() => {
+    if (position) moveTo(getViewport(position, 'device'));
+    clearSearchedCity();
+    expireEmptyTiles();
+    void requestLocation();
+  });
+  const zoomOut = useStableCallback(() =>
+    moveTo({
+      ...region,
+      latDelta: region.latDelta * ZOOM_OUT_FACTOR,
+      lngDelta: region.lngDelta * ZOOM_OUT_FACTOR,
+    })
+  );
+
   return {
     mapRef,
     initialRegion,
@@ -76,10 +94,7 @@ export function useMapCamera(): MapCamera {
       setRegion(newRegion);
       if (getMapDetail(newRegion) !== 'nothing') saveLastRegion(newRegion);
     },
-    recenter() {
-      if (position) moveTo(getViewport(position, 'device'));
-      clearSearchedCity();
-      void requestLocation();
-    },
+    recenter,
+    zoomOut,
   };
 }

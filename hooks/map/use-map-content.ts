@@ -17,6 +17,7 @@ import type { PlaceSummary } from '@/domain/places/schemas';
 
 import { saveSnapshotEvents, saveSnapshotPlaces, useMapSnapshotStore } from './map-snapshot-store';
 import { useAreaEvents } from './use-area-events';
+import { useStableCallback } from './use-stable-callback';
 import { useNow } from '../core/use-format-context';
 import { useStableValue } from '../core/use-stable-value';
 import { useUnblockedItems } from '../members/use-hidden-users';
@@ -87,17 +88,27 @@ export function useMapContent(region: Region, filters: MapFilters): MapContent {
     [tiles.places, filters, now]
   );
 
-  return {
-    // The clock ticks each minute, which must not rebuild the cluster index.
-    events: useStableValue(events, haveSameItems),
-    places: useStableValue(places, haveSameItems),
-    detail,
-    hasAllEvents: !hasEvents || (query.data?.isComplete ?? true),
-    isPending: tiles.isPending || isLoadingEvents,
-    error: tiles.error ?? query.error,
-    refetch() {
-      void tiles.refetch();
-      if (hasEvents) void query.refetch();
-    },
-  };
+  // The clock ticks each minute, which must not cluster the same items again.
+  const stableEvents = useStableValue(events, haveSameItems);
+  const stablePlaces = useStableValue(places, haveSameItems);
+  const refetch = useStableCallback(() => {
+    void tiles.refetch();
+    if (hasEvents) void query.refetch();
+  });
+  const hasAllEvents = !hasEvents || (query.data?.isComplete ?? true);
+  const isPending = tiles.isPending || isLoadingEvents;
+  const error = tiles.error ?? query.error;
+
+  return useMemo(
+    () => ({
+      events: stableEvents,
+      places: stablePlaces,
+      detail,
+      hasAllEvents,
+      isPending,
+      error,
+      refetch,
+    }),
+    [stableEvents, stablePlaces, detail, hasAllEvents, isPending, error, refetch]
+  );
 }

@@ -5,6 +5,7 @@ import { getRegionContaining, type Region } from '@/domain/geo/bounds';
 import { getItemKey, type MapItem, type Pin } from '@/domain/map/pins';
 import { getRegionAbovePreview } from '@/domain/map/viewport';
 
+import type { MapContent } from './use-map-content';
 import { useBackHandler } from '../core/use-back-handler';
 
 const MIN_CLUSTER_ZOOM_RADIUS_M = 40;
@@ -21,17 +22,17 @@ interface PinSelection {
 }
 
 export function usePinSelection(
-  items: MapItem[],
+  { events, places }: MapContent,
   region: Region,
   moveTo: (region: Region) => void
 ): PinSelection {
   const [selectedPin, setSelectedPin] = useState<Pin | null>(null);
-  // The pin holds the items as they were at the tap, and `items` holds their current versions.
+  // The pin holds the items as they were at the tap, and the content holds their current versions.
   const selectedItems = useMemo(() => {
     if (!selectedPin) return [];
-    const keys = new Set(selectedPin.getItems().map(getItemKey));
-    return items.filter(item => keys.has(getItemKey(item)));
-  }, [items, selectedPin]);
+    const keys = new Set(selectedPin.items.map(getItemKey));
+    return [...events, ...places].filter(item => keys.has(getItemKey(item)));
+  }, [events, places, selectedPin]);
   const [firstItem] = selectedItems;
   // A preview that a filter has closed must not reopen when the filter is cleared.
   if (selectedPin && !firstItem) setSelectedPin(null);
@@ -41,7 +42,7 @@ export function usePinSelection(
     if (target) moveTo(target);
   });
   useEffect(() => {
-    if (selectedPin && selectedPin.count > 1) revealPin(selectedPin);
+    if (selectedPin && selectedPin.items.length > 1) revealPin(selectedPin);
   }, [selectedPin]);
 
   const selectPin = useCallback(
@@ -50,7 +51,7 @@ export function usePinSelection(
       if (!pin.isCluster) return;
       moveTo(
         getRegionContaining(
-          [pin, ...pin.getItems()],
+          [pin.firstItem, ...pin.items],
           MIN_CLUSTER_ZOOM_RADIUS_M,
           CLUSTER_ZOOM_MARGINS
         )

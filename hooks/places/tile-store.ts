@@ -53,6 +53,14 @@ export function expireTiles(tileIds: string[]): void {
   storeTiles(cachedTiles.map(([tileId, tile]) => [tileId, { ...tile, fetchedAt: 0 }]));
 }
 
+/** Call it when the member looks an area up again, so that a newly imported city appears. */
+export function expireEmptyTiles(): void {
+  const emptyTiles = [...useTileStore.getState().tiles].filter(
+    ([, tile]) => tile.places.length === 0
+  );
+  storeTiles(emptyTiles.map(([tileId, tile]) => [tileId, { ...tile, fetchedAt: 0 }]));
+}
+
 export function expireTileAt(point: Coordinates): void {
   expireTiles([getTileId(point)]);
 }

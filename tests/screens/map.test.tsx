@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { createFakeAdapters } from '@/dev/fakes/adapters';
 import { insertEvent, insertMember, insertPlace } from '@/dev/inserts';
+import { haveSameItems } from '@/domain/core/have-same-items';
 import { getAccessRef } from '@/functions/src/core/collections';
 import { refreshPosition } from '@/hooks/location/position-store';
 import { createArea, renderApp, server } from '@/tests/support/render-app';
@@ -41,7 +42,7 @@ it('zooms in on a cluster until its pins separate', async () => {
   await insertPlace(server, { ...area, lat: area.lat + 0.0005 });
   await renderApp({ position: area });
 
-  fireEvent.press(await findPin('2 events and places'));
+  fireEvent.press(await findPin('2 places'));
 
   expect(await findPin('Elm Park, Park')).toBeOnTheScreen();
 });
@@ -61,6 +62,36 @@ it('does not render a marker again after a pan that loads further places', async
 
   const labels = renderMarker.mock.calls.map(([props]) => props.accessibilityLabel);
   expect(labels).not.toContain('Elm Park, Park');
+});
+
+it('renders neither the overlay nor the sheet after a pan that changes no item in view', async () => {
+  const area = createArea();
+  await insertPlace(server, { ...area, name: 'Elm Park' });
+  const { adapters } = await renderApp({ position: area });
+  await screen.findByText('1 place in this area');
+  const getRenderedProps = () => [
+    screen.getByRole('button', { name: /^Search for a city/ }).props,
+    screen.getByRole('button', { name: 'Show my location' }).props,
+    screen.getByText('1 place in this area').props,
+  ];
+  const propsBeforePan = getRenderedProps();
+  const region = adapters.map.getRegion();
+
+  act(() => adapters.map.panTo({ ...region, lat: region.lat + 1e-7 }));
+
+  expect(haveSameItems(getRenderedProps(), propsBeforePan)).toBe(true);
+});
+
+it('returns to the open list when a preview closes', async () => {
+  const area = createArea();
+  await insertPlace(server, { ...area, name: 'Elm Park' });
+  await renderApp({ position: area });
+  fireEvent.press(await screen.findByText('1 place in this area'));
+  fireEvent.press(await findPin('Elm Park, Park'));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Elm Park')).toBeOnTheScreen();
 });
 
 it('credits the source of the places in view while the list is closed', async () => {
