@@ -3,7 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/core/errors';
 import { toValidationError } from '@/domain/core/validation';
 import { approveSuggestionContract, rejectSuggestionContract } from '@/domain/places/contracts';
-import { placeDraftSchema } from '@/domain/places/draft';
+import { getChangedFields, type PlaceChanges, placeDraftSchema } from '@/domain/places/draft';
 import type { PlaceSuggestion } from '@/domain/places/suggestion';
 
 import { writeNewPlace, writePlaceEdit } from './catalog';
@@ -13,17 +13,31 @@ import { type CallContext, defineCallable } from '../core/callable';
 import { getPlaces } from '../core/collections';
 import { logModeration } from '../core/moderation-log';
 
-async function readPendingSuggestion(
+async function readSuggestion(
   db: Firestore,
   transaction: Transaction,
   suggestionId: string
 ): Promise<PlaceSuggestion> {
   const suggestion = (await transaction.get(getPlaceSuggestions(db).doc(suggestionId))).data();
   if (!suggestion) throw new AppError('not_found', `Suggestion ${suggestionId} does not exist`);
-  if (suggestion.status !== 'pending') {
-    throw new AppError('already_decided', `Suggestion ${suggestionId} is ${suggestion.status}`);
-  }
   return suggestion;
+}
+
+function assertPending({ id, status }: PlaceSuggestion): void {
+  if (status !== 'pending') throw new AppError('already_decided', `Suggestion ${id} is ${status}`);
+}
+
+/** False when another moderator approved other values, so that `changes` are not silently lost. */
+async function isRepeatedApproval(
+  db: Firestore,
+  transaction: Transaction,
+  suggestion: PlaceSuggestion,
+  changes: PlaceChanges
+): Promise<boolean> {
+  const placeId = suggestion.placeId ?? suggestion.addedPlaceId;
+  if (suggestion.status !== 'approved' || !placeId) return false;
+  const place = (await transaction.get(getPlaces(db).doc(placeId))).data();
+  return place !== undefined && getChangedFields(place, { ...place, ...changes }).length === 0;
 }
 
 function writeDecision(
@@ -49,7 +63,9 @@ export const approveSuggestion = defineCallable(
   async (context, { suggestionId, changes }) => {
     const { db } = context;
     await db.runTransaction(async transaction => {
-      const suggestion = await readPendingSuggestion(db, transaction, suggestionId);
+      const suggestion = await readSuggestion(db, transaction, suggestionId);
+      if (await isRepeatedApproval(db, transaction, suggestion, changes)) return;
+      assertPending(suggestion);
       if (suggestion.placeId === null) {
         const draft = placeDraftSchema.safeParse(changes);
         if (!draft.success) {
@@ -74,7 +90,9 @@ export const rejectSuggestion = defineCallable(
   { access: 'moderator' },
   async (context, { suggestionId }) => {
     await context.db.runTransaction(async transaction => {
-      const suggestion = await readPendingSuggestion(context.db, transaction, suggestionId);
+      const suggestion = await readSuggestion(context.db, transaction, suggestionId);
+      if (suggestion.status === 'rejected') return;
+      assertPending(suggestion);
       writeDecision(context, transaction, suggestion, 'reject');
     });
     return {};

@@ -218,6 +218,34 @@ describe('suggestions', () => {
     expect(await readAll(getPlaces)).toEqual([{ ...place, ...changes, editedFields: ['phone'] }]);
   });
 
+  it('adds one place when an approval is repeated', async () => {
+    await sendSuggestion();
+    await callAs(moderator, approveSuggestion, { suggestionId: 's1', changes: DRAFT });
+
+    await callAs(moderator, approveSuggestion, { suggestionId: 's1', changes: DRAFT });
+
+    expect(await readAll(getPlaces)).toHaveLength(1);
+  });
+
+  it('logs one decision when a rejection is repeated', async () => {
+    await sendSuggestion();
+    await callAs(moderator, rejectSuggestion, { suggestionId: 's1' });
+
+    await callAs(moderator, rejectSuggestion, { suggestionId: 's1' });
+
+    expect(await readAll(getModerationLog)).toHaveLength(1);
+  });
+
+  it('refuses a second approval with other values', async () => {
+    await sendSuggestion();
+    await callAs(moderator, approveSuggestion, { suggestionId: 's1', changes: DRAFT });
+
+    const changes = { ...DRAFT, name: 'Harbour Veterinary' };
+    const request = callAs(moderator, approveSuggestion, { suggestionId: 's1', changes });
+
+    await expect(request).rejects.toMatchObject({ reason: 'already_decided' });
+  });
+
   it('refuses a second decision', async () => {
     await sendSuggestion();
     await callAs(moderator, rejectSuggestion, { suggestionId: 's1' });
