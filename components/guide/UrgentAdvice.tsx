@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
@@ -12,18 +13,15 @@ export function UrgentAdvice({ action }: { action?: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View role="alert" style={styles.advice}>
-      <View style={styles.heading}>
-        <Icon name="phone-alert" size={22} tone="negative" />
-        <AppText
-          variant="bodyStrong"
-          tone="negative"
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {t('guide.urgentTitle')}
-        </AppText>
-      </View>
-      {action}
+      <FontScaleLimitContext value={BAR_FONT_SCALE_LIMIT}>
+        <View style={styles.heading}>
+          <Icon name="phone-alert" size={22} tone="negative" />
+          <AppText variant="bodyStrong" tone="negative" style={styles.title}>
+            {t('guide.urgentTitle')}
+          </AppText>
+        </View>
+        {action}
+      </FontScaleLimitContext>
       <AppText variant="secondary" tone="negative">
         {t('guide.urgentAdvice')}
       </AppText>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTextWidth } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { toPhoneUrl, toWebsiteUrl } from '@/domain/places/links';
@@ -24,8 +25,7 @@ const MIN_SINGLE_ROW_WIDTH = 350;
 
 function LinkTile({ icon, label, onPress }: LinkTileProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useTextWidth() < MIN_SINGLE_ROW_WIDTH;
   return (
     <Touchable
       aria-label={label}

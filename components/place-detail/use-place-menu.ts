@@ -5,17 +5,17 @@ import type { Place } from '@/domain/places/schemas';
 import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useSetPlaceRemoved } from '@/hooks/places/use-place-editing';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { useMemberAction } from '@/hooks/session/use-member-action';
+import { usePostAction } from '@/hooks/session/use-member-action';
 import { t } from '@/locales/translate';
 
 export function usePlaceMenu(place: Place): MenuItem[] {
   const { id, name } = place;
   const isModerator = useIsModerator();
   const setRemoved = useSetPlaceRemoved(place);
-  const openHostForm = useMemberAction(t('placeDetail.hostPrompt', { name }), () =>
+  const openHostForm = usePostAction(t('placeDetail.hostPrompt', { name }), () =>
     router.push(`/host?placeId=${id}`)
   );
-  const openEditor = useMemberAction(t('placeDetail.suggestEditPrompt', { name }), () =>
+  const openEditor = usePostAction(t('placeDetail.suggestEditPrompt', { name }), () =>
     router.push(`/place/${id}/edit`)
   );
 

@@ -1,4 +1,5 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/ui/SearchField';
@@ -19,7 +20,10 @@ export function PlaceBrowser({ center }: { center: SearchCenter }): ReactNode {
   // The field and the chips respond before the list renders again.
   const listFilters = useDeferredValue(filters);
   const radius = useSearchRadius();
-  const results = usePlaceSearch(center, radius.valueM, listFilters);
+  // A place's detail follows the position, and each fix would sort the list behind it again.
+  const [listCenter, setListCenter] = useState(center);
+  if (useIsFocused() && listCenter !== center) setListCenter(center);
+  const results = usePlaceSearch(listCenter, radius.valueM, listFilters);
 
   return (
     <>
@@ -43,7 +47,7 @@ export function PlaceBrowser({ center }: { center: SearchCenter }): ReactNode {
       </View>
       <PlaceChips filters={filters} onChange={updatePlaceFilters} />
       <View style={styles.fill}>
-        <PlaceResults results={results} center={center} radius={radius} filters={listFilters} />
+        <PlaceResults results={results} center={listCenter} radius={radius} filters={listFilters} />
       </View>
     </>
   );

@@ -9,6 +9,7 @@ import { useDistanceLabel } from '@/hooks/location/use-distance-label';
 import { formatRating } from '@/lib/format/place';
 import { joinFacts } from '@/lib/format/text';
 import { t } from '@/locales/translate';
+import { SPACE } from '@/theme/tokens';
 
 export interface PlaceFactsProps {
   place: PlaceSummary;
@@ -40,6 +41,6 @@ export function PlaceFacts({ place, origin, showsCategory = true }: PlaceFactsPr
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 3 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   details: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTextWidth } from '@/components/ui/font-scale';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatKnownFor } from '@/lib/format/place';
 import { joinFacts } from '@/lib/format/text';
@@ -18,18 +19,20 @@ interface PlaceRowProps extends PlaceFactsProps {
 }
 
 const THUMBNAIL_SIZE = 64;
+/** Below this, large text needs the whole row, and the opening status needs more than one line. */
+export const MIN_FULL_ROW_TEXT_WIDTH = 260;
 
 /** Where a divider between two rows starts. */
 export const PLACE_ROW_TEXT_INSET = THUMBNAIL_SIZE + SPACE.md;
 
 /** A place in any list. A tap opens its detail. */
 export function PlaceRow({ place, titlePrefix, origin, showsCategory }: PlaceRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useTextWidth() < MIN_FULL_ROW_TEXT_WIDTH;
   const [firstKnownFor] = place.knownFor;
 
   return (
     <Touchable onPress={() => router.push(`/place/${place.id}`)} style={styles.row}>
-      <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
+      {!isNarrow && <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {joinFacts(titlePrefix, place.name)}
@@ -38,7 +41,7 @@ export function PlaceRow({ place, titlePrefix, origin, showsCategory }: PlaceRow
         <OpenStatusLine
           place={place}
           suffix={firstKnownFor && formatKnownFor(firstKnownFor)}
-          numberOfLines={fontScale > 1 ? undefined : 1}
+          numberOfLines={isNarrow ? undefined : 1}
         />
       </View>
     </Touchable>

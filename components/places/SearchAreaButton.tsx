@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SearchCenterSheet } from '@/components/location/SearchCenterSheet';
 import { AppText } from '@/components/ui/AppText';
+import { BAR_FONT_SCALE_LIMIT } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SearchCenter } from '@/hooks/location/use-search-center';
@@ -27,7 +28,13 @@ export function SearchAreaButton({ center }: { center: SearchCenter }): ReactNod
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <AppText variant="secondary" tone="secondary" numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="secondary"
+          tone="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+          style={styles.label}
+        >
           {area}
         </AppText>
         <Icon name="chevron-down" size={20} tone="secondary" />

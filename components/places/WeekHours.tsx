@@ -34,6 +34,6 @@ export function WeekHours({ hours, todayIndex }: WeekHoursProps): ReactNode {
 
 const styles = StyleSheet.create({
   week: { gap: SPACE.sm },
-  day: { flexDirection: 'row', gap: SPACE.md },
-  hours: { flex: 1, textAlign: 'right' },
+  day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
+  hours: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

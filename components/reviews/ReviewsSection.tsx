@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import type { Place } from '@/domain/places/schemas';
 import { REVIEW_PREVIEW_COUNT } from '@/domain/reviews/schemas';
 import { useOwnReview, usePlaceReviews } from '@/hooks/reviews/use-reviews';
-import { useMemberAction } from '@/hooks/session/use-member-action';
+import { usePostAction } from '@/hooks/session/use-member-action';
 import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
@@ -24,7 +24,7 @@ export function ReviewsSection({ place }: { place: Place }): ReactNode {
   const reviews = usePlaceReviews(place.id);
   const ownStatus = useOwnReview(place.id).data?.status;
   const isOwnRemoved = ownStatus === 'removed';
-  const openForm = useMemberAction(t('reviews.prompt', { name: place.name }), (stars?: number) =>
+  const openForm = usePostAction(t('reviews.prompt', { name: place.name }), (stars?: number) =>
     router.push({ pathname: '/place/[id]/review', params: { id: place.id, stars } })
   );
   const writeAction = {

@@ -5,11 +5,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { insertEvent, insertMember, insertPlace } from '@/dev/inserts';
 import { getTestEmail, TEST_PASSWORD } from '@/dev/test-logins';
 import { getEvents } from '@/functions/src/core/collections';
-import { usePlaceFilterStore } from '@/hooks/places/filter-store';
 import { askGuide } from '@/services/guide';
-import { connectAs, createArea, renderApp, resetOnClose, server } from '@/tests/support/render-app';
-
-resetOnClose(usePlaceFilterStore);
+import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));

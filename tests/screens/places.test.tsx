@@ -8,12 +8,9 @@ import { insertReview } from '@/dev/review-inserts';
 import { getTileId, snapToTiles } from '@/domain/geo/tiles';
 import { getAccessRef, getPlaces } from '@/functions/src/core/collections';
 import { getCheckIns } from '@/functions/src/places/collections';
-import { usePlaceFilterStore } from '@/hooks/places/filter-store';
 import { useTileStore } from '@/hooks/places/tile-store';
 import { rejectSuggestion, suggestCorrection } from '@/services/place-suggestions';
-import { connectAs, createArea, renderApp, resetOnClose, server } from '@/tests/support/render-app';
-
-resetOnClose(usePlaceFilterStore);
+import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
 
 const DAYTIME_HOURS = Array(7).fill('09:00-17:00');
 
