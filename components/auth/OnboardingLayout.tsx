@@ -38,7 +38,9 @@ export function OnboardingLayout({
   const styles = useStyles();
   const stepIndex = ONBOARDING_STEPS.indexOf(step);
   const backgroundColor = getTint(hue);
-  const size = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_ILLUSTRATION_SIZE);
+  const { height, fontScale } = useWindowDimensions();
+  const size = Math.min(height - RESERVED_HEIGHT * fontScale, MAX_ILLUSTRATION_SIZE);
+  const hasIllustrations = size >= MIN_ILLUSTRATION_SIZE;
 
   return (
     <Screen
@@ -53,8 +55,12 @@ export function OnboardingLayout({
         ))}
       </View>
       <ScrollBody>
-        <View style={[styles.picture, { backgroundColor }]}>
-          {size >= MIN_ILLUSTRATION_SIZE && <IllustrationTrio names={illustrations} size={size} />}
+        <View style={[styles.picture, { backgroundColor, flexGrow: hasIllustrations ? 1 : 0 }]}>
+          {hasIllustrations && (
+            <View style={styles.illustrations}>
+              <IllustrationTrio names={illustrations} size={size} />
+            </View>
+          )}
           <View style={styles.sheetEdge} />
         </View>
         <StepHeading
@@ -88,6 +94,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingTop: OVERSCROLL_HEIGHT,
     gap: SPACE.lg,
   },
+  illustrations: { flexGrow: 1, justifyContent: 'center' },
   sheetEdge: {
     height: RADII.sheet,
     borderTopLeftRadius: RADII.sheet,

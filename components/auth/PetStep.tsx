@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { BreedField } from '@/components/pets/BreedField';
 import { PetIdentityFields, PetPhotosField } from '@/components/pets/PetFields';
 import { SPECIES_HUES, SPECIES_ILLUSTRATIONS } from '@/components/pets/PetPicture';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
@@ -38,6 +39,7 @@ export function PetStep({ onDone }: { onDone: () => void }): ReactNode {
     >
       <PetIdentityFields petForm={petForm} />
       <PetPhotosField petForm={petForm} />
+      <BreedField form={petForm.form} />
     </OnboardingLayout>
   );
 }

@@ -10,6 +10,7 @@ import { useSaveProfile } from '@/hooks/members/use-save-profile';
 import { saveOnboardingDraft, useOnboardingStore } from '@/hooks/session/onboarding-store';
 import { t } from '@/locales/translate';
 import { EVENT_HUES } from '@/theme/themes';
+import { SPACE } from '@/theme/tokens';
 
 import { LegalLinks } from './LegalLinks';
 import { OnboardingLayout } from './OnboardingLayout';
@@ -60,6 +61,6 @@ export function ProfileStep({ userId, onDone }: { userId: string; onDone: () => 
 }
 
 const styles = StyleSheet.create({
-  links: { marginTop: 'auto' },
+  links: { marginVertical: -SPACE.lg },
   consent: { textAlign: 'center' },
 });

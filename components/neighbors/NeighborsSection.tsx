@@ -29,7 +29,7 @@ function NeighborTile({ neighbor }: { neighbor: Neighbor }): ReactNode {
       style={styles.tile}
     >
       <Avatar name={displayName} url={avatarUrl} size={AVATAR_SIZE} />
-      <AppText variant="caption" tone="secondary" numberOfLines={1}>
+      <AppText variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {displayName.split(' ')[0]}
       </AppText>
     </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatPhotoStatus, PhotoStatusBadge } from '@/components/photos/PhotoStatusBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Pet } from '@/domain/pets/schemas';
 import { isPublicPhoto } from '@/domain/photos/schemas';
@@ -31,6 +32,7 @@ export function PetCard({ pet, width }: PetCardProps): ReactNode {
   const privatePhoto = rejectedPhoto ?? photos.find(photo => !isPublicPhoto(photo));
   const breed = formatBreed(pet);
   const isWide = width === undefined;
+  const lineCount = isWide ? 2 : 1;
 
   return (
     <Touchable
@@ -47,10 +49,10 @@ export function PetCard({ pet, width }: PetCardProps): ReactNode {
           )}
         </View>
         <View style={[styles.text, isWide && styles.wideText]}>
-          <AppText variant={isWide ? 'heading' : 'bodyStrong'} role="none" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={lineCount}>
             {pet.name}
           </AppText>
-          <AppText variant={isWide ? 'secondary' : 'caption'} tone="secondary" numberOfLines={1}>
+          <AppText variant="caption" tone="secondary" numberOfLines={lineCount}>
             {breed}
           </AppText>
           {isWide && pet.personality.length > 0 && (
@@ -59,17 +61,23 @@ export function PetCard({ pet, width }: PetCardProps): ReactNode {
             </AppText>
           )}
         </View>
+        {isWide && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" tone="secondary" />
+          </View>
+        )}
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  wideCard: { flexDirection: 'row' },
+  wideCard: { flexDirection: 'row', marginVertical: SPACE.xs },
   picture: { minHeight: PET_PICTURE_SIZE },
   widePicture: { width: PET_PICTURE_SIZE },
   status: { position: 'absolute', top: SPACE.sm, left: SPACE.sm, right: SPACE.xs },
   text: { paddingHorizontal: 14, paddingVertical: 10, gap: 1 },
-  wideText: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  wideText: { flex: 1, justifyContent: 'center', paddingRight: 0 },
+  chevron: { alignSelf: 'center', paddingRight: SPACE.md },
   personality: { marginTop: SPACE.sm },
 });

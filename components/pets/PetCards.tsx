@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useTextWidth } from '@/components/ui/font-scale';
 import type { Pet } from '@/domain/pets/schemas';
 import { SPACE } from '@/theme/tokens';
 
@@ -8,6 +9,7 @@ import { PetCard } from './PetCard';
 
 /** Narrow enough for part of the next card to show. */
 const SCROLLING_CARD_WIDTH = 148;
+const MIN_TEXT_WIDTH_FOR_COLUMNS = 260;
 
 interface PetCardsProps {
   pets: Pet[];
@@ -16,17 +18,24 @@ interface PetCardsProps {
 
 /** One or two pets fill the row, and more scroll to the screen's edges. Its parent pads the edges. */
 export function PetCards({ pets, onEndReached }: PetCardsProps): ReactNode {
-  const halfRowWidth = (useWindowDimensions().width - 2 * SPACE.edge - SPACE.md) / 2;
+  const rowWidth = useWindowDimensions().width - 2 * SPACE.edge;
+  const hasLargeText = useTextWidth() < MIN_TEXT_WIDTH_FOR_COLUMNS;
   const [firstPet] = pets;
-  if (firstPet && pets.length === 1) return <PetCard pet={firstPet} />;
+  if (firstPet && pets.length === 1) {
+    return <PetCard pet={firstPet} width={hasLargeText ? rowWidth : undefined} />;
+  }
 
-  const width = pets.length === 2 ? halfRowWidth : SCROLLING_CARD_WIDTH;
+  function getCardWidth(): number {
+    if (hasLargeText) return rowWidth - SPACE.xxl;
+    return pets.length === 2 ? (rowWidth - SPACE.md) / 2 : SCROLLING_CARD_WIDTH;
+  }
+
   return (
     <FlatList
       horizontal
       showsHorizontalScrollIndicator={false}
       data={pets}
-      renderItem={({ item }) => <PetCard pet={item} width={width} />}
+      renderItem={({ item }) => <PetCard pet={item} width={getCardWidth()} />}
       onEndReached={onEndReached}
       style={styles.list}
       contentContainerStyle={styles.cards}
@@ -36,6 +45,6 @@ export function PetCards({ pets, onEndReached }: PetCardsProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The padding keeps the list from clipping the cards' shadows.
-  list: { marginHorizontal: -SPACE.edge, marginVertical: -SPACE.md },
+  list: { marginHorizontal: -SPACE.edge, marginVertical: -SPACE.sm },
   cards: { gap: SPACE.md, paddingHorizontal: SPACE.edge, paddingVertical: SPACE.md },
 });

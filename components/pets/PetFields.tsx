@@ -8,7 +8,6 @@ import { MAX_BIO_LENGTH, MAX_PET_NAME_LENGTH, MAX_PET_PHOTO_COUNT } from '@/doma
 import type { PetForm } from '@/hooks/pets/use-pet-form';
 import { t } from '@/locales/translate';
 
-import { BreedField } from './BreedField';
 import { PersonalityField } from './PersonalityField';
 import { SpeciesField } from './SpeciesField';
 
@@ -47,7 +46,6 @@ export function PetIdentityFields({ petForm: { form } }: PetFieldsProps): ReactN
         returnKeyType="done"
       />
       <SpeciesField value={species.value} onChange={species.onChange} />
-      <BreedField form={form} />
     </>
   );
 }

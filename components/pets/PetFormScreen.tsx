@@ -10,6 +10,7 @@ import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 
+import { BreedField } from './BreedField';
 import { PetDescriptionFields, PetIdentityFields, PetPhotosField } from './PetFields';
 
 /** Edits `pet`, or creates one without it. */
@@ -38,6 +39,7 @@ export function PetFormScreen({ pet }: { pet?: Pet }): ReactNode {
       <ScrollBody>
         <PetPhotosField petForm={petForm} />
         <PetIdentityFields petForm={petForm} />
+        <BreedField form={petForm.form} />
         <PetDescriptionFields petForm={petForm} />
       </ScrollBody>
     </Screen>

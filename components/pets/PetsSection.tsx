@@ -9,18 +9,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { usePets } from '@/hooks/pets/use-pets';
 import { useUserId } from '@/hooks/session/session-store';
-import { openSignIn } from '@/hooks/session/use-member-action';
+import { openSignIn, usePostAction } from '@/hooks/session/use-member-action';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
 import { PET_PICTURE_SIZE } from './PetCard';
 import { PetCards } from './PetCards';
 
-function openPetForm(): void {
-  router.push('/pet/new');
-}
-
-function FirstPetCard(): ReactNode {
+function FirstPetCard({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Card style={styles.firstPet}>
       <ListRow
@@ -28,7 +24,7 @@ function FirstPetCard(): ReactNode {
         title={t('pets.addFirst')}
         subtitle={t('pets.addFirstMessage')}
         accessibilityLabel={t('pets.add')}
-        onPress={openPetForm}
+        onPress={onPress}
       />
     </Card>
   );
@@ -38,9 +34,10 @@ export function PetsSection({ ownerId }: { ownerId: string }): ReactNode {
   const userId = useUserId();
   const pets = usePets(ownerId);
   const isOwn = userId === ownerId;
+  const openPetForm = usePostAction(t('pets.signInMessage'), () => router.push('/pet/new'));
   const addAction = { label: t('pets.add'), onPress: openPetForm };
   const emptyState = isOwn ? (
-    <FirstPetCard />
+    <FirstPetCard onPress={openPetForm} />
   ) : (
     <ListRow icon="paw-outline" title={t('pets.none')} subtitle={t('pets.noneDetail')} />
   );

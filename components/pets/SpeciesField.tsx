@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
@@ -12,6 +12,8 @@ import { createStylesHook } from '@/theme/use-theme';
 
 import { SPECIES_ILLUSTRATIONS } from './PetPicture';
 
+const MIN_OPTION_WIDTH = 50;
+
 interface SpeciesFieldProps {
   value: Species;
   onChange: (species: Species) => void;
@@ -19,6 +21,7 @@ interface SpeciesFieldProps {
 
 export function SpeciesField({ value, onChange }: SpeciesFieldProps): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <Field label={t('pets.form.species')}>
       <View role="radiogroup" style={styles.options}>
@@ -29,12 +32,10 @@ export function SpeciesField({ value, onChange }: SpeciesFieldProps): ReactNode 
             aria-label={t(`species.${species}`)}
             aria-checked={species === value}
             onPress={() => onChange(species)}
-            style={[styles.option, species === value && styles.selected]}
+            style={[styles.option, { flexBasis }, species === value && styles.selected]}
           >
             <Illustration name={SPECIES_ILLUSTRATIONS[species]} size={34} />
-            <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`species.${species}`)}
-            </AppText>
+            <AppText variant="captionStrong">{t(`species.${species}`)}</AppText>
           </Touchable>
         ))}
       </View>
@@ -43,9 +44,9 @@ export function SpeciesField({ value, onChange }: SpeciesFieldProps): ReactNode 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  options: { flexDirection: 'row', gap: 6 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: SPACE.sm,

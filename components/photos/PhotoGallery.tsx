@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { usePhotoUploads } from '@/hooks/photos/use-photo-uploads';
 import { useGalleryPhotos } from '@/hooks/photos/use-photos';
-import { useMemberAction } from '@/hooks/session/use-member-action';
+import { usePostAction } from '@/hooks/session/use-member-action';
 import { getErrorMessage } from '@/lib/error-message';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
@@ -40,7 +40,7 @@ export function PhotoGallery({
   const photos = useGalleryPhotos(target);
   const uploads = usePhotoUploads(target, { onStored: () => showToast(t('photos.uploaded')) });
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const startAdding = useMemberAction(signInPrompt, () => setIsChoosingSource(true));
+  const startAdding = usePostAction(signInPrompt, () => setIsChoosingSource(true));
 
   const unfinishedUploads = uploads.items.filter(
     ({ photoId, status }) => status !== 'stored' && !photos.items.some(({ id }) => id === photoId)

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,7 @@ export function PhotoViewerSkeleton(): ReactNode {
   const top = useSafeAreaInsets().top + SPACE.sm;
   return (
     <View style={styles.screen}>
+      <StatusBar style="light" />
       <ActivityIndicator aria-label={t('common.loading')} color={FIXED_COLORS.white} />
       <IconButton
         variant="floating"

@@ -43,7 +43,7 @@ export function MemberProfile({ member }: { member: Member }): ReactNode {
           </AppText>
           <View style={styles.facts}>
             <Tag icon="map-marker-outline" label={member.homeCity} />
-            <Tag icon="paw-outline" label={t('memberProfile.joined', { month })} />
+            <Tag icon="paw" label={t('memberProfile.joined', { month })} />
             {member.isHidden && (
               <Tag icon="eye-off-outline" tone="caution" label={t('memberProfile.hidden')} />
             )}

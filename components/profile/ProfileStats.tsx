@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTextWidth } from '@/components/ui/font-scale';
 import { Touchable } from '@/components/ui/Touchable';
 import { useProfileCounts } from '@/hooks/members/use-profile-counts';
 import { t } from '@/locales/translate';
@@ -16,15 +17,13 @@ const STATS = [
   { name: 'checkIns', href: '/profile/check-ins' },
 ] as const;
 
-const MIN_STAT_WIDTH = 70;
+const MIN_TEXT_WIDTH_FOR_ONE_ROW = 310;
 
 /** Each total opens its list. */
 export function ProfileStats(): ReactNode {
   const styles = useStyles();
   const counts = useProfileCounts();
-  const { width, fontScale } = useWindowDimensions();
-  const fitsOneRow = width - 2 * SPACE.edge >= STATS.length * MIN_STAT_WIDTH * fontScale;
-  const columnCount = fitsOneRow ? STATS.length : 2;
+  const columnCount = useTextWidth() >= MIN_TEXT_WIDTH_FOR_ONE_ROW ? STATS.length : 2;
   return (
     <View style={styles.row}>
       {STATS.map(({ name, href }, index) => {

@@ -7,7 +7,7 @@ export const NEIGHBOR_PREVIEW_COUNT = 8;
 export const MAX_NEIGHBOR_COUNT = 100;
 
 /** It holds no position or distance, and its order does not depend on them. */
-export const neighborSchema = attendeePreviewSchema.extend({
+const neighborSchema = attendeePreviewSchema.extend({
   /** The latest event that both members attended. */
   eventTitle: z.string(),
 });

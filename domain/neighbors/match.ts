@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geo/coordinates';
 import type { MemberSettings } from '../members/schemas';
 
-export const NEIGHBOR_RADIUS_M = 5000;
+const NEIGHBOR_RADIUS_M = 5000;
 
 export function isVisibleNeighbor(viewer: MemberSettings, other: MemberSettings): boolean {
   const distanceM = getDistanceM(

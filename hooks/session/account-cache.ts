@@ -13,8 +13,13 @@ function isAccountQuery(query: Query): boolean {
 
 /** Removes what the previous account read or searched for, from memory and from AsyncStorage. */
 export function clearAccountData(queryClient: QueryClient): void {
-  queryClient.removeQueries({ type: 'inactive', predicate: isAccountQuery });
-  void queryClient.resetQueries({ predicate: isAccountQuery });
+  // `resetQueries` would refetch at once, while the screens still ask for the previous account and
+  // Firestore still answers from their listeners. This way each reads again when it has rendered.
+  const queryCache = queryClient.getQueryCache();
+  for (const query of queryCache.findAll({ predicate: isAccountQuery })) {
+    query.reset();
+    queryCache.remove(query);
+  }
   // The provider's own save is throttled, and the app could close before it runs.
   persistQueryClientSave({ queryClient, ...createPersistOptions() }).catch(error =>
     logError('Saving the cleared query cache failed', error)

@@ -1,9 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { AppError } from '@/domain/core/errors';
+import { showErrorToast } from '@/lib/toast';
+
 import { useUserId } from './session-store';
 import { setSignInPrompt } from './sign-in-prompt-store';
-import { useOwnProfile } from '../members/use-member';
+import { useOwnAccess, useOwnProfile } from '../members/use-member';
 
 /** True when signed in, unless the profile is known to be missing because onboarding is open. */
 export function useIsMember(): boolean {
@@ -47,4 +50,16 @@ export function useMemberAction<Args extends unknown[]>(
     pendingArgsRef.current = args;
     openSignIn(prompt);
   };
+}
+
+/** `useMemberAction` for opening a form. A suspended member is told before typing, not after. */
+export function usePostAction<Args extends unknown[]>(
+  prompt: string,
+  action: (...args: Args) => unknown
+): (...args: Args) => void {
+  const isSuspended = useOwnAccess().data?.isSuspended;
+  return useMemberAction(prompt, (...args: Args) => {
+    if (isSuspended) showErrorToast(new AppError('suspended', 'The member has isSuspended set'));
+    else action(...args);
+  });
 }

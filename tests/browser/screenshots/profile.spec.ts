@@ -92,6 +92,8 @@ test('restricted member with the longest name', async ({ page }) => {
   await openApp(page, { url: '/profile', userId: member.id });
   await expect(page.getByText(/is suspended/)).toBeVisible();
   await captureScreen(page, 'profile-restricted');
+  await pressButton(page, 'Add a pet');
+  await expect(page.getByText(/can’t post for now/)).toBeVisible();
 });
 
 for (const [name, url] of [
