@@ -1,9 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { findProgram } from './dev/commands/processes';
+import { findChromium } from './dev/commands/processes';
 import { getBrowserPreviewUrl, getCurrentStack } from './dev/stack';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 // Run directly, Playwright uses the stack of `npm run dev`.
 export default defineConfig({
@@ -26,7 +24,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findProgram(CHROMIUM_NAMES, 'Chromium'),
+      executablePath: findChromium(),
       args: ['--enable-unsafe-swiftshader'],
     },
   },

@@ -45,6 +45,11 @@ export function findProgram(names: string[], description: string): string {
   return programPath;
 }
 
+export function findChromium(): string {
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  return process.env.CHROMIUM_PATH ?? findProgram(names, 'Chromium');
+}
+
 export async function assertPortIsFree(port: number, purpose: string): Promise<void> {
   const server = createServer().listen(port, LOOPBACK_HOST);
   await once(server, 'listening').catch(() => {

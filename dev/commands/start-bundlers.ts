@@ -32,7 +32,8 @@ export function startPhoneBundler(stack: Stack): Promise<void> {
   return startExpo(stack, 'phoneBundler', ['dev/native', '--dev-client', ...hostArgs]);
 }
 
-export function startBrowserPreview(stack: Stack): Promise<void> {
+export function startBrowserPreview(stack: Stack, { isProduction = false } = {}): Promise<void> {
   writeMapFiles();
-  return startExpo(stack, 'browserPreview', ['dev/browser', '--web', '--localhost']);
+  const modeArgs = isProduction ? ['--no-dev'] : [];
+  return startExpo(stack, 'browserPreview', ['dev/browser', '--web', '--localhost', ...modeArgs]);
 }
