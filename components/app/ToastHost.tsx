@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -21,7 +22,12 @@ function ToastMessage({ icon, text, isVisible }: ToastMessageProps): ReactNode {
   return (
     <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
       <Icon name={icon} size={20} tone="onAction" />
-      <AppText variant="secondaryStrong" tone="onAction" style={styles.text}>
+      <AppText
+        variant="secondaryStrong"
+        tone="onAction"
+        maxFontSizeMultiplier={1.5}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>
@@ -40,7 +46,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Toasts appear below the header, so that its buttons stay in reach. */
 export function ToastHost(): ReactNode {
   const topOffset = useSafeAreaInsets().top + SIZES.button + SPACE.md;
-  const duration = MOTION_MS.normal;
+  const duration = useReducedMotion() ? 0 : MOTION_MS.normal;
   return (
     <Toast
       config={TOAST_CONFIG}

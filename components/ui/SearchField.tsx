@@ -5,6 +5,7 @@ import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { createStylesHook, useTheme } from '@/theme/use-theme';
 
+import { BAR_FONT_SCALE_LIMIT } from './font-scale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -29,7 +30,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         placeholderTextColor={colors.secondary}
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
         style={styles.input}
         {...inputProps}
       />

@@ -105,7 +105,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: SPACE.edge,
     paddingRight: SPACE.sm,
   },
-  title: { flex: 1, paddingVertical: SPACE.sm },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACE.sm },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.edge },
   footer: { gap: SPACE.sm, paddingTop: SPACE.edge, paddingHorizontal: SPACE.edge },
 }));
