@@ -40,7 +40,7 @@ export function PetCard({ pet, width }: PetCardProps): ReactNode {
       onPress={() => openPet(pet.id)}
     >
       <Card style={isWide ? styles.wideCard : { width }}>
-        <View style={[styles.picture, isWide && styles.widePicture]}>
+        <View style={isWide ? styles.widePicture : styles.picture}>
           <PetPicture species={pet.species} url={shownPhoto?.thumbnailUrl} illustrationSize={80} />
           {privatePhoto && (
             <View style={styles.status}>
@@ -73,8 +73,8 @@ export function PetCard({ pet, width }: PetCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   wideCard: { flexDirection: 'row', marginVertical: SPACE.xs },
-  picture: { minHeight: PET_PICTURE_SIZE },
-  widePicture: { width: PET_PICTURE_SIZE },
+  picture: { aspectRatio: 5 / 4 },
+  widePicture: { width: PET_PICTURE_SIZE, minHeight: PET_PICTURE_SIZE },
   status: { position: 'absolute', top: SPACE.sm, left: SPACE.sm, right: SPACE.xs },
   text: { paddingHorizontal: 14, paddingVertical: 10, gap: 1 },
   wideText: { flex: 1, justifyContent: 'center', paddingRight: 0 },

@@ -3,6 +3,7 @@ import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { logError } from '@/lib/log';
 import { createPersistOptions } from '@/lib/query-client';
+import { resetAccountQueries } from '@/lib/query-updates';
 
 import { useOnboardingStore } from './onboarding-store';
 import { useSearchStore } from '../location/search-store';
@@ -13,13 +14,8 @@ function isAccountQuery(query: Query): boolean {
 
 /** Removes what the previous account read or searched for, from memory and from AsyncStorage. */
 export function clearAccountData(queryClient: QueryClient): void {
-  // `resetQueries` would refetch at once, while the screens still ask for the previous account and
-  // Firestore still answers from their listeners. This way each reads again when it has rendered.
-  const queryCache = queryClient.getQueryCache();
-  for (const query of queryCache.findAll({ predicate: isAccountQuery })) {
-    query.reset();
-    queryCache.remove(query);
-  }
+  queryClient.removeQueries({ type: 'inactive', predicate: isAccountQuery });
+  resetAccountQueries(queryClient, isAccountQuery);
   // The provider's own save is throttled, and the app could close before it runs.
   persistQueryClientSave({ queryClient, ...createPersistOptions() }).catch(error =>
     logError('Saving the cleared query cache failed', error)

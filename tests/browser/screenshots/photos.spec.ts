@@ -205,6 +205,37 @@ test('pets of other members', async ({ page }) => {
   await captureScreen(page, 'pet-not-found');
 });
 
+test('a rejected photo among three pets', async ({ page }) => {
+  const { id: ownerId } = await insertMember(server, { displayName: 'Dana Whitfield' });
+  const target = { ownerId, context: 'pet', contextId: randomUUID() };
+  const photos = [
+    await seedPhoto(server, 'cat-tabby', target),
+    await seedPhoto(server, 'cafe-espresso', {
+      ...target,
+      status: 'rejected',
+      rejectedAt: Date.now(),
+    }),
+  ];
+  const photoIds = photos.map(photo => photo.id);
+  await insertPet(server, {
+    id: target.contextId,
+    ownerId,
+    name: 'Miso',
+    species: 'cat',
+    breed: 'Tabby',
+    photoIds,
+    createdAt: 0,
+  });
+  await insertPet(server, { ownerId });
+  await insertPet(server, { ownerId, name: 'Kiwi', species: 'bird' });
+  await openApp(page, { url: '/profile', userId: ownerId });
+  await getButton(page, 'Miso · Tabby · Not approved').waitFor();
+  await captureScreen(page, 'pets-rejected');
+  await navigateTo(page, `/pet/${target.contextId}/edit`);
+  await getButton(page, 'Photo 2 · Not approved').waitFor();
+  await captureScreen(page, 'pet-form-rejected');
+});
+
 test('a pet as a guest', async ({ page }) => {
   await openApp(page, { url: '/pet/koda' });
   await page.getByText('Pets are for members').waitFor();
