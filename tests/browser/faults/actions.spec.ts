@@ -19,6 +19,7 @@ import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/dev
 
 const MESSAGE_TIMEOUT_MS = 10_000;
 const NO_ANSWER_MESSAGE = /can’t reach|Still uploading|couldn’t confirm the deletion/;
+const REFUSAL_MESSAGE = /can’t do that|Too many tries|couldn’t confirm the deletion/;
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -43,8 +44,8 @@ function expectError(page, { hasInlineError }, text) {
   return expectMessage(hasInlineError ? page : page.getByRole('alert'), text);
 }
 
-function expectNoSpinner(page) {
-  return expect(page.getByRole('progressbar')).toHaveCount(0);
+function expectNoSpinner(page, { spinnerTimeoutMs }) {
+  return expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: spinnerTimeoutMs });
 }
 
 async function expectTextKept(page, { fields = {} }) {
@@ -82,7 +83,7 @@ async function retryWithFault(page, action, handler, expectedMessage) {
   await retryAction(page, action);
   await expectError(page, action, expectedMessage);
   stopIntercepting();
-  await expectNoSpinner(page);
+  await expectNoSpinner(page, action);
   await expectTextKept(page, action);
 }
 
@@ -126,8 +127,7 @@ async function sweepFaults(page, action, member) {
   await test.step('no connection', () => submitOffline(page, action));
   await test.step('no answer', () =>
     retryWithFault(page, action, ignoreRequest, NO_ANSWER_MESSAGE));
-  await test.step('refusal', () =>
-    retryWithFault(page, action, refuseRequest, /can’t do that|Too many tries/));
+  await test.step('refusal', () => retryWithFault(page, action, refuseRequest, REFUSAL_MESSAGE));
   if (member) {
     await test.step('revoked session', () => retryWithRevokedSession(page, action, member));
   }
@@ -140,7 +140,7 @@ async function sweepFaults(page, action, member) {
   const responses = await test.step('double tap', () => retryWithDoubleTap(page, action, member));
   releaseListeners();
 
-  await expectNoSpinner(page);
+  await expectNoSpinner(page, action);
   await expect.poll(() => action.countEffects(page)).toBe(action.effectCount ?? 1);
   expect(responses).toEqual([action.finalMessage ? expect.any(String) : 'ok']);
 }

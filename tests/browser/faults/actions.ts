@@ -15,6 +15,7 @@ import { insertReview } from '@/dev/review-inserts';
 import { seedPhoto } from '@/dev/seed/photos';
 import { getCurrentStack, getOrigin } from '@/dev/stack';
 import { getTestEmail, TEST_PASSWORD } from '@/dev/test-logins';
+import { uploadPhotoContract } from '@/domain/photos/contracts';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { askGuide } from '@/functions/src/guide/ask-guide';
 import { getPlaceSuggestions } from '@/functions/src/places/collections';
@@ -225,6 +226,8 @@ export const MEMBER_ACTIONS = {
     send: page => pickPhotos(page, 'Add photos', ['cat-tabby']),
     retry: [/Upload failed|Still uploading/, 'Retry the upload'],
     hasInlineError: true,
+    // A slow upload says so, and goes on until its own timeout.
+    spinnerTimeoutMs: uploadPhotoContract.timeoutMs,
     endpoint: '/uploadPhoto',
     countEffects: () => countDocuments('photos', { ownerId: id }),
   }),
