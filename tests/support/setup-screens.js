@@ -17,11 +17,12 @@ globalThis.fetch = (url, options) => {
 };
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...require('react-native-reanimated/mock'),
+// The library's mock lacks this hook. expo-router's testing library loads the same mock.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')
 );
