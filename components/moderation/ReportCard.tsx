@@ -61,6 +61,6 @@ export function ReportCard({ reportCase }: { reportCase: ReportCase }): ReactNod
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, padding: SPACE.lg, marginBottom: SPACE.lg },
   content: { gap: SPACE.xs },
-  actions: { flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.xs },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
+  action: { flexGrow: 1 },
 });

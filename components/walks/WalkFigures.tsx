@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTextWidth } from '@/components/ui/font-scale';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatPace, formatStopwatch, getUnitName, toDeviceUnit } from '@/lib/format/walk';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
+
+const MIN_WIDTH_FOR_COLUMNS = 300;
 
 interface WalkFiguresProps {
   durationSec: number;
@@ -17,6 +20,7 @@ interface WalkFiguresProps {
 export function WalkFigures({ durationSec, distanceM }: WalkFiguresProps): ReactNode {
   const styles = useStyles();
   const context = useFormatContext();
+  const hasColumns = useTextWidth() >= MIN_WIDTH_FOR_COLUMNS;
   const figures = [
     { label: t('walks.time'), value: formatStopwatch(durationSec) },
     {
@@ -30,13 +34,13 @@ export function WalkFigures({ durationSec, distanceM }: WalkFiguresProps): React
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={hasColumns && styles.row}>
       {figures.map(({ label, value }, index) => (
         <View
           key={label}
           accessible
           aria-label={t('walks.figure', { label, value })}
-          style={[styles.figure, index > 0 && styles.divided]}
+          style={hasColumns ? [styles.figure, index > 0 && styles.divided] : styles.line}
         >
           <AppText variant="heading" role="none" style={styles.value}>
             {value}
@@ -53,6 +57,7 @@ export function WalkFigures({ durationSec, distanceM }: WalkFiguresProps): React
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row' },
   figure: { flex: 1, paddingVertical: SPACE.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   value: { textAlign: 'center', fontVariant: ['tabular-nums'] },
   label: { textAlign: 'center' },

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
+import { useTextWidth } from '@/components/ui/font-scale';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -19,6 +20,8 @@ import { getUnitName } from '@/lib/format/walk';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
+const MIN_WIDTH_FOR_COLUMNS = 280;
+
 interface WalkFormScreenProps {
   userId: string;
   /** The walk to edit. */
@@ -30,6 +33,7 @@ export function WalkFormScreen({ userId, original }: WalkFormScreenProps): React
   const { form, defaultStart, submit, isSaving } = useWalkForm(userId, original);
   const { control } = form;
   const hasPets = usePets(userId).items.length > 0;
+  const hasColumns = useTextWidth() >= MIN_WIDTH_FOR_COLUMNS;
 
   return (
     <Screen
@@ -38,8 +42,8 @@ export function WalkFormScreen({ userId, original }: WalkFormScreenProps): React
       footer={<Button label={t('walkForm.save')} isBusy={isSaving} onPress={submit} />}
     >
       <ScrollBody>
-        <View style={styles.row}>
-          <View style={styles.column}>
+        <View style={[styles.figures, hasColumns && styles.row]}>
+          <View style={hasColumns && styles.column}>
             <FormTextField
               control={control}
               name="minutes"
@@ -47,7 +51,7 @@ export function WalkFormScreen({ userId, original }: WalkFormScreenProps): React
               inputMode="numeric"
             />
           </View>
-          <View style={styles.column}>
+          <View style={hasColumns && styles.column}>
             <FormTextField
               control={control}
               name="distance"
@@ -88,6 +92,7 @@ export function WalkFormScreen({ userId, original }: WalkFormScreenProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.md },
+  figures: { gap: SPACE.md },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { AppText } from '@/components/ui/AppText';
+import { useTextWidth } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Pet } from '@/domain/pets/schemas';
@@ -20,6 +21,8 @@ import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 
+const MIN_WIDTH_FOR_COLUMNS = 280;
+
 interface WalkRowProps {
   walk: JournalWalk;
   pets: Pet[];
@@ -32,6 +35,10 @@ export function WalkRow({ walk, pets, hasDivider }: WalkRowProps): ReactNode {
   const [firstPet] = pets;
   const duration = formatWalkDuration(walk.durationSec);
   const companions = formatCompanions(pets);
+  const hasColumns = useTextWidth() >= MIN_WIDTH_FOR_COLUMNS;
+  const distance = walk.distanceM > 0 && (
+    <AppText variant="bodyStrong">{formatWalkDistance(walk.distanceM, context)}</AppText>
+  );
 
   return (
     <Touchable
@@ -51,6 +58,7 @@ export function WalkRow({ walk, pets, hasDivider }: WalkRowProps): ReactNode {
           <AppText variant="secondary" tone="secondary" numberOfLines={2}>
             {companions ? t('walks.durationWithPets', { duration, pets: companions }) : duration}
           </AppText>
+          {!hasColumns && distance}
           {walk.change && (
             <AppText
               variant="captionStrong"
@@ -60,9 +68,7 @@ export function WalkRow({ walk, pets, hasDivider }: WalkRowProps): ReactNode {
             </AppText>
           )}
         </View>
-        {walk.distanceM > 0 && (
-          <AppText variant="bodyStrong">{formatWalkDistance(walk.distanceM, context)}</AppText>
-        )}
+        {hasColumns && distance}
       </View>
     </Touchable>
   );
