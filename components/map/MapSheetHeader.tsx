@@ -59,7 +59,7 @@ export function MapSheetHeader({
         <AppText
           variant="secondary"
           tone="secondary"
-          numberOfLines={2}
+          numberOfLines={isExpanded ? 2 : 1}
           maxFontSizeMultiplier={1.2}
           aria-live="polite"
         >

@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AttributionNote } from '@/components/places/AttributionNote';
 import { AppText } from '@/components/ui/AppText';
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/IconButton';
 import { getItemKey, isEvent, type MapItem } from '@/domain/map/pins';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
@@ -39,17 +40,19 @@ export function PreviewCard({
         style={styles.close}
       />
       <View style={styles.card}>
-        <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
-          {items.length > 1 && (
-            <AppText variant="captionStrong" tone="secondary" style={styles.count}>
-              {t('map.atThisSpot', { count: items.length })}
-            </AppText>
-          )}
-          {items.map(item => (
-            <MapItemRow key={getItemKey(item)} item={item} />
-          ))}
-          <AttributionNote places={items.flatMap(item => (isEvent(item) ? [] : item))} />
-        </ScrollView>
+        <FontScaleLimitContext value={BAR_FONT_SCALE_LIMIT}>
+          <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
+            {items.length > 1 && (
+              <AppText variant="captionStrong" tone="secondary" style={styles.count}>
+                {t('map.atThisSpot', { count: items.length })}
+              </AppText>
+            )}
+            {items.map(item => (
+              <MapItemRow key={getItemKey(item)} item={item} />
+            ))}
+            <AttributionNote places={items.flatMap(item => (isEvent(item) ? [] : item))} />
+          </ScrollView>
+        </FontScaleLimitContext>
       </View>
     </Animated.View>
   );
