@@ -159,7 +159,11 @@ describe('an uploaded avatar', () => {
   }
 
   it('reaches the moderators’ queue', async () => {
-    const { items } = await getPendingPhotosSource(moderatorClients).fetchPage(null);
+    const { createdAt } = await getPhotoSource(moderatorClients, photoId).fetch();
+    // Other tests leave older photos in the queue, which can fill its first page.
+    const cursor = [createdAt - 1, photoId];
+
+    const { items } = await getPendingPhotosSource(moderatorClients).fetchPage(cursor);
 
     expect(items.map(photo => photo.id)).toContain(photoId);
   });
