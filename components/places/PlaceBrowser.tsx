@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/ui/SearchField';
 import type { SearchCenter } from '@/hooks/location/use-search-center';
 import { updatePlaceFilters, usePlaceFilterStore } from '@/hooks/places/filter-store';
-import { usePlaceSearch } from '@/hooks/places/use-place-search';
 import { useSearchRadius } from '@/hooks/places/use-search-radius';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
@@ -23,7 +22,6 @@ export function PlaceBrowser({ center }: { center: SearchCenter }): ReactNode {
   // A place's detail follows the position, and each fix would sort the list behind it again.
   const [listCenter, setListCenter] = useState(center);
   if (useIsFocused() && listCenter !== center) setListCenter(center);
-  const results = usePlaceSearch(listCenter, radius.valueM, listFilters);
 
   return (
     <>
@@ -41,13 +39,16 @@ export function PlaceBrowser({ center }: { center: SearchCenter }): ReactNode {
             features={filters.features}
             onChangeFeatures={features => updatePlaceFilters({ features })}
             radius={radius}
-            resultCount={results.totalCount}
           />
         </View>
       </View>
-      <PlaceChips filters={filters} onChange={updatePlaceFilters} />
+      <PlaceChips
+        category={filters.category}
+        isOpenNow={filters.isOpenNow}
+        onChange={updatePlaceFilters}
+      />
       <View style={styles.fill}>
-        <PlaceResults results={results} center={listCenter} radius={radius} filters={listFilters} />
+        <PlaceResults center={listCenter} radius={radius} filters={listFilters} />
       </View>
     </>
   );

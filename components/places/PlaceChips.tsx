@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -8,26 +8,29 @@ import { t } from '@/locales/translate';
 import { CATEGORY_ICONS } from '@/theme/icons';
 import { useTheme } from '@/theme/use-theme';
 
-interface PlaceChipsProps {
-  filters: PlaceFilters;
+interface PlaceChipsProps extends Pick<PlaceFilters, 'category' | 'isOpenNow'> {
   onChange: (changes: PlaceFilters) => void;
 }
 
 /** Open now and Vets come first, so that both show on the narrowest phone. */
-export function PlaceChips({ filters, onChange }: PlaceChipsProps): ReactNode {
+export const PlaceChips = memo(function PlaceChips({
+  category: selectedCategory,
+  isOpenNow,
+  onChange,
+}: PlaceChipsProps): ReactNode {
   const theme = useTheme();
   return (
     <ChipRow>
       <Chip
         label={t('common.all')}
-        isSelected={!filters.category}
+        isSelected={!selectedCategory}
         onPress={() => onChange({ category: null })}
       />
       <Chip
         label={t('places.openNow')}
         icon="clock-outline"
-        isSelected={filters.isOpenNow}
-        onPress={() => onChange({ isOpenNow: !filters.isOpenNow })}
+        isSelected={isOpenNow}
+        onPress={() => onChange({ isOpenNow: !isOpenNow })}
       />
       {PLACE_CATEGORIES.map(category => (
         <Chip
@@ -35,10 +38,10 @@ export function PlaceChips({ filters, onChange }: PlaceChipsProps): ReactNode {
           label={t(`categoryGroups.${category}`)}
           icon={CATEGORY_ICONS[category]}
           iconColor={theme.categories[category]}
-          isSelected={category === filters.category}
-          onPress={() => onChange({ category: category === filters.category ? null : category })}
+          isSelected={category === selectedCategory}
+          onPress={() => onChange({ category: category === selectedCategory ? null : category })}
         />
       ))}
     </ChipRow>
   );
-}
+});

@@ -17,8 +17,6 @@ interface PlaceFilterButtonProps {
   features: readonly PlaceFeature[];
   onChangeFeatures: (features: PlaceFeature[]) => void;
   radius: SearchRadius;
-  /** Null when it is not known yet. */
-  resultCount: number | null;
 }
 
 /** The button beside the search field, and its sheet. Each choice applies at once. */
@@ -26,7 +24,6 @@ export function PlaceFilterButton({
   features,
   onChangeFeatures,
   radius,
-  resultCount,
 }: PlaceFilterButtonProps): ReactNode {
   const context = useFormatContext();
   const [isOpen, setIsOpen] = useState(false);
@@ -44,14 +41,7 @@ export function PlaceFilterButton({
         <Sheet
           title={t('places.filters')}
           onClose={() => setIsOpen(false)}
-          footer={
-            <Button
-              label={
-                resultCount ? t('places.showResults', { count: resultCount }) : t('common.done')
-              }
-              onPress={() => setIsOpen(false)}
-            />
-          }
+          footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
         >
           <Field label={t('places.distance')}>
             <SegmentedControl

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LocationBanner } from '@/components/location/LocationBanner';
@@ -13,7 +13,7 @@ import { useFormatContext } from '@/hooks/core/use-format-context';
 import type { SearchCenter } from '@/hooks/location/use-search-center';
 import { resetPlaceFilters } from '@/hooks/places/filter-store';
 import { useNewPlaceAction } from '@/hooks/places/use-new-place-action';
-import type { PlaceSearchResults } from '@/hooks/places/use-place-search';
+import { usePlaceSearch } from '@/hooks/places/use-place-search';
 import type { SearchRadius } from '@/hooks/places/use-search-radius';
 import { useIsModerator } from '@/hooks/session/session-store';
 import { t } from '@/locales/translate';
@@ -26,7 +26,6 @@ import { PlaceDivider } from './PlaceDivider';
 import { PlaceRow } from './PlaceRow';
 
 interface PlaceResultsProps {
-  results: PlaceSearchResults;
   center: SearchCenter;
   radius: SearchRadius;
   filters: PlaceFilters;
@@ -49,12 +48,13 @@ function describeNoResults(
   return { title, message: t('places.emptyMessage', params), canClear: false };
 }
 
-export function PlaceResults({
-  results,
+/** Memoized, so that a keystroke renders it only once `filters`, which is deferred, has changed. */
+export const PlaceResults = memo(function PlaceResults({
   center,
   radius: { valueM, widerM, select },
   filters,
 }: PlaceResultsProps): ReactNode {
+  const results = usePlaceSearch(center, valueM, filters);
   const theme = useTheme();
   const context = useFormatContext();
   const radius = formatRadius(valueM, context);
@@ -77,9 +77,9 @@ export function PlaceResults({
 
   const footer = (
     <View style={styles.footer}>
-      {!results.error && results.totalCount !== null && (
+      {!results.error && (
         <AppText variant="secondary" tone="secondary">
-          {t('places.resultCount', { count: results.totalCount, radius })}
+          {t('places.resultCount', { count: results.items.length, radius })}
         </AppText>
       )}
       {widenAction ? <Button variant="outline" {...widenAction} /> : null}
@@ -89,8 +89,7 @@ export function PlaceResults({
 
   return (
     <PagedList
-      // A new search starts at the top of the list.
-      key={results.searchKey}
+      resetKey={results.searchKey}
       list={results}
       getKey={place => place.id}
       renderItem={place => <PlaceRow place={place} origin={center} />}
@@ -102,7 +101,7 @@ export function PlaceResults({
           <AttributionNote places={results.items} />
         </>
       }
-      footer={results.items.length > 0 && !results.hasNextPage && footer}
+      footer={results.items.length > 0 && !results.hasNextPage && !results.isPending && footer}
       emptyState={
         <EmptyState
           {...emptyText}
@@ -114,7 +113,7 @@ export function PlaceResults({
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },

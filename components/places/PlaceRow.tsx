@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -26,7 +26,12 @@ export const MIN_FULL_ROW_TEXT_WIDTH = 260;
 export const PLACE_ROW_TEXT_INSET = THUMBNAIL_SIZE + SPACE.md;
 
 /** A place in any list. A tap opens its detail. */
-export function PlaceRow({ place, titlePrefix, origin, showsCategory }: PlaceRowProps): ReactNode {
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  titlePrefix,
+  origin,
+  showsCategory,
+}: PlaceRowProps): ReactNode {
   const isNarrow = useTextWidth() < MIN_FULL_ROW_TEXT_WIDTH;
   const [firstKnownFor] = place.knownFor;
 
@@ -46,7 +51,7 @@ export function PlaceRow({ place, titlePrefix, origin, showsCategory }: PlaceRow
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },

@@ -16,9 +16,14 @@ interface PlaceThumbnailProps {
   size: number;
 }
 
+/** A component of its own, so that the many places without a photo do not observe the block list. */
+function ThumbnailPhoto({ url, ownerId }: { url: string; ownerId: string | null }): ReactNode {
+  if (useIsHiddenUser(ownerId)) return null;
+  return <Image source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />;
+}
+
 export function PlaceThumbnail({ place, size }: PlaceThumbnailProps): ReactNode {
   const category = place?.category ?? 'other';
-  const thumbnailUrl = useIsHiddenUser(place?.thumbnailOwnerId) ? null : place?.thumbnailUrl;
   const color = useTheme().categories[category];
   return (
     <View
@@ -26,8 +31,8 @@ export function PlaceThumbnail({ place, size }: PlaceThumbnailProps): ReactNode 
       style={[styles.tile, { width: size, height: size, backgroundColor: getTint(color) }]}
     >
       <Icon name={CATEGORY_ICONS[category]} size={size * 0.44} color={color} />
-      {thumbnailUrl && (
-        <Image source={thumbnailUrl} recyclingKey={thumbnailUrl} style={StyleSheet.absoluteFill} />
+      {place?.thumbnailUrl && (
+        <ThumbnailPhoto url={place.thumbnailUrl} ownerId={place.thumbnailOwnerId} />
       )}
     </View>
   );

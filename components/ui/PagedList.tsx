@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ComponentType, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
@@ -20,6 +20,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   Separator?: ComponentType;
+  /** A new value scrolls to the top, which costs far less than mounting the list again. */
+  resetKey?: string;
 }
 
 /** A virtualised list with its loading, error, stale and empty states, and pull to refresh. */
@@ -31,11 +33,17 @@ export function PagedList<Item>({
   header,
   footer,
   Separator,
+  resetKey,
 }: PagedListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(list.refetch);
   const paddingBottom = useBottomInset() + SPACE.xl;
   const emptyHeight = useWindowDimensions().height / 2;
   const hasItems = list.items.length > 0;
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (resetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
 
   function renderWithoutItems(): ReactNode {
     if (list.error) return <ErrorView error={list.error} onRetry={list.refetch} />;
@@ -44,6 +52,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={list.items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}

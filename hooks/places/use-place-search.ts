@@ -20,8 +20,6 @@ import type { SearchCenter } from '../location/use-search-center';
 export interface PlaceSearchResults extends List<PlaceSummary> {
   /** Changes when a new search starts at its first page. */
   searchKey: string;
-  /** The number of matches on all pages; null while a tile within the radius is unread. */
-  totalCount: number | null;
 }
 
 function useTileIdsAround(center: SearchCenter, radiusM: number): string[] {
@@ -70,7 +68,6 @@ export function usePlaceSearch(
   return {
     searchKey,
     items: visibleMatches.map(match => match.place),
-    totalCount: isCachedWithin(radiusM) ? matches.length : null,
     isPending,
     error,
     hasNextPage: nextMatch !== undefined,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getSearchRadiiM } from '@/domain/places/search';
 
@@ -13,13 +13,16 @@ export interface SearchRadius {
 }
 
 export function useSearchRadius(): SearchRadius {
-  const optionsM = getSearchRadiiM(useFormatContext().usesMiles);
+  const { usesMiles } = useFormatContext();
   // An index, because the options change with the device's unit.
   const [index, setIndex] = useState(0);
-  return {
-    valueM: optionsM[index] ?? optionsM[0],
-    optionsM,
-    widerM: optionsM[index + 1],
-    select: radiusM => setIndex(optionsM.indexOf(radiusM)),
-  };
+  return useMemo(() => {
+    const optionsM = getSearchRadiiM(usesMiles);
+    return {
+      valueM: optionsM[index] ?? optionsM[0],
+      optionsM,
+      widerM: optionsM[index + 1],
+      select: radiusM => setIndex(optionsM.indexOf(radiusM)),
+    };
+  }, [usesMiles, index]);
 }
