@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { BAR_FONT_SCALE_LIMIT } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/IconButton';
 import { type Comment, MAX_COMMENT_LENGTH } from '@/domain/comments/schemas';
 import { useCommentDraft } from '@/hooks/comments/use-comment-draft';
@@ -48,7 +49,7 @@ export function CommentComposer({
           onChangeText={draft.setText}
           autoFocus={autoFocus}
           multiline
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
           style={styles.input}
         />
         {draft.isPosting ? (

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import type { PetEvent } from '@/domain/events/schemas';
 import { useComments } from '@/hooks/comments/use-comments';
-import { useMemberAction } from '@/hooks/session/use-member-action';
+import { usePostAction } from '@/hooks/session/use-member-action';
 import { t } from '@/locales/translate';
 import { SIZES } from '@/theme/tokens';
 
@@ -24,7 +24,7 @@ export function CommentsSection({
   isOpen: boolean;
 }): ReactNode {
   const list = useComments(event.id);
-  const startComment = useMemberAction(t('comments.signInPrompt', { title: event.title }), () =>
+  const startComment = usePostAction(t('comments.signInPrompt', { title: event.title }), () =>
     router.push(`/event/${event.id}/comments?compose=1`)
   );
   const hasMore = list.items.length > MAX_ROW_COUNT || list.hasNextPage;

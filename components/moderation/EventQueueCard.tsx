@@ -8,6 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/components/ui/font-scale';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
@@ -105,27 +106,31 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
             action={{ label: t('eventQueue.showRevision'), onPress: showNewRevision }}
           />
         )}
-        <View style={styles.actions}>
-          <Button
-            variant="outline"
-            label={t(`eventQueue.${refusal}`)}
-            accessibilityLabel={t(`eventQueue.${refusal}Label`, { title })}
-            isBusy={removal.isPending}
-            isDisabled={isBusy}
-            onPress={
-              refusal === 'remove' ? removal.confirmRemoval : () => setSheetRevision(event.revision)
-            }
-            style={styles.action}
-          />
-          <Button
-            label={t('eventQueue.approve')}
-            accessibilityLabel={t('eventQueue.approveLabel', { title })}
-            isBusy={approval.isPending}
-            isDisabled={isBusy && !approval.isPending}
-            onPress={approval.run}
-            style={styles.action}
-          />
-        </View>
+        <FontScaleLimitContext value={BAR_FONT_SCALE_LIMIT}>
+          <View style={styles.actions}>
+            <Button
+              variant="outline"
+              label={t(`eventQueue.${refusal}`)}
+              accessibilityLabel={t(`eventQueue.${refusal}Label`, { title })}
+              isBusy={removal.isPending}
+              isDisabled={isBusy}
+              onPress={
+                refusal === 'remove'
+                  ? removal.confirmRemoval
+                  : () => setSheetRevision(event.revision)
+              }
+              style={styles.action}
+            />
+            <Button
+              label={t('eventQueue.approve')}
+              accessibilityLabel={t('eventQueue.approveLabel', { title })}
+              isBusy={approval.isPending}
+              isDisabled={isBusy && !approval.isPending}
+              onPress={approval.run}
+              style={styles.action}
+            />
+          </View>
+        </FontScaleLimitContext>
       </View>
       <RejectEventSheet
         isOpen={sheetRevision === event.revision}

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 
 import { pressButton } from '../support/controls';
 import { navigateTo, openApp, server } from '../support/device';
+import { scrollListTo } from '../support/scroll-list';
 
 // 09:00 in Brisbane, which has no clock changes, while the devices keep Chicago time.
 const START_AT = (Math.floor(Date.now() / DAY_MS) + 1) * DAY_MS + 23 * HOUR_MS;
@@ -50,6 +51,14 @@ test('an attendee’s device follows a walk that its host moves', async ({ brows
 
   const moderatorPage = await browser.newPage();
   await openApp(moderatorPage, { url: '/moderation', userId: 'morgan' });
+  await moderatorPage
+    .getByRole('button', { name: /^Approve/ })
+    .first()
+    .waitFor();
+  await scrollListTo(
+    moderatorPage,
+    moderatorPage.getByRole('button', { name: `Approve ${title}` })
+  );
   await pressButton(moderatorPage, `Approve ${title}`);
   await moderatorPage.getByText('Event approved').waitFor();
   await moderatorPage.close();

@@ -7,6 +7,7 @@ import { captureScreen } from '../support/capture';
 import { pressButton } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
 import { pickPhotos } from '../support/photos';
+import { scrollListTo } from '../support/scroll-list';
 
 // Far from the demo city, so that these events stay out of other screenshots.
 const BRISBANE = { lat: -27.47, lng: 153.03 };
@@ -170,6 +171,7 @@ test('a rejected series, resubmitted and then cancelled', async ({ page }) => {
 
   await signIn(page, 'morgan');
   await navigateTo(page, '/moderation');
+  await scrollListTo(page, page.getByRole('button', { name: `Reject ${title}` }));
   await pressButton(page, `Reject ${title}`);
   await pressButton(page, 'Needs detail');
   await pressButton(page, 'Reject event');
@@ -202,6 +204,7 @@ test('events queue', async ({ page }) => {
   await captureScreen(page, 'moderation-events-reject');
   await pressButton(page, 'Close');
 
+  await scrollListTo(page, page.getByText('Boulevard loop'));
   await page.getByText('Boulevard loop').evaluate(node => node.scrollIntoView());
   await captureScreen(page, 'moderation-events-edited');
 });
