@@ -8,7 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 import type { Member } from '@/domain/members/schemas';
 import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useDeletePhotos } from '@/hooks/photos/use-delete-photos';
-import { usePhotoUploads } from '@/hooks/photos/use-photo-uploads';
+import type { PhotoUploads } from '@/hooks/photos/use-photo-uploads';
 import { useOwnAvatarPhotos } from '@/hooks/photos/use-photos';
 import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
@@ -20,10 +20,14 @@ import { UploadTile } from './UploadTile';
 
 const AVATAR_SIZE = 112;
 
+interface AvatarFieldProps {
+  member: Member;
+  uploads: PhotoUploads;
+}
+
 /** The member's own profile photo. A change applies at once, without the form's Save. */
-export function AvatarField({ member }: { member: Member }): ReactNode {
+export function AvatarField({ member, uploads }: AvatarFieldProps): ReactNode {
   const photos = useOwnAvatarPhotos().items;
-  const uploads = usePhotoUploads({ context: 'avatar', contextId: member.id });
   const deletion = useDeletePhotos();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
 

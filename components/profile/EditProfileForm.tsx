@@ -10,6 +10,7 @@ import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { useOwnAccess } from '@/hooks/members/use-member';
 import { useSaveProfile } from '@/hooks/members/use-save-profile';
+import { usePhotoUploads } from '@/hooks/photos/use-photo-uploads';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
@@ -28,13 +29,17 @@ export function EditProfileForm({ member, settings }: EditProfileFormProps): Rea
     displayName: member.displayName,
     home: settings && { name: member.homeCity, lat: settings.homeLat, lng: settings.homeLng },
   });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const uploads = usePhotoUploads({ context: 'avatar', contextId: member.id });
+  const hasUnsentPhoto = uploads.items.some(({ status }) => status !== 'stored');
+  const markSaved = useDiscardGuard(form.formState.isDirty || hasUnsentPhoto);
   const saveProfile = useSaveProfile(member.id);
 
   const submitForm = form.handleSubmit(async input => {
     if (!(await saveProfile.run(input))) return;
-    markSaved();
     showToast(t('profileForm.saved'));
+    form.reset(input);
+    if (hasUnsentPhoto) return;
+    markSaved();
     goBack();
   });
 
@@ -53,7 +58,7 @@ export function EditProfileForm({ member, settings }: EditProfileFormProps): Rea
     >
       <ScrollBody>
         <RestrictionBanner />
-        <AvatarField member={member} />
+        <AvatarField member={member} uploads={uploads} />
         <ProfileFields control={form.control} />
       </ScrollBody>
     </Screen>

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { insertMember, insertPet, insertPhoto } from '@/dev/inserts';
 import { getAccessRef, getPets } from '@/functions/src/core/collections';
@@ -131,6 +132,20 @@ it.each([
   await renderApp({ url: getUrl(await insertPetWithPhoto(owner.id)), member });
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+describe('the profile form', () => {
+  it('asks before closing with a failed avatar upload', async () => {
+    const { adapters } = await renderApp({ url: '/profile', member: await insertMember(server) });
+    act(() => router.push('/settings/profile'));
+    adapters.mediaStore.failNextUpload();
+    await pickFromLibrary(adapters, [await createJpegFile()], 'Add a photo');
+    await screen.findByLabelText('Upload failed');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
 });
 
 describe('an uploaded avatar', () => {
