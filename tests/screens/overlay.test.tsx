@@ -5,6 +5,9 @@ import { Keyboard, Text, TextInput } from 'react-native';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { Overlay } from '@/components/ui/Overlay';
 
+// There is no navigator here. shell.test.tsx covers a screen that loses focus.
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 function createApp(overlayLabels) {
   return (
     <PortalProvider shouldAddRootHost={false}>
