@@ -131,12 +131,22 @@ describe('listenToSource', () => {
       expect(listeners).toHaveLength(2);
     });
 
-    it('does not listen again to a document that is unreadable', async () => {
+    it('listens again to a document that does not exist yet', async () => {
       const { listeners, resolveFetch } = await failListener();
 
       await resolveFetch(null);
 
-      expect(listeners).toHaveLength(1);
+      expect(listeners).toHaveLength(2);
+    });
+
+    it('stops listening to a document that is refused twice', async () => {
+      const { listeners, resolveFetch } = await failListener();
+      await resolveFetch(null);
+
+      listeners[1].onError();
+      await resolveFetch(null);
+
+      expect(listeners).toHaveLength(2);
     });
 
     it('does not listen again when it has been stopped', async () => {

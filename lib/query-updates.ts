@@ -53,22 +53,25 @@ export function listenToSource<Value>(
 ): () => void {
   const queryHash = hashKey(source.key);
   let isStopped = false;
+  let consecutiveErrorCount = 0;
   let unsubscribe = source.subscribe(handleChange, handleError);
 
   async function handleChange(value: Value): Promise<void> {
+    consecutiveErrorCount = 0;
     // A fetch that ended later would overwrite the value with an older one.
     await waitForFetch(queryClient, source.key);
     if (!isStopped) applyValue(value);
   }
 
   function handleError(): void {
+    consecutiveErrorCount += 1;
     unsubscribe = queryClient.getQueryCache().subscribe(event => {
       const isSuccess = event.type === 'updated' && event.action.type === 'success';
-      // A null stands for a document that the rules refuse, so its listener would fail again.
-      if (isSuccess && event.query.queryHash === queryHash && event.query.state.data !== null) {
-        unsubscribe();
-        unsubscribe = source.subscribe(handleChange, handleError);
-      }
+      if (!isSuccess || event.query.queryHash !== queryHash) return;
+      // A null is a missing document or a refused one, and a second error means the latter.
+      if (event.query.state.data === null && consecutiveErrorCount > 1) return;
+      unsubscribe();
+      unsubscribe = source.subscribe(handleChange, handleError);
     });
     void invalidateQuery(queryClient, source.key);
   }

@@ -109,7 +109,9 @@ async function retryWithDoubleTap(page, action, member) {
     responses.push(response.ok() ? 'ok' : await response.text());
     await route.fulfill({ response });
   });
-  if (member) await interceptEndpoint(page, action.endpoint, refuseIdToken, { times: 1 });
+  if (member && !action.deletesLogin) {
+    await interceptEndpoint(page, action.endpoint, refuseIdToken, { times: 1 });
+  }
   await retryAction(page, action, 2);
   await expect.poll(() => responses.length).toBeGreaterThan(0);
   if (action.finalMessage) await expectMessage(page, action.finalMessage);

@@ -423,6 +423,8 @@ export const MEMBER_ACTIONS = {
     url: '/settings/delete-account',
     submit: [/^(Delete my account|Try again)$/, 'Delete for good'],
     hasInlineError: true,
+    // After the lost response there is no account whose token could be replaced.
+    deletesLogin: true,
     endpoint: '/deleteAccount',
     countEffects: async () => (await server.auth.getUsers([{ uid: id }])).notFound.length,
   }),
