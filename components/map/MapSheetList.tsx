@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AttributionNote } from '@/components/places/AttributionNote';
@@ -24,7 +24,7 @@ export function MapSheetList({ emptyState }: { emptyState: ReactElement }): Reac
     [events, places, center]
   );
   // Other filters give another list, which starts at its top.
-  const listKey = JSON.stringify(useMapFilterStore());
+  const listKey = JSON.stringify(useDeferredValue(useMapFilterStore()));
 
   return (
     <BottomSheetFlatList
