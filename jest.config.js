@@ -7,7 +7,6 @@ const ESM_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@shopify/flash-list',
   '@gorhom',
   'supercluster',
   'kdbush',

@@ -15,7 +15,7 @@ export default function SuspendedMembersScreen(): ReactNode {
       <PagedList
         list={suspensions}
         getKey={suspension => suspension.id}
-        renderItem={suspension => <SuspensionRow key={suspension.id} suspension={suspension} />}
+        renderItem={suspension => <SuspensionRow suspension={suspension} />}
         header={
           suspensions.items.length > 0 && (
             <AppText variant="secondary" tone="secondary">

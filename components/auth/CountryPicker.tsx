@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { CountryCode } from 'libphonenumber-js/min';
 import { type ReactNode, useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -24,7 +24,7 @@ function CountrySearch({ onSelect }: { onSelect: (code: CountryCode) => void }):
         value={query}
         onChangeText={setQuery}
       />
-      <FlashList
+      <FlatList
         data={searchCountries(query)}
         keyExtractor={country => country.code}
         renderItem={({ item: country }) => (
@@ -41,7 +41,6 @@ function CountrySearch({ onSelect }: { onSelect: (code: CountryCode) => void }):
             message={t('phoneSignIn.noCountryMessage')}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
     </>

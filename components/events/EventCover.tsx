@@ -33,7 +33,7 @@ export function EventCover({ type, url, illustrationSize, isWide }: EventCoverPr
   return (
     <View aria-hidden style={[styles.cover, { backgroundColor: getTint(EVENT_HUES[type]) }]}>
       {url ? (
-        <Image source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
+        <Image source={url} style={StyleSheet.absoluteFill} />
       ) : (
         <View style={[styles.scene, isWide && styles.wideScene]}>
           {isWide && <Illustration name={left} size={sideSize} />}

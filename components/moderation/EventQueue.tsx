@@ -16,8 +16,7 @@ export function EventQueue(): ReactNode {
       getKey={event => event.id}
       renderItem={event => (
         <View style={styles.entry}>
-          {/* The list recycles cells, and a card's state belongs to one event. */}
-          <EventQueueCard key={event.id} latestEvent={event} />
+          <EventQueueCard latestEvent={event} />
         </View>
       )}
       emptyState={

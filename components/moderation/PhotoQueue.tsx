@@ -14,8 +14,7 @@ export function PhotoQueue(): ReactNode {
       list={usePhotoQueue()}
       getKey={photo => photo.id}
       renderItem={photo => (
-        // The key keeps a recycled cell from showing the previous photo or its running decision.
-        <View key={photo.id} style={styles.item}>
+        <View style={styles.item}>
           <PendingPhotoCard photo={photo} />
         </View>
       )}

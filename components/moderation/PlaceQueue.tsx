@@ -14,8 +14,7 @@ export function PlaceQueue(): ReactNode {
     <PagedList
       list={usePlaceQueue()}
       getKey={suggestion => suggestion.id}
-      // The key keeps a recycled card from showing another suggestion's request as pending.
-      renderItem={suggestion => <SuggestionCard key={suggestion.id} suggestion={suggestion} />}
+      renderItem={suggestion => <SuggestionCard suggestion={suggestion} />}
       header={
         <Button
           variant="outline"

@@ -12,8 +12,7 @@ export function ReportQueue(): ReactNode {
     <PagedList
       list={useReportQueue()}
       getKey={reportCase => reportCase.id}
-      // The key keeps a recycled cell from carrying a decision in progress to another case.
-      renderItem={reportCase => <ReportCard key={reportCase.id} reportCase={reportCase} />}
+      renderItem={reportCase => <ReportCard reportCase={reportCase} />}
       emptyState={
         <EmptyState
           icon="shield-check-outline"

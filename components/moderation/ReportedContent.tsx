@@ -101,7 +101,6 @@ function ReportedPhoto({ id }: Pick<TargetProps, 'id'>): ReactNode {
       <Touchable accessibilityLabel={t('reportQueue.photoLabel')} onPress={() => openPhoto(id)}>
         <Image
           source={photo.thumbnailUrl}
-          recyclingKey={photo.id}
           contentFit="contain"
           style={[styles.photo, { aspectRatio: Math.max(1, photo.width / photo.height) }]}
         />

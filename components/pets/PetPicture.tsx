@@ -33,7 +33,7 @@ export function PetPicture({ species, url, illustrationSize }: PetPictureProps):
   return (
     <View aria-hidden style={[styles.picture, { backgroundColor: getTint(SPECIES_HUES[species]) }]}>
       <Illustration name={SPECIES_ILLUSTRATIONS[species]} size={illustrationSize} />
-      {url && <Image source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />}
+      {url && <Image source={url} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

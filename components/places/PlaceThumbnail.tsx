@@ -19,7 +19,7 @@ interface PlaceThumbnailProps {
 /** A component of its own, so that the many places without a photo do not observe the block list. */
 function ThumbnailPhoto({ url, ownerId }: { url: string; ownerId: string | null }): ReactNode {
   if (useIsHiddenUser(ownerId)) return null;
-  return <Image source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />;
+  return <Image source={url} style={StyleSheet.absoluteFill} />;
 }
 
 export function PlaceThumbnail({ place, size }: PlaceThumbnailProps): ReactNode {

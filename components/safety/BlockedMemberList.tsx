@@ -14,7 +14,7 @@ export function BlockedMemberList(): ReactNode {
     <PagedList
       list={blocks}
       getKey={block => block.blockedId}
-      renderItem={block => <BlockedMemberRow key={block.blockedId} block={block} />}
+      renderItem={block => <BlockedMemberRow block={block} />}
       header={
         blocks.items.length > 0 && (
           <AppText variant="secondary" tone="secondary">

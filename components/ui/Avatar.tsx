@@ -42,7 +42,7 @@ export function Avatar({ name, url, size = 44 }: AvatarProps): ReactNode {
           <Icon name="account" size={size * 0.55} color={hue} />
         )}
       </View>
-      {url && <Image source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />}
+      {url && <Image source={url} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import type { List } from '@/hooks/core/use-list';
@@ -24,6 +23,10 @@ interface PagedListProps<Item> {
   resetKey?: string;
 }
 
+// A mounted row reads its author, pets and photos, so the list mounts few beyond those in view.
+const INITIAL_ROW_COUNT = 8;
+const MOUNTED_SCREEN_COUNT = 3;
+
 /** A virtualised list with its loading, error, stale and empty states, and pull to refresh. */
 export function PagedList<Item>({
   list,
@@ -40,7 +43,7 @@ export function PagedList<Item>({
   const emptyHeight = useWindowDimensions().height / 2;
   const hasItems = list.items.length > 0;
 
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
   useEffect(() => {
     if (resetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
@@ -51,7 +54,7 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={list.items}
       keyExtractor={getKey}
@@ -68,7 +71,9 @@ export function PagedList<Item>({
       }
       ListFooterComponent={<>{list.isFetchingNextPage ? <RowSkeletons count={1} /> : footer}</>}
       onEndReached={list.fetchNextPage}
-      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={0.5}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: SPACE.edge, paddingBottom }}
