@@ -8,7 +8,7 @@ import {
   setOnboardingStep,
   useOnboardingStore,
 } from '@/hooks/session/onboarding-store';
-import { goBack } from '@/lib/navigation';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 
 import { LocationStep } from './LocationStep';
 import { PetStep } from './PetStep';
@@ -16,6 +16,7 @@ import { ProfileStep } from './ProfileStep';
 
 export function OnboardingSteps({ userId }: { userId: string }): ReactNode {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const step = useOnboardingStore(state => state.step);
   const canLocate = usePositionStore(state => hasLocationAccess(state.permission));
 
@@ -34,5 +35,5 @@ export function OnboardingSteps({ userId }: { userId: string }): ReactNode {
     );
   }
   if (step === 'location') return <LocationStep onDone={() => setOnboardingStep('pet')} />;
-  return <PetStep onDone={goBack} />;
+  return <PetStep onDone={closeScreen} />;
 }

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
+import { SuspensionBanner } from '@/components/profile/SuspensionBanner';
 import { AppText } from '@/components/ui/AppText';
 import { BAR_FONT_SCALE_LIMIT } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/IconButton';
 import { type Comment, MAX_COMMENT_LENGTH } from '@/domain/comments/schemas';
 import { useCommentDraft } from '@/hooks/comments/use-comment-draft';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
+import { useIsOwnAccountSuspended } from '@/hooks/members/use-member';
 import { t } from '@/locales/translate';
 import { RADII, SIZES, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { createStylesHook, useTheme } from '@/theme/use-theme';
@@ -27,12 +29,14 @@ export function CommentComposer({
   const styles = useStyles();
   const { colors } = useTheme();
   const draft = useCommentDraft(eventId, listedComments);
+  const isSuspended = useIsOwnAccountSuspended();
   const remainingCount = MAX_COMMENT_LENGTH - draft.text.trim().length;
   const isTooLong = remainingCount < 0;
   useDiscardGuard(!draft.isEmpty);
 
   return (
     <>
+      <SuspensionBanner />
       {remainingCount <= COUNTER_THRESHOLD && (
         <AppText variant="caption" tone={isTooLong ? 'negative' : 'secondary'} aria-live="polite">
           {isTooLong
@@ -47,7 +51,8 @@ export function CommentComposer({
           placeholderTextColor={colors.secondary}
           value={draft.text}
           onChangeText={draft.setText}
-          autoFocus={autoFocus}
+          editable={!isSuspended}
+          autoFocus={autoFocus && !isSuspended}
           multiline
           maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
           style={styles.input}
@@ -59,7 +64,7 @@ export function CommentComposer({
             variant="primary"
             icon="arrow-up"
             accessibilityLabel={t('comments.send')}
-            isDisabled={draft.isEmpty || isTooLong}
+            isDisabled={draft.isEmpty || isTooLong || isSuspended}
             onPress={draft.post}
           />
         )}

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { PhotoField } from '@/components/photos/PhotoField';
+import { SuspensionBanner } from '@/components/profile/SuspensionBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -127,6 +128,7 @@ export function EventFormScreen({
       }
     >
       <ScrollBody ref={scrollRef}>
+        <SuspensionBanner />
         {restoredDraft && (
           <Banner
             icon="history"

@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
 import { useEventQueue } from '@/hooks/moderation/use-event-queue';
 import { t } from '@/locales/translate';
-import { SPACE } from '@/theme/tokens';
 
-import { EventQueueCard } from './EventQueueCard';
+import { EVENT_PICTURES_HEIGHT, EventQueueCard } from './EventQueueCard';
+import { QueueList } from './QueueList';
 
 export function EventQueue(): ReactNode {
   return (
-    <PagedList
+    <QueueList
       list={useEventQueue()}
-      getKey={event => event.id}
-      renderItem={event => (
-        <View style={styles.entry}>
-          <EventQueueCard latestEvent={event} />
-        </View>
-      )}
+      renderCard={event => <EventQueueCard latestEvent={event} />}
+      pictureHeight={EVENT_PICTURES_HEIGHT}
       emptyState={
         <EmptyState
           illustration="party-popper"
@@ -29,5 +23,3 @@ export function EventQueue(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ entry: { paddingBottom: SPACE.lg } });

@@ -25,6 +25,8 @@ import { SPACE } from '@/theme/tokens';
 import { EventSummary } from './EventSummary';
 import { RejectEventSheet } from './RejectEventSheet';
 
+export const EVENT_PICTURES_HEIGHT = 150;
+
 function EventPictures({ event }: { event: PetEvent }): ReactNode {
   const cover = usePhoto(event.coverPhotoId).data;
   return (
@@ -143,7 +145,7 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
 }
 
 const styles = StyleSheet.create({
-  pictures: { height: 150, flexDirection: 'row', gap: 2 },
+  pictures: { height: EVENT_PICTURES_HEIGHT, flexDirection: 'row', gap: 2 },
   cover: { flex: 3 },
   coverTag: { position: 'absolute', left: SPACE.sm, right: SPACE.sm, bottom: SPACE.sm },
   map: { flex: 2 },

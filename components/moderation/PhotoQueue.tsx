@@ -1,23 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { PendingPhotoCard } from '@/components/photos/PendingPhotoCard';
+import { PENDING_PHOTO_ASPECT_RATIO, PendingPhotoCard } from '@/components/photos/PendingPhotoCard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
 import { usePhotoQueue } from '@/hooks/moderation/use-photo-queue';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
+import { QueueList } from './QueueList';
+
 export function PhotoQueue(): ReactNode {
+  const cardWidth = useWindowDimensions().width - 2 * SPACE.edge;
   return (
-    <PagedList
+    <QueueList
       list={usePhotoQueue()}
-      getKey={photo => photo.id}
-      renderItem={photo => (
-        <View style={styles.item}>
-          <PendingPhotoCard photo={photo} />
-        </View>
-      )}
+      renderCard={photo => <PendingPhotoCard photo={photo} />}
+      pictureHeight={cardWidth / PENDING_PHOTO_ASPECT_RATIO}
       emptyState={
         <EmptyState
           icon="image-check-outline"
@@ -28,5 +26,3 @@ export function PhotoQueue(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ item: { paddingBottom: SPACE.lg } });

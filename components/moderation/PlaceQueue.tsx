@@ -4,17 +4,17 @@ import type { ReactNode } from 'react';
 import { SuggestionCard } from '@/components/place-editor/SuggestionCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
 import { usePlaceQueue } from '@/hooks/moderation/use-place-queue';
 import { t } from '@/locales/translate';
+
+import { QueueList } from './QueueList';
 
 /** Members' pending suggestions, oldest first. */
 export function PlaceQueue(): ReactNode {
   return (
-    <PagedList
+    <QueueList
       list={usePlaceQueue()}
-      getKey={suggestion => suggestion.id}
-      renderItem={suggestion => <SuggestionCard suggestion={suggestion} />}
+      renderCard={suggestion => <SuggestionCard suggestion={suggestion} />}
       header={
         <Button
           variant="outline"

@@ -59,7 +59,7 @@ export function ReportCard({ reportCase }: { reportCase: ReportCase }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md, padding: SPACE.lg, marginBottom: SPACE.lg },
+  card: { gap: SPACE.md, padding: SPACE.lg },
   content: { gap: SPACE.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
   action: { flexGrow: 1 },

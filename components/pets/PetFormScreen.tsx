@@ -6,7 +6,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { Pet } from '@/domain/pets/schemas';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { usePetForm } from '@/hooks/pets/use-pet-form';
-import { goBack } from '@/lib/navigation';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 
@@ -15,13 +15,14 @@ import { PetDescriptionFields, PetIdentityFields, PetPhotosField } from './PetFi
 
 /** Edits `pet`, or creates one without it. */
 export function PetFormScreen({ pet }: { pet?: Pet }): ReactNode {
-  const petForm = usePetForm({ pet, onSaved: closeForm });
+  const petForm = usePetForm({ pet, onSaved: handleSaved });
+  const closeScreen = useCloseScreen();
   const markSaved = useDiscardGuard(petForm.hasChanges);
 
-  function closeForm({ name }: Pet): void {
+  function handleSaved({ name }: Pet): void {
     markSaved();
     showToast(t('pets.saved', { name }));
-    goBack();
+    closeScreen();
   }
 
   return (

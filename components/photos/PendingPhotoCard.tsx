@@ -23,6 +23,8 @@ import { createStylesHook } from '@/theme/use-theme';
 
 import { openPhoto } from './open-photo';
 
+export const PENDING_PHOTO_ASPECT_RATIO = 3 / 2;
+
 /** One entry of the moderators' queue. */
 export function PendingPhotoCard({ photo }: { photo: Photo }): ReactNode {
   const styles = useStyles();
@@ -79,7 +81,7 @@ export function PendingPhotoCard({ photo }: { photo: Photo }): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  picture: { width: '100%', aspectRatio: 3 / 2, backgroundColor: colors.fill },
+  picture: { width: '100%', aspectRatio: PENDING_PHOTO_ASPECT_RATIO, backgroundColor: colors.fill },
   body: { padding: SPACE.lg, gap: SPACE.xs },
   actions: { flexDirection: 'row', gap: SPACE.md },
   action: { flex: 1, paddingHorizontal: SPACE.sm },

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -48,6 +49,7 @@ export function PlaceForm<Output>({
   onSubmit,
   onSaved = goBack,
 }: PlaceFormProps<Output>): ReactNode {
+  const navigation = useNavigation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [initialDraft] = useState(draft);
   const { control, handleSubmit, setError, formState } = useZodForm(placeFormSchema, {
@@ -65,7 +67,8 @@ export function PlaceForm<Output>({
     const result = await onSubmit(submission);
     if (!result) return;
     markSaved();
-    onSaved(result.output);
+    // The member can leave while the request runs.
+    if (navigation.isFocused()) onSaved(result.output);
   }
 
   // These controls cannot take the focus, which is what scrolls a text field into view.

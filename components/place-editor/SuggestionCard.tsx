@@ -109,7 +109,7 @@ export function SuggestionCard({ suggestion }: { suggestion: PlaceSuggestion }):
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md, marginVertical: SPACE.sm, padding: SPACE.lg },
+  card: { gap: SPACE.md, padding: SPACE.lg },
   header: { flexDirection: 'row', marginRight: -SPACE.sm },
   heading: { flex: 1, gap: SPACE.xs },
   actions: { flexDirection: 'row', gap: SPACE.sm },

@@ -8,10 +8,10 @@ import { profileFormSchema } from '@/domain/members/profile';
 import type { Member, MemberSettings } from '@/domain/members/schemas';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { useZodForm } from '@/hooks/core/use-zod-form';
-import { useOwnAccess } from '@/hooks/members/use-member';
+import { useIsOwnAccountSuspended } from '@/hooks/members/use-member';
 import { useSaveProfile } from '@/hooks/members/use-save-profile';
 import { usePhotoUploads } from '@/hooks/photos/use-photo-uploads';
-import { goBack } from '@/lib/navigation';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 
@@ -24,13 +24,14 @@ interface EditProfileFormProps {
 }
 
 export function EditProfileForm({ member, settings }: EditProfileFormProps): ReactNode {
-  const isSuspended = useOwnAccess().data?.isSuspended;
+  const isSuspended = useIsOwnAccountSuspended();
   const form = useZodForm(profileFormSchema, {
     displayName: member.displayName,
     home: settings && { name: member.homeCity, lat: settings.homeLat, lng: settings.homeLng },
   });
   const uploads = usePhotoUploads({ context: 'avatar', contextId: member.id });
   const hasUnsentPhoto = uploads.items.some(({ status }) => status !== 'stored');
+  const closeScreen = useCloseScreen();
   const markSaved = useDiscardGuard(form.formState.isDirty || hasUnsentPhoto);
   const saveProfile = useSaveProfile(member.id);
 
@@ -40,7 +41,7 @@ export function EditProfileForm({ member, settings }: EditProfileFormProps): Rea
     form.reset(input);
     if (hasUnsentPhoto) return;
     markSaved();
-    goBack();
+    closeScreen();
   });
 
   return (

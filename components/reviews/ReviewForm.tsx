@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
+import { SuspensionBanner } from '@/components/profile/SuspensionBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -13,9 +14,10 @@ import type { Place } from '@/domain/places/schemas';
 import { MAX_REVIEW_LENGTH, type ReviewDraft, reviewDraftSchema } from '@/domain/reviews/schemas';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { useZodForm } from '@/hooks/core/use-zod-form';
+import { useIsOwnAccountSuspended } from '@/hooks/members/use-member';
 import { useSaveReview } from '@/hooks/reviews/use-review-actions';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { joinFacts } from '@/lib/format/text';
-import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { SIZES, SPACE } from '@/theme/tokens';
@@ -34,15 +36,17 @@ export function ReviewForm({ place, initialDraft, isEdit }: ReviewFormProps): Re
   const { control, handleSubmit, formState } = useZodForm(reviewDraftSchema, initialDraft);
   const stars = useController({ control, name: 'stars' });
   const text = useWatch({ control, name: 'text' });
+  const closeScreen = useCloseScreen();
   const markSaved = useDiscardGuard(formState.isDirty);
   const save = useSaveReview(place);
+  const isSuspended = useIsOwnAccountSuspended();
   const starsError = stars.fieldState.error?.message;
 
   const submitForm = handleSubmit(async draft => {
     if (!(await save.run(draft))) return;
     showToast(t(isEdit ? 'reviews.updated' : 'reviews.posted'));
     markSaved();
-    goBack();
+    closeScreen();
   });
 
   return (
@@ -52,12 +56,14 @@ export function ReviewForm({ place, initialDraft, isEdit }: ReviewFormProps): Re
       footer={
         <Button
           label={t(isEdit ? 'common.save' : 'reviews.post')}
+          isDisabled={isSuspended}
           isBusy={save.isPending}
           onPress={submitForm}
         />
       }
     >
       <ScrollBody>
+        <SuspensionBanner />
         <ListRow
           leading={<PlaceThumbnail place={place} size={SIZES.button} />}
           title={place.name}

@@ -28,7 +28,6 @@ export function Banner({ icon, message, tone = 'caution', action }: BannerProps)
     <View role="status" style={[styles.banner, { backgroundColor: useStatusFill(tone) }]}>
       <Icon name={icon} size={20} tone={tone} />
       <View style={[styles.content, !isStacked && styles.row]}>
-        {' '}
         <AppText
           variant="secondary"
           {...textProps}

@@ -31,6 +31,10 @@ export function useOwnAccess(): UseQueryResult<MemberAccess | null> {
   return useDocument(userId ? getAccessSource(firebase, userId) : null, { isPersisted: true });
 }
 
+export function useIsOwnAccountSuspended(): boolean {
+  return useOwnAccess().data?.isSuspended ?? false;
+}
+
 /** The root keeps one listener on each of the member's own documents for the hooks above. */
 export function useOwnDocumentListeners(): void {
   const firebase = useFirebase();

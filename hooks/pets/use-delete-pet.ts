@@ -1,7 +1,4 @@
-import { useNavigation } from 'expo-router';
-
 import type { Pet } from '@/domain/pets/schemas';
-import { goBack } from '@/lib/navigation';
 import { t } from '@/locales/translate';
 import { deletePet } from '@/services/pets';
 
@@ -9,11 +6,12 @@ import { useFirebase } from '../core/use-dependencies';
 import { useReleasePhotos } from '../photos/use-delete-photos';
 import { usePetPhotos } from '../photos/use-photos';
 import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
+import { useCloseScreen } from '../use-close-screen';
 
 /** Asks, deletes `pet` and its photos, and leaves the pet's screen. */
 export function useDeletePet(pet: Pet): ConfirmedAction {
   const firebase = useFirebase();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const photos = usePetPhotos(pet).items;
   const releasePhotos = useReleasePhotos();
 
@@ -27,7 +25,7 @@ export function useDeletePet(pet: Pet): ConfirmedAction {
     async perform() {
       await deletePet(firebase, pet.id);
       releasePhotos(photos.map(photo => photo.url));
-      if (navigation.isFocused()) goBack();
+      closeScreen();
     },
     invalidates: [['pets']],
     successMessage: t('pets.deleted', { name: pet.name }),

@@ -6,7 +6,7 @@ import { showErrorToast } from '@/lib/toast';
 
 import { useUserId } from './session-store';
 import { setSignInPrompt } from './sign-in-prompt-store';
-import { useOwnAccess, useOwnProfile } from '../members/use-member';
+import { useIsOwnAccountSuspended, useOwnProfile } from '../members/use-member';
 
 /** True when signed in, unless the profile is known to be missing because onboarding is open. */
 export function useIsMember(): boolean {
@@ -57,7 +57,7 @@ export function usePostAction<Args extends unknown[]>(
   prompt: string,
   action: (...args: Args) => unknown
 ): (...args: Args) => void {
-  const isSuspended = useOwnAccess().data?.isSuspended;
+  const isSuspended = useIsOwnAccountSuspended();
   return useMemberAction(prompt, (...args: Args) => {
     if (isSuspended) showErrorToast(new AppError('suspended', 'The member has isSuspended set'));
     else action(...args);

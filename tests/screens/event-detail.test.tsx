@@ -124,6 +124,15 @@ describe('comments', () => {
     expect(await screen.findByText('Is there parking?')).toBeOnTheScreen();
   });
 
+  it('tells a suspended member so before they can type', async () => {
+    await getAccessRef(server.db, member.id).set({ hiddenUserIds: [], isSuspended: true });
+
+    await openEvent(await createEvent(), '/comments');
+
+    expect(await screen.findByText(/Your account is suspended/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your comment')).toBeDisabled();
+  });
+
   it('deletes an own comment after confirmation', async () => {
     const event = await createEvent();
     await insertComment(server, { eventId: event.id, authorId: member.id });
@@ -153,6 +162,17 @@ describe('detail', () => {
     await openEvent(await createEvent({ hostId: 'host' }));
 
     expect(await screen.findByText('This event isn’t available')).toBeOnTheScreen();
+  });
+
+  it('shows an unavailable event on a retry after its approval', async () => {
+    const event = await createEvent({ status: 'pending' });
+    await openEvent(event);
+    await screen.findByText('This event isn’t available');
+    await getEvents(server.db).doc(event.id).update({ status: 'live' });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('heading', { name: event.title })).toBeOnTheScreen();
   });
 
   it('tells an RSVP holder that the event was removed, without its content', async () => {

@@ -10,6 +10,7 @@ import { getAccessRef, getPlaces } from '@/functions/src/core/collections';
 import { getCheckIns } from '@/functions/src/places/collections';
 import { useTileStore } from '@/hooks/places/tile-store';
 import { rejectSuggestion, suggestCorrection } from '@/services/place-suggestions';
+import * as reviewService from '@/services/reviews';
 import { connectAs, createArea, renderApp, server } from '@/tests/support/render-app';
 
 const DAYTIME_HOURS = Array(7).fill('09:00-17:00');
@@ -122,6 +123,36 @@ describe('the place detail', () => {
     expect(await screen.findByText('4.0')).toBeOnTheScreen();
     act(() => router.push('/profile/reviews'));
     expect(await screen.findByText('Plenty of shade')).toBeOnTheScreen();
+  });
+
+  it('tells a suspended member so on the review form', async () => {
+    const member = await insertMember(server);
+    const place = await insertPlace(server, createArea());
+    await getAccessRef(server.db, member.id).set({ hiddenUserIds: [], isSuspended: true });
+
+    await renderApp({ url: `/place/${place.id}/review`, member });
+
+    expect(await screen.findByText(/Your account is suspended/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Post review' })).toBeDisabled();
+  });
+
+  it('keeps the place open when a review is saved after its form was closed', async () => {
+    const place = await insertPlace(server, createArea());
+    let resolveRequest;
+    jest
+      .spyOn(reviewService, 'saveReview')
+      .mockImplementationOnce(() => new Promise(resolve => (resolveRequest = resolve)));
+    await renderApp({ url: `/place/${place.id}`, member: await insertMember(server) });
+    fireEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+    await pressButton('Post review');
+    await waitFor(() => expect(resolveRequest).toBeDefined());
+    await pressButton('Close');
+    await screen.findByRole('heading', { name: place.name });
+
+    await act(async () => resolveRequest());
+
+    await screen.findByText('Thanks for your review');
+    expect(screen.getByRole('heading', { name: place.name })).toBeOnTheScreen();
   });
 
   it('shows a hidden review to its author with a notice, and deletes it', async () => {
