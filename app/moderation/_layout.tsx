@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { NotFoundScreen } from '@/components/ui/MessageScreen';
 import { useModeratingScope } from '@/hooks/moderation/moderating-store';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/locales/translate';
 
 /** To anyone without the role, these routes look like any unknown link. */
 export default function ModerationLayout(): ReactNode {
@@ -12,5 +11,5 @@ export default function ModerationLayout(): ReactNode {
   useModeratingScope(isModerator);
 
   if (isModerator) return <Stack screenOptions={{ headerShown: false }} />;
-  return <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />;
+  return <NotFoundScreen />;
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { ModerationTabs } from '@/components/moderation/ModerationTabs';
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
+import type { MenuItem } from '@/hooks/menu-item';
 import { QUEUE_NAMES } from '@/hooks/moderation/use-queue-counts';
 import { t } from '@/locales/translate';
 

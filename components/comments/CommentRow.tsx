@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/components/ui/MenuSheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,6 +13,7 @@ import type { Comment } from '@/domain/comments/schemas';
 import { useDeleteComment } from '@/hooks/comments/use-delete-comment';
 import { useNow } from '@/hooks/core/use-format-context';
 import { useMember } from '@/hooks/members/use-member';
+import type { MenuItem } from '@/hooks/menu-item';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { useUserId } from '@/hooks/session/session-store';
 import { formatTimeAgo } from '@/lib/format/time';
@@ -38,11 +38,12 @@ export function CommentRow({ comment, hostId }: CommentRowProps): ReactNode {
     target: { type: 'comment', id, eventId },
     ownerId: authorId,
   });
+  const deletion = useDeleteComment(comment);
   const deleteItem: MenuItem = {
     title: t('comments.delete'),
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: useDeleteComment(comment),
+    onPress: deletion.start,
   };
 
   return (

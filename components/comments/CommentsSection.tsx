@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { SectionListBody } from '@/components/events/SectionListBody';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
+import { SectionListBody } from '@/components/ui/SectionListBody';
 import type { PetEvent } from '@/domain/events/schemas';
 import { useComments } from '@/hooks/comments/use-comments';
 import { usePostAction } from '@/hooks/session/use-member-action';

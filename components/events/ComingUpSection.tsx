@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { SectionListBody } from '@/components/ui/SectionListBody';
 import { isCancelledOrRemoved } from '@/domain/events/status';
 import { useUpcomingOwnEvents } from '@/hooks/events/use-own-events';
 import { t } from '@/locales/translate';
 
 import { OwnEventRow } from './OwnEventRow';
-import { SectionListBody } from './SectionListBody';
 
 const MAX_ROW_COUNT = 3;
 

@@ -5,24 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import type { EventContent } from '@/domain/events/schemas';
 import { getDistanceM } from '@/domain/geo/coordinates';
 import { type EventChange, listChanges } from '@/domain/hosting/changes';
-import { formatDay } from '@/domain/time/format';
-import { toLocalTime } from '@/domain/time/local-time';
 import { useFormatContext } from '@/hooks/core/use-format-context';
 import { formatDistance } from '@/lib/format/distance';
-import { formatEventTimeRange } from '@/lib/format/event-time';
 import type { FormatContext } from '@/lib/format/time';
 import { t } from '@/locales/translate';
 import { RADII, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-export function formatSchedule(event: EventContent, context: FormatContext): string {
-  const date = formatDay(toLocalTime(event.startAt, event.timeZone).epochDay, 'EEE d MMM');
-  return t('dateTimeField.dateAndTime', { date, time: formatEventTimeRange(event, context) });
-}
-
-export function formatVenue({ placeName, city }: EventContent): string {
-  return [placeName, city].filter(Boolean).join(', ') || t('hostForm.droppedPin');
-}
+import { formatSchedule, formatVenue } from './format-event-content';
 
 function formatValue(event: EventContent, change: EventChange, context: FormatContext): string {
   switch (change) {

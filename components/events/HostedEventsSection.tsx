@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { SectionListBody } from '@/components/ui/SectionListBody';
 import { mergeLists } from '@/hooks/events/merge-lists';
 import { useNextEvents, usePastHostEvents } from '@/hooks/events/use-public-events';
 import { t } from '@/locales/translate';
 
 import { EventRows } from './EventRows';
-import { SectionListBody } from './SectionListBody';
 
 /** A member's public events: the upcoming ones, then the past ones. */
 export function HostedEventsSection({ hostId }: { hostId: string }): ReactNode {

@@ -15,7 +15,7 @@ import { t } from '@/locales/translate';
 import { OwnEventRow } from './OwnEventRow';
 
 export const OWN_EVENT_TABS = ['upcoming', 'hosted', 'attended'] as const;
-export type OwnEventTab = (typeof OWN_EVENT_TABS)[number];
+type OwnEventTab = (typeof OWN_EVENT_TABS)[number];
 
 function OwnEventList({ tab, list }: { tab: OwnEventTab; list: List<OwnEvent> }): ReactNode {
   const action =

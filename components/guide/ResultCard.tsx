@@ -20,7 +20,7 @@ import { ResultRow } from './ResultRow';
 interface ResultCardProps {
   resultRefs: ResultRef[];
   search: GuideSearch;
-  /** When given, a button takes the place of the map. */
+  /** When given, a button replaces the map. */
   onShowMap?: () => void;
 }
 

@@ -1,4 +1,4 @@
-// The ways into the event form. Each supplies its initial values.
+// Each component loads the initial values for one entry point of the event form.
 import { type ReactNode, useState } from 'react';
 
 import { PinPickerScreen } from '@/components/map/PinPicker';
@@ -42,17 +42,13 @@ function FormSkeleton(): ReactNode {
   );
 }
 
-function MissingSourceScreen(): ReactNode {
-  return <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />;
-}
-
 /** For values from an earlier time, whose cover may have been rejected or deleted since. */
 function ReusedValuesForm({ initialValues, ...props }: EventFormScreenProps): ReactNode {
   const { data: cover, isLoading, isFetched } = usePhoto(initialValues.coverPhotoId);
   if (isLoading && !isFetched) return <FormSkeleton />;
 
-  const isCoverGone = cover === null || cover?.status === 'rejected';
-  const coverPhotoId = isCoverGone ? null : initialValues.coverPhotoId;
+  const isCoverUnusable = cover === null || cover?.status === 'rejected';
+  const coverPhotoId = isCoverUnusable ? null : initialValues.coverPhotoId;
   return <EventFormScreen {...props} initialValues={{ ...initialValues, coverPhotoId }} />;
 }
 
@@ -110,7 +106,7 @@ export function PlaceEventForm({ placeId }: { placeId: string }): ReactNode {
   const { data: place, isPending, isLoadingError, error, refetch } = usePlace(placeId);
   if (isPending) return <FormSkeleton />;
   if (isLoadingError) return <ErrorScreen error={error} onRetry={refetch} />;
-  if (!place) return <MissingSourceScreen />;
+  if (!place) return <NotFoundScreen />;
   return <EventFormScreen initialValues={getNewFormValues(place, place.id, now)} />;
 }
 
@@ -120,7 +116,7 @@ export function CopiedEventForm({ eventId }: { eventId: string }): ReactNode {
   const { data: event, isPending, isLoadingError, error, refetch } = useEvent(eventId);
   if (isPending) return <FormSkeleton />;
   if (isLoadingError) return <ErrorScreen error={error} onRetry={refetch} />;
-  if (event?.hostId !== userId) return <MissingSourceScreen />;
+  if (event?.hostId !== userId) return <NotFoundScreen />;
   return <ReusedValuesForm initialValues={getCopyFormValues(event, now)} />;
 }
 

@@ -10,7 +10,7 @@ interface PinMapProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A still map under the same pin as the picker's. */
+/** A static map under the same pin as the picker's. */
 export function PinMap({ position: { lat, lng }, style }: PinMapProps): ReactNode {
   return (
     <View style={style}>

@@ -11,14 +11,15 @@ import { Card } from '@/components/ui/Card';
 import { BAR_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/components/ui/font-scale';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/components/ui/MenuSheet';
 import { Tag } from '@/components/ui/Tag';
 import type { PetEvent } from '@/domain/events/schemas';
 import { hasPinMoved } from '@/domain/hosting/pin';
 import { useRemoveEvent } from '@/hooks/hosting/use-remove-event';
 import { useMember } from '@/hooks/members/use-member';
+import type { MenuItem } from '@/hooks/menu-item';
 import { useEventReview, useHostRecord } from '@/hooks/moderation/use-event-queue';
 import { usePhoto } from '@/hooks/photos/use-photos';
+import { useMemberName } from '@/hooks/safety/use-member-name';
 import { t } from '@/locales/translate';
 import { SPACE } from '@/theme/tokens';
 
@@ -47,7 +48,7 @@ function EventPictures({ event }: { event: PetEvent }): ReactNode {
 function HostRow({ hostId, menu }: { hostId: string | null; menu: ReactNode }): ReactNode {
   const host = useMember(hostId).data;
   const record = useHostRecord(hostId);
-  const name = host === null || hostId === null ? t('common.formerMember') : host?.displayName;
+  const name = useMemberName(hostId);
 
   function formatRecord(): string | undefined {
     if (!record) return undefined;
@@ -59,7 +60,7 @@ function HostRow({ hostId, menu }: { hostId: string | null; menu: ReactNode }): 
   return (
     <ListRow
       leading={<Avatar name={host?.displayName ?? ''} url={host?.avatarUrl ?? null} size={40} />}
-      title={name ?? ''}
+      title={name}
       subtitle={formatRecord()}
       trailing={menu}
     />
@@ -87,7 +88,7 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
       title: t('eventActions.remove'),
       icon: 'shield-remove-outline',
       isDestructive: true,
-      onPress: removal.confirmRemoval,
+      onPress: removal.start,
     },
   ];
 
@@ -117,9 +118,7 @@ export function EventQueueCard({ latestEvent }: { latestEvent: PetEvent }): Reac
               isBusy={removal.isPending}
               isDisabled={isBusy}
               onPress={
-                refusal === 'remove'
-                  ? removal.confirmRemoval
-                  : () => setSheetRevision(event.revision)
+                refusal === 'remove' ? removal.start : () => setSheetRevision(event.revision)
               }
               style={styles.action}
             />

@@ -2,7 +2,8 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EventChanges, formatSchedule, formatVenue } from '@/components/events/EventChanges';
+import { EventChanges } from '@/components/events/EventChanges';
+import { formatSchedule, formatVenue } from '@/components/events/format-event-content';
 import { AppText } from '@/components/ui/AppText';
 import { ChipGroup } from '@/components/ui/ChipRow';
 import { Tag } from '@/components/ui/Tag';

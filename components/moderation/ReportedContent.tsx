@@ -43,12 +43,12 @@ function EventLink({ event }: { event: PetEvent }): ReactNode {
 
 function ReportedEvent({ id, excerpt }: TargetProps): ReactNode {
   const event = useEvent(id).data;
-  const isGone = event === null || event?.status === 'removed';
+  const isRemoved = event === null || event?.status === 'removed';
   return (
     <>
       <ReportedText
         excerpt={excerpt}
-        currentText={isGone ? null : event && getEventExcerpt(event)}
+        currentText={isRemoved ? null : event && getEventExcerpt(event)}
       />
       {event && <EventLink event={event} />}
     </>
@@ -58,10 +58,10 @@ function ReportedEvent({ id, excerpt }: TargetProps): ReactNode {
 function ReportedComment({ id, excerpt, eventId }: TargetProps & { eventId: string }): ReactNode {
   const comment = useReportedComment(eventId, id).data;
   const event = useEvent(eventId).data;
-  const isGone = comment === null || comment?.status === 'removed';
+  const isRemoved = comment === null || comment?.status === 'removed';
   return (
     <>
-      <ReportedText excerpt={excerpt} currentText={isGone ? null : comment?.text} />
+      <ReportedText excerpt={excerpt} currentText={isRemoved ? null : comment?.text} />
       {event && <EventLink event={event} />}
     </>
   );

@@ -7,7 +7,7 @@ import {
 } from '@/hooks/notifications/use-notification-permission';
 import { t } from '@/locales/translate';
 
-/** Goes beside a promise of news. Renders nothing while notifications are allowed. */
+/** Requests the notification permission. Renders nothing while notifications are allowed. */
 export function NotifyMeButton(
   props: Pick<ComponentProps<typeof Button>, 'isCompact' | 'style'>
 ): ReactNode {

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SectionListBody } from '@/components/events/SectionListBody';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { SectionListBody } from '@/components/ui/SectionListBody';
 import { usePets } from '@/hooks/pets/use-pets';
 import { useUserId } from '@/hooks/session/session-store';
 import { openSignIn, usePostAction } from '@/hooks/session/use-member-action';

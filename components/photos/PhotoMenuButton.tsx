@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/components/ui/MenuSheet';
 import { isPublicPhoto, type Photo } from '@/domain/photos/schemas';
 import { confirmAction } from '@/hooks/core/confirmation-store';
+import type { MenuItem } from '@/hooks/menu-item';
 import { useDeletePhotos } from '@/hooks/photos/use-delete-photos';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { useUserId } from '@/hooks/session/session-store';

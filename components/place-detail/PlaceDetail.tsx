@@ -19,6 +19,7 @@ import { isPublicPhoto } from '@/domain/photos/schemas';
 import type { Place } from '@/domain/places/schemas';
 import { useLinks } from '@/hooks/core/use-links';
 import { useGalleryPhotos } from '@/hooks/photos/use-photos';
+import { usePlaceMenu } from '@/hooks/place-detail/use-place-menu';
 import { t } from '@/locales/translate';
 
 import { CheckInBar } from './CheckInBar';
@@ -26,7 +27,6 @@ import { KnownForSection } from './KnownForSection';
 import { PlaceHeading } from './PlaceHeading';
 import { PlaceLinks } from './PlaceLinks';
 import { PlacePicture } from './PlacePicture';
-import { usePlaceMenu } from './use-place-menu';
 
 export function PlaceDetail({ place, isStale }: { place: Place; isStale: boolean }): ReactNode {
   const queryClient = useQueryClient();

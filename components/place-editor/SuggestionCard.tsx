@@ -7,14 +7,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/components/ui/MenuSheet';
 import { Tag } from '@/components/ui/Tag';
 import { getSuggestedDraft, type PlaceSuggestion } from '@/domain/places/suggestion';
 import { confirmAction } from '@/hooks/core/confirmation-store';
 import { useNow } from '@/hooks/core/use-format-context';
-import { useMember } from '@/hooks/members/use-member';
+import type { MenuItem } from '@/hooks/menu-item';
 import { useApproveSuggestion, useRejectSuggestion } from '@/hooks/moderation/use-place-queue';
 import { usePlace } from '@/hooks/places/use-place';
+import { useMemberName } from '@/hooks/safety/use-member-name';
 import { joinFacts } from '@/lib/format/text';
 import { formatTimeAgo } from '@/lib/format/time';
 import { t } from '@/locales/translate';
@@ -40,7 +40,7 @@ export function SuggestionCard({ suggestion }: { suggestion: PlaceSuggestion }):
   const { id, placeId, placeName: name, changes, note } = suggestion;
   const placeQuery = usePlace(placeId);
   const place = placeQuery.data ?? null;
-  const author = useMember(suggestion.authorId).data;
+  const authorName = useMemberName(suggestion.authorId);
   const timeAgo = formatTimeAgo(suggestion.createdAt, useNow());
   const approve = useApproveSuggestion(id, place);
   const reject = useRejectSuggestion(id);
@@ -67,7 +67,7 @@ export function SuggestionCard({ suggestion }: { suggestion: PlaceSuggestion }):
           />
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" tone="secondary">
-            {joinFacts(author === null ? t('common.formerMember') : author?.displayName, timeAgo)}
+            {joinFacts(authorName, timeAgo)}
           </AppText>
         </View>
         <MenuButton title={name} items={getMenuItems(suggestion)} />

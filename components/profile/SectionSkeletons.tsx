@@ -4,7 +4,7 @@ import { PET_PICTURE_SIZE } from '@/components/pets/PetCard';
 import { RowSkeletons, Skeleton } from '@/components/ui/Skeleton';
 import { RADII } from '@/theme/tokens';
 
-/** Stands for the pets and the events of a profile. */
+/** The loading state of a profile's pet and event sections. */
 export function SectionSkeletons(): ReactNode {
   return (
     <>

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/components/ui/MenuSheet';
+import type { MenuItem } from '@/hooks/menu-item';
 import { usePlace } from '@/hooks/places/use-place';
 import { useDeleteReview } from '@/hooks/reviews/use-review-actions';
 import { t } from '@/locales/translate';
 
 export function OwnReviewMenu({ placeId }: { placeId: string }): ReactNode {
   const place = usePlace(placeId).data;
-  const deleteReview = useDeleteReview(placeId, place);
+  const deletion = useDeleteReview(placeId, place);
   const editItem: MenuItem = {
     title: t('reviews.edit'),
     icon: 'pencil-outline',
@@ -19,7 +19,7 @@ export function OwnReviewMenu({ placeId }: { placeId: string }): ReactNode {
     title: t('reviews.delete'),
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: deleteReview,
+    onPress: deletion.start,
   };
 
   return (

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { Review } from '@/domain/reviews/schemas';
 import { useMember } from '@/hooks/members/use-member';
+import { useMemberName } from '@/hooks/safety/use-member-name';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { useUserId } from '@/hooks/session/session-store';
 import { t } from '@/locales/translate';
@@ -17,7 +18,7 @@ export function ReviewRow({ review }: { review: Review }): ReactNode {
   const { placeId, authorId } = review;
   const isOwn = useUserId() === authorId;
   const author = useMember(authorId).data;
-  const name = author === null ? t('common.formerMember') : (author?.displayName ?? '');
+  const name = useMemberName(authorId);
   const safetyItems = useSafetyMenuItems({
     target: { type: 'review', id: authorId, placeId },
     ownerId: authorId,

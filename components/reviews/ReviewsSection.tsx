@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SectionListBody } from '@/components/events/SectionListBody';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
+import { SectionListBody } from '@/components/ui/SectionListBody';
 import type { Place } from '@/domain/places/schemas';
 import { REVIEW_PREVIEW_COUNT } from '@/domain/reviews/schemas';
 import { useOwnReview, usePlaceReviews } from '@/hooks/reviews/use-reviews';

@@ -1,9 +1,10 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
+import type { MenuItem } from '@/hooks/menu-item';
 import { t } from '@/locales/translate';
 
 import { IconButton } from './IconButton';
-import { type MenuItem, MenuSheet } from './MenuSheet';
+import { MenuSheet } from './MenuSheet';
 
 interface MenuButtonProps {
   /** What the menu acts on, such as an event's title. */

@@ -1,18 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '@/theme/icons';
+import type { MenuItem } from '@/hooks/menu-item';
 
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
-
-export interface MenuItem {
-  title: string;
-  subtitle?: string;
-  icon: IconName;
-  isDestructive?: boolean;
-  onPress: () => void;
-}
 
 interface MenuSheetProps {
   title: string;

@@ -8,8 +8,16 @@ import { ErrorView } from './ErrorView';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
 
+interface NotFoundScreenProps {
+  title?: string;
+  message?: string;
+}
+
 /** For a route whose subject is missing, removed or not visible to this member. */
-export function NotFoundScreen({ title, message }: { title: string; message: string }): ReactNode {
+export function NotFoundScreen({
+  title = t('common.notFoundTitle'),
+  message = t('common.notFoundMessage'),
+}: NotFoundScreenProps): ReactNode {
   return (
     <Screen>
       <ScrollBody>

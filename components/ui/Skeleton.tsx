@@ -22,7 +22,7 @@ interface RowSkeletonsProps {
   pictureSize?: number;
 }
 
-/** Stands for a list of rows with a picture and two lines of text. */
+/** The loading state of a list of rows with a picture and two lines of text. */
 export function RowSkeletons({ count = 4, pictureSize = 64 }: RowSkeletonsProps): ReactNode {
   return (
     <View role="progressbar" aria-label={t('common.loading')} accessible>

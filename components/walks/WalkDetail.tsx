@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatBreed } from '@/components/pets/format-pet';
+import { openPet } from '@/components/pets/open-pet';
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -9,12 +11,12 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/components/ui/MenuSheet';
 import { Section } from '@/components/ui/Section';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { JournalWalk } from '@/domain/walks/queue';
 import { isQualifyingWalk } from '@/domain/walks/streak';
 import { useFormatContext } from '@/hooks/core/use-format-context';
+import type { MenuItem } from '@/hooks/menu-item';
 import { useDeleteWalk } from '@/hooks/walks/use-delete-walk';
 import { useWalkRoute } from '@/hooks/walks/use-journal';
 import { useWalkPets } from '@/hooks/walks/use-walk-pets';
@@ -81,9 +83,9 @@ export function WalkDetail({ walk, outcome }: WalkDetailProps): ReactNode {
             <ListRow
               key={pet.id}
               title={pet.name}
-              subtitle={pet.breed || t(`species.${pet.species}`)}
+              subtitle={formatBreed(pet)}
               leading={<PetAvatar pet={pet} size={SIZES.touchTarget} />}
-              onPress={() => router.push({ pathname: '/pet/[id]', params: { id: pet.id } })}
+              onPress={() => openPet(pet.id)}
             />
           ))}
         </Section>

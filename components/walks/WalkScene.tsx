@@ -15,7 +15,7 @@ export function WalkScene(): ReactNode {
   );
 }
 
-/** Fills the place of the map for a walk without a route. `children` go below the scene. */
+/** Replaces the map for a walk without a route. `children` go below the scene. */
 export function WalkCover({ children }: { children?: ReactNode }): ReactNode {
   return (
     <View style={styles.cover}>

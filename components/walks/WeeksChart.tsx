@@ -15,10 +15,12 @@ import { useTheme } from '@/theme/use-theme';
 
 const BAR = { width: 28, minHeight: 4, maxHeight: 88, radius: 8 };
 
+const SECONDS_PER_HOUR = 3600;
+
 function formatBarValue(durationSec: number): string {
-  return durationSec < 3600
+  return durationSec < SECONDS_PER_HOUR
     ? formatDuration(durationSec)
-    : t('walks.chartHours', { hours: Number((durationSec / 3600).toFixed(1)) });
+    : t('walks.chartHours', { hours: Number((durationSec / SECONDS_PER_HOUR).toFixed(1)) });
 }
 
 interface BarProps {

@@ -10,7 +10,7 @@ import { postComment } from '@/services/comments';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 
-export interface CommentDraft {
+interface CommentDraft {
   text: string;
   setText: (text: string) => void;
   isEmpty: boolean;

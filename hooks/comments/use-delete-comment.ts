@@ -1,28 +1,21 @@
 import type { Comment } from '@/domain/comments/schemas';
-import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { deleteComment } from '@/services/comments';
 
-import { confirmAction } from '../core/confirmation-store';
-import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
+import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
 
-/** Returns a function that asks first and then deletes. */
-export function useDeleteComment({ eventId, id }: Comment): () => Promise<void> {
+export function useDeleteComment({ eventId, id }: Comment): ConfirmedAction {
   const firebase = useFirebase();
-  const action = useAction({
-    perform: (commentId: string) => deleteComment(firebase, { eventId, commentId }),
-    invalidates: [['comments', eventId]],
-    onSuccess: () => showToast(t('comments.deleted')),
-  });
-
-  return async function confirmAndDelete() {
-    const isConfirmed = await confirmAction({
+  return useConfirmedAction({
+    confirmation: {
       title: t('comments.deleteTitle'),
       message: t('comments.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) await action.run(id);
-  };
+    },
+    perform: () => deleteComment(firebase, { eventId, commentId: id }),
+    invalidates: [['comments', eventId]],
+    successMessage: t('comments.deleted'),
+  });
 }

@@ -10,7 +10,7 @@ import { useAdapters } from '../core/use-dependencies';
 import { useFormatContext } from '../core/use-format-context';
 import { useLinks } from '../core/use-links';
 
-export interface EventLinks {
+interface EventLinks {
   shareEvent: () => void;
   addToCalendar: () => void;
   openDirections: () => void;

@@ -40,7 +40,7 @@ export function useGuideResults(resultRefs: ResultRef[]): GuideResult[] {
     if (isFocused) refetchStaleResults();
   }, [isFocused]);
 
-  function isGone(item: PetEvent | Place): boolean {
+  function isUnavailable(item: PetEvent | Place): boolean {
     return 'isRemoved' in item
       ? item.isRemoved
       : item.isHidden || (item.hostId !== null && hiddenUserIds.includes(item.hostId));
@@ -50,7 +50,7 @@ export function useGuideResults(resultRefs: ResultRef[]): GuideResult[] {
     const item = queries[index]?.data;
     return {
       ...ref,
-      item: item && isGone(item) ? null : item,
+      item: item && isUnavailable(item) ? null : item,
       isLoading: item === undefined && !queries[index]?.isError,
     };
   });

@@ -38,7 +38,7 @@ export interface GuideThread {
   clearHistory: () => void;
 }
 
-/** A guest with an emergency has no time to sign in. */
+/** For an urgent question from a guest, which must not wait for sign-in. */
 async function offerNearbyVets(): Promise<void> {
   const isConfirmed = await confirmAction({
     title: t('guide.urgentTitle'),

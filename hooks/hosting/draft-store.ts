@@ -10,7 +10,7 @@ import { createPersistedStore } from '@/lib/persisted-store';
 import { useUserId } from '../session/session-store';
 
 const storedDraftSchema = z.object({ eventId: idSchema, values: unfinishedFormSchema });
-export type StoredDraft = z.infer<typeof storedDraftSchema>;
+type StoredDraft = z.infer<typeof storedDraftSchema>;
 
 const useDraftStore = createPersistedStore({
   name: 'eventDrafts',

@@ -4,7 +4,6 @@ import { formatEventDate } from '@/lib/format/event-time';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { cancelEvent } from '@/services/hosting';
-import type { IconName } from '@/theme/icons';
 
 import { openEditEvent, openHostAgain } from './navigation';
 import { useRemoveEvent } from './use-remove-event';
@@ -12,16 +11,10 @@ import { confirmAction } from '../core/confirmation-store';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useNow } from '../core/use-format-context';
+import type { MenuItem } from '../menu-item';
 import { useIsModerator, useUserId } from '../session/session-store';
 
-interface EventMenuItem {
-  title: string;
-  icon: IconName;
-  isDestructive?: boolean;
-  onPress: () => void;
-}
-
-function useCancelItems(event: PetEvent): EventMenuItem[] {
+function useCancelItems(event: PetEvent): MenuItem[] {
   const firebase = useFirebase();
   const cancellation = useAction({
     perform: (includesFollowing: boolean) =>
@@ -30,7 +23,7 @@ function useCancelItems(event: PetEvent): EventMenuItem[] {
     onSuccess: count => showToast(t('eventActions.cancelled', { count })),
   });
 
-  function createItem(title: string, includesFollowing: boolean): EventMenuItem {
+  function createItem(title: string, includesFollowing: boolean): MenuItem {
     return {
       title,
       icon: includesFollowing ? 'calendar-multiple' : 'calendar-remove-outline',
@@ -63,15 +56,15 @@ function useCancelItems(event: PetEvent): EventMenuItem[] {
 }
 
 /** The entries of an event's menu for its host and for moderators; empty for anyone else. */
-export function useEventMenuItems(event: PetEvent): EventMenuItem[] {
+export function useEventMenuItems(event: PetEvent): MenuItem[] {
   const now = useNow();
   const userId = useUserId();
   const isModerator = useIsModerator();
   const cancelItems = useCancelItems(event);
-  const { confirmRemoval } = useRemoveEvent(event);
+  const removal = useRemoveEvent(event);
   const isHost = userId !== null && userId === event.hostId;
 
-  const items: EventMenuItem[] = [];
+  const items: MenuItem[] = [];
   if (isHost && canApplyAction(event, 'edit', now)) {
     const title = t('hostPanel.edit');
     items.push({ title, icon: 'pencil-outline', onPress: () => openEditEvent(event.id) });
@@ -87,7 +80,7 @@ export function useEventMenuItems(event: PetEvent): EventMenuItem[] {
       title,
       icon: 'shield-remove-outline',
       isDestructive: true,
-      onPress: confirmRemoval,
+      onPress: removal.start,
     });
   }
   return items;

@@ -1,4 +1,4 @@
-// What removing a target from the Reports queue and from its own menu have in common.
+// Shared by the Reports queue and the Remove item of a post's menu.
 import type { ReportTarget } from '@/domain/safety/reports';
 import { t } from '@/locales/translate';
 

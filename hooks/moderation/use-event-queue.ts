@@ -56,7 +56,7 @@ interface EventReview {
   rejection: Action<string, void>;
 }
 
-/** Holds the text still while the host edits, so an unread revision cannot be approved. */
+/** Keeps the displayed revision when the host edits, so an unread revision cannot be approved. */
 export function useEventReview(latestEvent: PetEvent): EventReview {
   const firebase = useFirebase();
   const [readEvent, setReadEvent] = useState(latestEvent);

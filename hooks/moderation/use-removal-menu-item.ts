@@ -4,12 +4,12 @@ import { removePost } from '@/services/moderation';
 
 import { getDecisionQueryKeys, getRemovalConfirmation } from './removal';
 import { useFirebase } from '../core/use-dependencies';
-import type { SafetyMenuItem } from '../safety/menu-item';
+import type { MenuItem } from '../menu-item';
 import { useConfirmedAction } from '../safety/use-confirmed-action';
 import { useIsModerator } from '../session/session-store';
 
 /** Null for anyone but a moderator, and for an event or a member, which have their own items. */
-export function useRemovalMenuItem(target: ReportTarget): SafetyMenuItem | null {
+export function useRemovalMenuItem(target: ReportTarget): MenuItem | null {
   const firebase = useFirebase();
   const post = useIsModerator() && isPostTarget(target) ? target : null;
   const removal = useConfirmedAction({

@@ -1,10 +1,10 @@
 import { t } from '@/locales/translate';
 
 import { useIsSuspended, useRestoreMember, useSuspendMember } from './use-suspensions';
-import type { SafetyMenuItem } from '../safety/menu-item';
+import type { MenuItem } from '../menu-item';
 
 /** Suspend or Restore, whichever applies. Null, and no read, for a null `userId`. */
-export function useSuspensionMenuItem(userId: string | null, name: string): SafetyMenuItem | null {
+export function useSuspensionMenuItem(userId: string | null, name: string): MenuItem | null {
   const isSuspended = useIsSuspended(userId);
   const suspend = useSuspendMember(userId ?? '', name);
   const restore = useRestoreMember(userId ?? '', name);

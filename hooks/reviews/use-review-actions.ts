@@ -2,14 +2,13 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import type { Place } from '@/domain/places/schemas';
 import type { ReviewDraft } from '@/domain/reviews/schemas';
-import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { deleteReview, saveReview } from '@/services/reviews';
 
-import { confirmAction } from '../core/confirmation-store';
 import { type Action, useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { expireTileAt } from '../places/tile-store';
+import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
 
 function getAffectedKeys(placeId: string): QueryKey[] {
   return [['places', placeId], ['reviews']];
@@ -24,22 +23,18 @@ export function useSaveReview(place: Place): Action<ReviewDraft, void> {
   });
 }
 
-/** Returns a function that asks first. `place` is undefined or null while it is not loaded. */
-export function useDeleteReview(placeId: string, place?: Place | null): () => Promise<void> {
+/** `place` is undefined or null while it is not loaded. */
+export function useDeleteReview(placeId: string, place?: Place | null): ConfirmedAction {
   const firebase = useFirebase();
-  const action = useAction({
-    perform: () => deleteReview(firebase, placeId).finally(() => place && expireTileAt(place)),
-    invalidates: getAffectedKeys(placeId),
-    onSuccess: () => showToast(t('reviews.deleted')),
-  });
-
-  return async function confirmAndDelete() {
-    const isConfirmed = await confirmAction({
+  return useConfirmedAction({
+    confirmation: {
       title: t('reviews.deleteTitle'),
       message: t('reviews.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) await action.run();
-  };
+    },
+    perform: () => deleteReview(firebase, placeId).finally(() => place && expireTileAt(place)),
+    invalidates: getAffectedKeys(placeId),
+    successMessage: t('reviews.deleted'),
+  });
 }

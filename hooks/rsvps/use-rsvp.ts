@@ -10,7 +10,7 @@ import { useUpcomingRsvps } from '../events/use-own-events';
 import { useUnblockedItems } from '../members/use-hidden-users';
 import { useUserId } from '../session/session-store';
 
-export interface RsvpChoice {
+interface RsvpChoice {
   /** Null withdraws the RSVP. */
   state: RsvpState | null;
   petIds?: string[];

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { ReportTarget } from '@/domain/safety/reports';
 import { t } from '@/locales/translate';
 
-import type { SafetyMenuItem } from './menu-item';
+import type { MenuItem } from '../menu-item';
 import { openReportSheet } from './report-store';
 import { useBlockMember } from './use-blocks';
 import { useMember } from '../members/use-member';
@@ -22,7 +22,7 @@ interface SafetyMenuOptions {
  * Report and Block for anything that a member posted, with Remove or Suspend for a moderator.
  * Empty for one's own content. Call it in a screen's tree, not inside a `Sheet`.
  */
-export function useSafetyMenuItems({ target, ownerId }: SafetyMenuOptions): SafetyMenuItem[] {
+export function useSafetyMenuItems({ target, ownerId }: SafetyMenuOptions): MenuItem[] {
   const userId = useUserId();
   const isOwn = userId !== null && userId === ownerId;
   const name = useMember(ownerId).data?.displayName ?? t('block.unnamedMember');
@@ -40,7 +40,7 @@ export function useSafetyMenuItems({ target, ownerId }: SafetyMenuOptions): Safe
   });
 
   if (isOwn) return [];
-  return compact<SafetyMenuItem | null | false>([
+  return compact<MenuItem | null | false>([
     { title: t(`report.titles.${target.type}`), icon: 'flag-outline', onPress: startReport },
     ownerId !== null && {
       title: t('block.menuTitle', { name }),

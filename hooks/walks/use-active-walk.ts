@@ -73,7 +73,7 @@ export function useStartWalk(userId: string): Action<string[], void> {
   return useAction({ isLocal: true, perform: startWalk });
 }
 
-export interface WalkControls {
+interface WalkControls {
   pause: Action<void, void>;
   resume: Action<void, void>;
   /** The input is the instant at which the walk ended. */

@@ -69,7 +69,7 @@ export function useJournal({ isLive = false } = {}): Journal {
   };
 }
 
-export interface WalkLookup {
+interface WalkLookup {
   /** Undefined until it has loaded, and null for a missing walk. */
   walk: JournalWalk | null | undefined;
   error: Error | null;

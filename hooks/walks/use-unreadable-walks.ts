@@ -6,7 +6,7 @@ import { countUnreadableWalks, discardUnreadableWalks } from './unreadable-walks
 import { confirmAction } from '../core/confirmation-store';
 import { type Action, useAction } from '../core/use-action';
 
-export interface UnreadableWalks {
+interface UnreadableWalks {
   count: number;
   discard: Action<void, void>;
 }

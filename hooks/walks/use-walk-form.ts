@@ -24,7 +24,7 @@ import { useDiscardGuard } from '../core/use-discard-guard';
 import { useFormatContext } from '../core/use-format-context';
 import { useZodForm } from '../core/use-zod-form';
 
-export interface WalkForm {
+interface WalkForm {
   form: UseFormReturn<WalkFormValues, unknown, WalkFields>;
   /** The start that applies until the member picks one. */
   defaultStart: LocalTime;

@@ -7,7 +7,6 @@ import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import { useSuggestion } from '@/hooks/moderation/use-place-queue';
 import { useIsModerator } from '@/hooks/session/session-store';
-import { t } from '@/locales/translate';
 
 export default function SuggestionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -18,9 +17,7 @@ export default function SuggestionScreen(): ReactNode {
   if (query.isLoadingError) return <ErrorScreen error={query.error} onRetry={query.refetch} />;
   const suggestion = query.data;
   if (!suggestion || !isModerator) {
-    return (
-      <NotFoundScreen title={t('common.notFoundTitle')} message={t('common.notFoundMessage')} />
-    );
+    return <NotFoundScreen />;
   }
   if (suggestion.placeId === null) return <ApprovalForm suggestion={suggestion} place={null} />;
   return (

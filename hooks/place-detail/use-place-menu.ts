@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 
-import type { MenuItem } from '@/components/ui/MenuSheet';
 import type { Place } from '@/domain/places/schemas';
-import { confirmAction } from '@/hooks/core/confirmation-store';
-import { useSetPlaceRemoved } from '@/hooks/places/use-place-editing';
-import { useIsModerator } from '@/hooks/session/session-store';
-import { usePostAction } from '@/hooks/session/use-member-action';
 import { t } from '@/locales/translate';
+
+import { confirmAction } from '../core/confirmation-store';
+import type { MenuItem } from '../menu-item';
+import { useSetPlaceRemoved } from '../places/use-place-editing';
+import { useIsModerator } from '../session/session-store';
+import { usePostAction } from '../session/use-member-action';
 
 export function usePlaceMenu(place: Place): MenuItem[] {
   const { id, name } = place;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { RowSkeletons } from '@/components/ui/Skeleton';
 import type { List } from '@/hooks/core/use-list';
 import { getErrorMessage } from '@/lib/error-message';
 import { t } from '@/locales/translate';
+
+import { Banner } from './Banner';
+import { RowSkeletons } from './Skeleton';
 
 interface SectionListBodyProps {
   list: List<unknown>;

@@ -1,8 +1,9 @@
 import type { IconName } from '@/theme/icons';
 
-/** An entry for `MenuButton`, whose own type hooks cannot import. */
-export interface SafetyMenuItem {
+/** An entry of a `MenuButton` or a `MenuSheet`. */
+export interface MenuItem {
   title: string;
+  subtitle?: string;
   icon: IconName;
   isDestructive?: boolean;
   onPress: () => void;
