@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-export interface PartialList<Item> {
+interface PartialList<Item> {
   /** The pages loaded so far, in ascending order of their sort value. */
   items: Item[];
   hasNextPage: boolean;

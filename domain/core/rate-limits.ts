@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time/durations';
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowMs: number;
 }

@@ -39,10 +39,21 @@ it('uses the weekday of the venue', () => {
   expect(matchesTimeFilter(walk, 'weekend', Date.parse('2027-03-03T12:00-08:00'))).toBe(true);
 });
 
+it('starts the weekend range when Saturday begins in the earliest time zone', () => {
+  const { minStartAt } = getStartRange('weekend', Date.parse('2027-01-13T12:00Z'));
+
+  expect(minStartAt).toBe(Date.parse('2027-01-16T00:00+14:00'));
+});
+
 it('gives a start range that contains every match', () => {
   const instants = fc.integer({ min: Date.UTC(2027, 0), max: Date.UTC(2028, 0) });
   const hourOffsets = fc.integer({ min: -30, max: 200 });
-  const zones = fc.constantFrom('Pacific/Auckland', 'America/Los_Angeles');
+  const zones = fc.constantFrom(
+    'Pacific/Kiritimati',
+    'Pacific/Auckland',
+    'America/Los_Angeles',
+    'Pacific/Pago_Pago'
+  );
   const filters = fc.constantFrom(...TIME_FILTERS);
 
   fc.assert(

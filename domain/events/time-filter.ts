@@ -1,5 +1,5 @@
 import { type EventTiming, MAX_EVENT_DURATION_MS } from './schemas';
-import { DAY_MS, DAYS_PER_WEEK } from '../time/durations';
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS } from '../time/durations';
 import { getWeekdayIndex, toLocalTime, WEEKDAYS } from '../time/local-time';
 
 export const TIME_FILTERS = ['now', 'today', 'weekend', 'week'] as const;
@@ -18,6 +18,11 @@ export function isEventRunning(event: Omit<EventTiming, 'timeZone'>, now: number
   return event.startAt <= now && !hasEventEnded(event, now);
 }
 
+/** The first day of the weekend that `epochDay` is in or precedes. */
+function getSaturday(epochDay: number): number {
+  return epochDay - getWeekdayIndex(epochDay) + SATURDAY_INDEX;
+}
+
 /** Days are those of the event's own time zone. */
 export function matchesTimeFilter(event: EventTiming, filter: TimeFilter, now: number): boolean {
   if (hasEventEnded(event, now)) return false;
@@ -30,7 +35,7 @@ export function matchesTimeFilter(event: EventTiming, filter: TimeFilter, now: n
     case 'today':
       return startDay <= today;
     case 'weekend': {
-      const saturday = today - getWeekdayIndex(today) + SATURDAY_INDEX;
+      const saturday = getSaturday(today);
       return startDay === saturday || startDay === saturday + 1;
     }
     case 'week':
@@ -51,9 +56,24 @@ const LOOKAHEAD_DAY_COUNTS: Record<TimeFilter, number> = {
 };
 const UNFILTERED_LOOKAHEAD_DAY_COUNT = 181;
 
+const MIN_UTC_OFFSET_MS = -12 * HOUR_MS;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+
+/** No time zone's current or coming weekend starts before this instant. */
+function getEarliestWeekendStart(now: number): number {
+  const earliestToday = Math.floor((now + MIN_UTC_OFFSET_MS) / DAY_MS);
+  return getSaturday(earliestToday) * DAY_MS - MAX_UTC_OFFSET_MS;
+}
+
 /** A range of `startAt` that holds every event which `filter` can match, in any time zone. */
 export function getStartRange(filter: TimeFilter | null, now: number): StartRange {
   const minEndAt = filter ? now : now - PAST_PIN_DURATION_MS;
   const dayCount = filter ? LOOKAHEAD_DAY_COUNTS[filter] : UNFILTERED_LOOKAHEAD_DAY_COUNT;
-  return { minStartAt: minEndAt - MAX_EVENT_DURATION_MS, maxStartAt: now + dayCount * DAY_MS };
+  const minStartAt = minEndAt - MAX_EVENT_DURATION_MS;
+  return {
+    // A query returns only its soonest events, which would otherwise be those of the weekdays.
+    minStartAt:
+      filter === 'weekend' ? Math.max(minStartAt, getEarliestWeekendStart(now)) : minStartAt,
+    maxStartAt: now + dayCount * DAY_MS,
+  };
 }

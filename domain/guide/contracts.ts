@@ -5,7 +5,7 @@ import { defineContract, emptySchema } from '../core/contract';
 import { createTextSchema, idSchema } from '../core/schemas';
 import { coordinatesSchema } from '../geo/coordinates';
 
-export const guideQuestionSchema = z.object({
+const guideQuestionSchema = z.object({
   questionId: idSchema.max(100),
   text: createTextSchema(1, MAX_QUESTION_LENGTH),
   /** The shared search centre. */

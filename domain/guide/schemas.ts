@@ -10,11 +10,11 @@ import { WEEKDAYS } from '../time/local-time';
 export const MAX_QUESTION_LENGTH = 300;
 export const MAX_RESULT_COUNT = 5;
 
-export const TIME_WINDOWS = [...TIME_FILTERS, 'tomorrow', ...WEEKDAYS] as const;
+const TIME_WINDOWS = [...TIME_FILTERS, 'tomorrow', ...WEEKDAYS] as const;
 export type TimeWindow = (typeof TIME_WINDOWS)[number];
 
 /** What a reply searched for. The next question refines it when it is a follow-up. */
-export const guideSearchSchema = z.object({
+const guideSearchSchema = z.object({
   target: z.enum(['place', 'event']),
   category: z.enum(PLACE_CATEGORIES).nullable(),
   eventType: z.enum(EVENT_TYPES).nullable(),
@@ -32,7 +32,7 @@ export const guideSearchSchema = z.object({
 });
 export type GuideSearch = z.infer<typeof guideSearchSchema>;
 
-export const resultRefSchema = z.object({ kind: guideSearchSchema.shape.target, id: idSchema });
+const resultRefSchema = z.object({ kind: guideSearchSchema.shape.target, id: idSchema });
 export type ResultRef = z.infer<typeof resultRefSchema>;
 
 /** `users/{userId}/guideMessages/{messageId}`. */

@@ -13,7 +13,7 @@ import {
 } from './urgent-vocabulary';
 
 /** `possible` is an emergency unless the question is a request for something other than a vet. */
-export type Urgency = 'certain' | 'possible' | 'none';
+type Urgency = 'certain' | 'possible' | 'none';
 
 export function assessUrgency(stemText: string): Urgency {
   const text = removePhrases(stemText, HARMLESS_PHRASES);

@@ -49,7 +49,7 @@ export const placeDraftSchema = coordinatesSchema.extend({
   ),
 });
 export type PlaceDraft = z.infer<typeof placeDraftSchema>;
-export type PlaceDraftField = keyof PlaceDraft;
+type PlaceDraftField = keyof PlaceDraft;
 
 /** An edit names only the fields that it changes, so it cannot revert a concurrent edit. */
 export const placeChangesSchema = placeDraftSchema.partial();

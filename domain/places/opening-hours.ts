@@ -18,7 +18,7 @@ export interface StatusChange {
   minutesUntil: number;
 }
 
-export interface OpenStatus {
+interface OpenStatus {
   state: 'open' | 'closed' | 'unknown';
   /** When it next closes or opens; null when the state holds all week. */
   nextChange: StatusChange | null;

@@ -5,7 +5,7 @@ import type { PlaceSummary } from './schemas';
 /** With fewer reviews than this, an external rating takes precedence. */
 const MIN_REVIEW_COUNT = 3;
 
-export interface DisplayedRating {
+interface DisplayedRating {
   average: number;
   reviewCount: number;
   isExternal: boolean;

@@ -35,7 +35,7 @@ export function isPlaceFeature(value: string): value is PlaceFeature {
 }
 
 /** What an import or a moderator states about a place. Absent text is the empty string. */
-export const placeDetailsSchema = coordinatesSchema.extend({
+const placeDetailsSchema = coordinatesSchema.extend({
   name: z.string(),
   category: z.enum(PLACE_CATEGORIES),
   address: z.string(),

@@ -15,12 +15,12 @@ export interface PlaceFilters {
   name?: string;
 }
 
-export interface PlaceSearch extends PlaceFilters {
+interface PlaceSearch extends PlaceFilters {
   center: Coordinates;
   radiusM: number;
 }
 
-export interface PlaceMatch {
+interface PlaceMatch {
   place: PlaceSummary;
   distanceM: number;
   searchName: string;

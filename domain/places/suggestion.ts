@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { placeChangesSchema, type PlaceDraft, placeDraftSchema } from './draft';
 import { createTextSchema, idSchema, instantSchema } from '../core/schemas';
 
-export const MAX_SUGGESTION_NOTE_LENGTH = 500;
+const MAX_SUGGESTION_NOTE_LENGTH = 500;
 
 export const suggestionNoteSchema = createTextSchema(0, MAX_SUGGESTION_NOTE_LENGTH);
 

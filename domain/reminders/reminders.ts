@@ -13,7 +13,7 @@ const MAX_LOCAL_REMINDER_COUNT = 60;
 /** The rules' limit for an entry of `localReminders`. */
 const MAX_KEY_LENGTH = 200;
 
-export interface Reminder {
+interface Reminder {
   key: string;
   event: PetEvent;
   dueAt: number;
@@ -57,7 +57,7 @@ interface LocalReminderInput {
   now: number;
 }
 
-export interface LocalReminderPlan {
+interface LocalReminderPlan {
   remindersToSchedule: Reminder[];
   /** Every reminder that this device covers. A scheduled one that is not listed is obsolete. */
   keys: string[];

@@ -27,7 +27,7 @@ export const odometerSchema = z.object({
   /** A sample that was unreachable from `latest`, kept in case the next one confirms it. */
   outlier: sampleSchema.nullable(),
 });
-export type Odometer = z.infer<typeof odometerSchema>;
+type Odometer = z.infer<typeof odometerSchema>;
 
 export function createOdometer(distanceM = 0): Odometer {
   return { distanceM, anchor: null, latest: null, outlier: null };

@@ -20,7 +20,7 @@ const valuesSchema = z.object({
 export type WalkFormValues = z.infer<typeof valuesSchema>;
 export type WalkFields = Omit<Walk, 'id' | 'userId'>;
 
-export interface WalkFormContext {
+interface WalkFormContext {
   timeZone: string;
   usesMiles: boolean;
   getNow: () => number;

@@ -22,7 +22,7 @@ export interface JournalWalk extends Walk {
 }
 
 /** A walk whose deletion the server refused stays visible. */
-export function isHiddenByChange({ isDeleted, refusalReason }: WalkChange): boolean {
+function isHiddenByChange({ isDeleted, refusalReason }: WalkChange): boolean {
   return isDeleted && refusalReason === null;
 }
 

@@ -4,7 +4,7 @@ import { countSchema, idSchema, instantSchema, localDateSchema } from '../core/s
 
 export const MAX_WALK_DURATION_SEC = 24 * 60 * 60;
 export const MAX_WALK_DISTANCE_M = 300_000;
-export const MAX_WALK_PET_COUNT = 20;
+const MAX_WALK_PET_COUNT = 20;
 
 /** `users/{userId}/walks/{walkId}`. */
 export const walkSchema = z.object({

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { Walk } from './schemas';
 import { toEpochDay } from '../time/local-time';
 
-export const MIN_STREAK_WALK_SEC = 300;
+const MIN_STREAK_WALK_SEC = 300;
 /** Time zones differ by up to 26 hours, so a walk's date can be this far ahead of the viewer's. */
 const MAX_DAYS_AHEAD = 2;
 

@@ -4,7 +4,7 @@ import type { Walk } from './schemas';
 import { DAYS_PER_WEEK } from '../time/durations';
 import { getWeekdayIndex, toEpochDay } from '../time/local-time';
 
-export const RECENT_WEEK_COUNT = 6;
+const RECENT_WEEK_COUNT = 6;
 /** One page covers the chart's weeks at one walk a day, and two pages at two. */
 export const WALK_PAGE_SIZE = 45;
 

@@ -26,7 +26,7 @@ const CATEGORY_NAME_PATTERNS: Record<PlaceCategory, RegExp> = {
   other: /^(other|(animal )?(boarding|shelter)|kennel|cattery|daycare)s?$/,
 };
 
-export type DogRule = 'unstated' | 'forbidden' | 'allowed' | 'leashed' | 'unleashed' | 'restricted';
+type DogRule = 'unstated' | 'forbidden' | 'allowed' | 'leashed' | 'unleashed' | 'restricted';
 
 const DOG_RULE_PATTERNS: [DogRule, RegExp][] = [
   ['unstated', /^(unknown)?$/],

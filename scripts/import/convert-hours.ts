@@ -1,6 +1,7 @@
 import { memoize, range } from 'es-toolkit';
 import OpeningHours from 'opening_hours';
 
+import { serializeDayHours } from '@/domain/places/day-hours';
 import type { HoursInterval } from '@/domain/places/opening-hours';
 import type { PlaceDetails } from '@/domain/places/schemas';
 import { DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_DAY } from '@/domain/time/durations';
@@ -46,14 +47,6 @@ function splitLongInterval({ start, end }: HoursInterval): HoursInterval[] {
   }));
 }
 
-function formatTime(minuteOfWeek: number): string {
-  return new Date(minuteOfWeek * MINUTE_MS).toISOString().slice(11, 16);
-}
-
-function formatInterval({ start, end }: HoursInterval): string {
-  return `${formatTime(start)}-${end % MINUTES_PER_DAY === 0 ? '24:00' : formatTime(end)}`;
-}
-
 function getWeeklyHours(schedule: OpeningHours): string[] {
   const weekEnd = DAYS_PER_WEEK * MINUTES_PER_DAY;
   const intervals = schedule
@@ -62,10 +55,9 @@ function getWeeklyHours(schedule: OpeningHours): string[] {
       splitLongInterval({ start: toMinuteOfWeek(start), end: toMinuteOfWeek(end) })
     );
   return range(DAYS_PER_WEEK).map(dayIndex =>
-    intervals
-      .filter(({ start }) => Math.floor(start / MINUTES_PER_DAY) === dayIndex)
-      .map(formatInterval)
-      .join(',')
+    serializeDayHours(
+      intervals.filter(({ start }) => Math.floor(start / MINUTES_PER_DAY) === dayIndex)
+    )
   );
 }
 

@@ -20,7 +20,7 @@ import { getFeatureStatements } from './features';
 import { isRowProblem, type RowProblem, type SourceRow, type Tags } from './source-row';
 import { parseDecimal } from './tags';
 
-export const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
+const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
 export const DEFAULT_DOG_PARK_NAME = 'Dog park';
 
 const TEXT_FIELDS = ['name', 'address', 'hoursNote', 'phone', 'website'] as const;

@@ -5,7 +5,7 @@ import type { Tags } from './source-row';
 import { parseBoolean } from './tags';
 
 /** True or false where the tags say so, and null where they say nothing. */
-export type FeatureStatements = Record<PlaceFeature, boolean | null>;
+type FeatureStatements = Record<PlaceFeature, boolean | null>;
 
 function getOffLeadStatement(tags: Tags): boolean | null {
   const dogRule = getDogRule(tags);

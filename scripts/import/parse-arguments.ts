@@ -16,7 +16,7 @@ FILE is GeoJSON, Overpass JSON or CSV. See docs/importing.md.
   --json              print only { places, skippedRows } on stdout
   --help              print this text`;
 
-export interface ImportArguments {
+interface ImportArguments {
   filePath: string;
   isDryRun: boolean;
   isJson: boolean;

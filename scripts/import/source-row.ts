@@ -6,7 +6,7 @@ export const MAX_ROW_COUNT = 200_000;
 /** OpenStreetMap tags, plus the fields of `field-names.ts`. No value is empty. */
 export type Tags = Partial<Record<string, string>>;
 
-export type SkipReason =
+type SkipReason =
   | 'malformed_row'
   | 'invalid_coordinates'
   | 'invalid_value'

@@ -8,7 +8,7 @@ import tuningIndirectQuestions from './tuning-indirect-questions.json';
 import tuningQuestions from './tuning-questions.json';
 
 /** An absent field means that the question does not state it. No `target`: out of scope. */
-export interface LabeledQuestion {
+interface LabeledQuestion {
   text: string;
   target?: string;
   category?: string;

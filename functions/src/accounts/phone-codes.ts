@@ -1,5 +1,3 @@
-import { createHmac } from 'node:crypto';
-
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -9,6 +7,7 @@ import type { ServerContext } from '../core/context';
 import { createConverter } from '../core/converter';
 import { deleteExpiredDocuments } from '../core/expiry';
 import { defineJob } from '../core/job';
+import { computeKeyedHash } from '../core/keyed-hash';
 import { getRateLimits } from '../core/rate-limit';
 
 /** `phoneCodes/{hash of the number}`: the latest code that was sent to the number. */
@@ -24,17 +23,8 @@ export function getPhoneCodes(db: Firestore): CollectionReference<PhoneCode> {
   return db.collection('phoneCodes').withConverter(createConverter(phoneCodeSchema));
 }
 
-// Numbers, addresses and codes are few enough to enumerate, so an unkeyed hash would not hide them.
-function computeKeyedHash({ phoneCodeSecret }: ServerContext, text: string): string {
-  return createHmac('sha256', phoneCodeSecret).update(text).digest('hex');
-}
-
 export function hashPhone(context: ServerContext, phone: string): string {
   return computeKeyedHash(context, `phone:${phone}`);
-}
-
-export function hashAddress(context: ServerContext, address: string): string {
-  return computeKeyedHash(context, `address:${address}`);
 }
 
 export function hashCode(context: ServerContext, phone: string, code: string): string {

@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 
-import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { requestCodeContract } from '@/domain/auth/contracts';
@@ -8,22 +7,13 @@ import { CODE_LENGTH, CODE_LIFETIME_MS } from '@/domain/auth/phone-code';
 import { AppError } from '@/domain/core/errors';
 import { t } from '@/locales/translate';
 
-import { getPhoneCodes, hashAddress, hashCode, hashPhone } from './phone-codes';
+import { getPhoneCodes, hashCode, hashPhone } from './phone-codes';
 import { defineCallable } from '../core/callable';
-import type { ServerContext } from '../core/context';
-import { consumeRateLimits, getRateLimits, type RateLimitUse } from '../core/rate-limit';
+import { hashAddress } from '../core/keyed-hash';
+import { consumeRateLimits, type RateLimitUse, refundRateLimits } from '../core/rate-limit';
 
 function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-}
-
-async function refundRateLimits({ db, now }: ServerContext, uses: RateLimitUse[]): Promise<void> {
-  const batch = db.batch();
-  for (const { name, subject } of uses) {
-    const ref = getRateLimits(db).doc(`${name}:${subject}`);
-    batch.update(ref, { usedAts: FieldValue.arrayRemove(now) });
-  }
-  await batch.commit();
 }
 
 export const requestCode = defineCallable(

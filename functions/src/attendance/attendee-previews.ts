@@ -6,6 +6,7 @@ import type { Member } from '@/domain/members/schemas';
 
 import { getAllRsvps, getEvents, getMembers, getRsvps } from '../core/collections';
 import type { Endpoint, ServerContext } from '../core/context';
+import { BACKGROUND_TIMEOUT_SECONDS } from '../core/job';
 import { iteratePages } from '../core/paging';
 
 /** Leaves room for a member who is leaving and for hidden ones. */
@@ -68,10 +69,13 @@ export async function refreshMemberPreviews({ db }: ServerContext, userId: strin
 export const syncAttendeePreviews: Endpoint = {
   name: 'syncAttendeePreviews',
   createFunction: getContext =>
-    onDocumentUpdated({ document: 'users/{userId}', retry: true }, async ({ data, params }) => {
-      const hasChanged = PREVIEW_SOURCE_FIELDS.some(
-        field => data?.before.get(field) !== data?.after.get(field)
-      );
-      if (hasChanged) await refreshMemberPreviews(await getContext(), params.userId);
-    }),
+    onDocumentUpdated(
+      { document: 'users/{userId}', retry: true, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
+      async ({ data, params }) => {
+        const hasChanged = PREVIEW_SOURCE_FIELDS.some(
+          field => data?.before.get(field) !== data?.after.get(field)
+        );
+        if (hasChanged) await refreshMemberPreviews(await getContext(), params.userId);
+      }
+    ),
 };

@@ -8,6 +8,7 @@ import { readEventForCaller } from './read-event';
 import { runRsvpTransaction } from './rsvp-transaction';
 import { type CallContext, defineCallable } from '../core/callable';
 import { getPets, getRsvps } from '../core/collections';
+import { getRsvpCopies } from '../events/rsvp-copies';
 
 /** Drops an id instead of refusing it, since the pet may have been deleted on another device. */
 async function filterOwnPetIds({ db, caller }: CallContext, petIds: string[]): Promise<string[]> {
@@ -36,9 +37,7 @@ export const setRsvp = defineCallable(
         userId,
         state,
         petIds: state === 'going' ? (ownPetIds ?? rsvp?.petIds ?? []) : [],
-        eventStartAt: event.startAt,
-        eventEndAt: event.endAt,
-        eventStatus: event.status,
+        ...getRsvpCopies(event),
         updatedAt: rsvp?.state === state ? rsvp.updatedAt : now,
       });
     });

@@ -13,7 +13,7 @@ export type CallContext<Access extends AccessLevel = 'member'> = ServerContext &
   caller: CallerFor<Access>;
 };
 
-export interface Callable<Input = unknown, Output = unknown> extends Endpoint {
+interface Callable<Input = unknown, Output = unknown> extends Endpoint {
   contract: Contract;
   access: AccessLevel;
   /** Authorizes, validates and runs one request. The deployed function and the tests call this. */
@@ -45,7 +45,7 @@ export function defineCallable<
   Access extends AccessLevel,
 >(
   contract: Contract<Input, Output>,
-  { access, ...options }: { access: Access } & Pick<CallableOptions, 'memory' | 'timeoutSeconds'>,
+  { access, ...options }: { access: Access } & Pick<CallableOptions, 'memory'>,
   handler: (context: CallContext<Access>, input: z.output<Input>) => Promise<z.input<Output>>
 ): Callable<unknown, z.input<Output>> {
   async function handleRequest(

@@ -18,11 +18,11 @@ export interface Identity {
   address: string;
 }
 
-export interface AccountCaller extends Identity, MemberAccess {
+interface AccountCaller extends Identity, MemberAccess {
   userId: string;
 }
 
-export interface MemberCaller extends AccountCaller {
+interface MemberCaller extends AccountCaller {
   profile: Member;
 }
 

@@ -11,7 +11,7 @@ export interface ServerContext {
   now: number;
   /** The address of the `serveMedia` function. */
   mediaBaseUrl: string;
-  /** The key of the hash under which phone codes are stored. */
+  /** The key for hashing phone codes, phone numbers and network addresses. */
   phoneCodeSecret: string;
   smsDailyLimit: number;
   /** Null when the operator has configured no gateway. */

@@ -2,11 +2,12 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { Endpoint, ServerContext } from './context';
 
-export interface Job extends Endpoint {
+interface Job extends Endpoint {
   run: (context: ServerContext) => Promise<unknown>;
 }
 
-const JOB_TIMEOUT_SECONDS = 540;
+/** For jobs and triggers. It is the most that Cloud Functions allows a trigger. */
+export const BACKGROUND_TIMEOUT_SECONDS = 540;
 
 /** `schedule` uses Cloud Scheduler's syntax, such as `every 60 minutes`. */
 export function defineJob(name: string, schedule: string, run: Job['run']): Job {
@@ -14,7 +15,7 @@ export function defineJob(name: string, schedule: string, run: Job['run']): Job 
     name,
     run,
     createFunction: getContext =>
-      onSchedule({ schedule, timeoutSeconds: JOB_TIMEOUT_SECONDS }, async () => {
+      onSchedule({ schedule, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS }, async () => {
         await run(await getContext());
       }),
   };

@@ -18,3 +18,19 @@ export function logModeration(
   const ref = getModerationLog(db).doc();
   transaction.set(ref, { ...decision, id: ref.id, moderatorId: caller.userId, createdAt: now });
 }
+
+/** Tells a retry by the caller from another moderator's decision. */
+export async function hasLoggedDecision(
+  { db, caller }: CallContext<'moderator'>,
+  transaction: Transaction,
+  { targetId, action }: Pick<ModerationLogEntry, 'targetId' | 'action'>
+): Promise<boolean> {
+  const entries = await transaction.get(
+    getModerationLog(db)
+      .where('targetId', '==', targetId)
+      .where('moderatorId', '==', caller.userId)
+      .where('action', '==', action)
+      .limit(1)
+  );
+  return !entries.empty;
+}

@@ -1,5 +1,10 @@
 import { zip } from 'es-toolkit';
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import {
+  type CollectionReference,
+  FieldValue,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { AppError } from '@/domain/core/errors';
@@ -31,6 +36,10 @@ export interface RateLimitUse {
   maxCount?: number;
 }
 
+function getCounterId({ name, subject }: RateLimitUse): string {
+  return `${name}:${subject}`;
+}
+
 /**
  * Counts one use of each limit, or throws `limit_<name>`. It reads and then writes, so call it
  * after the transaction's other reads, and after the early return for a repeated request.
@@ -40,14 +49,12 @@ export async function consumeRateLimits(
   transaction: Transaction,
   uses: RateLimitUse[]
 ): Promise<void> {
-  const refs = uses.map(({ name, subject }) => getRateLimits(db).doc(`${name}:${subject}`));
+  const refs = uses.map(use => getRateLimits(db).doc(getCounterId(use)));
   // One read for all: a refusal while other reads are in flight would leave their locks held.
   const snapshots = await transaction.getAll(...refs);
 
-  for (const [{ name, subject, maxCount = RATE_LIMITS[name].maxCount }, snapshot] of zip(
-    uses,
-    snapshots
-  )) {
+  for (const [use, snapshot] of zip(uses, snapshots)) {
+    const { name, subject, maxCount = RATE_LIMITS[name].maxCount } = use;
     const { windowMs } = RATE_LIMITS[name];
     const usedAts = snapshot.data()?.usedAts.filter(usedAt => usedAt > now - windowMs) ?? [];
     if (usedAts.length >= maxCount) {
@@ -63,6 +70,19 @@ export async function consumeRateLimits(
       expiresAt: now + windowMs,
     });
   }
+}
+
+/** Reverts the `uses` that `consumeRateLimits` counted in the same request. */
+export async function refundRateLimits(
+  { db, now }: ServerContext,
+  uses: RateLimitUse[]
+): Promise<void> {
+  const batch = db.batch();
+  for (const use of uses) {
+    const ref = getRateLimits(db).doc(getCounterId(use));
+    batch.update(ref, { usedAts: FieldValue.arrayRemove(now) });
+  }
+  await batch.commit();
 }
 
 export const deleteExpiredRateLimits = defineJob(

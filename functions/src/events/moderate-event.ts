@@ -13,7 +13,7 @@ import { applyApproval, applyRejection, applyRemoval } from '@/domain/hosting/de
 import { getRejectionRef } from './rejections';
 import { changeEvents, readEvent, readRelatedEvents } from './store';
 import { type CallContext, defineCallable } from '../core/callable';
-import { getModerationLog, logModeration } from '../core/moderation-log';
+import { hasLoggedDecision, logModeration } from '../core/moderation-log';
 
 const STATUS_BY_ACTION = { approve: 'live', reject: 'rejected', remove: 'removed' } as const;
 
@@ -24,12 +24,13 @@ interface Decision {
   revision?: number;
   /** Only for a rejection. Any other decision deletes the stored one. */
   reason?: string;
+  /** Only the first occurrence queues notices. The others were never live, so have no RSVPs. */
   applyDecision: (occurrence: PetEvent, isFirst: boolean) => PetEvent;
 }
 
 /** Passes for a retry by the moderator who made this decision. */
 async function assertOwnDecision(
-  { db, caller }: CallContext<'moderator'>,
+  context: CallContext<'moderator'>,
   transaction: Transaction,
   event: PetEvent,
   action: Decision['action']
@@ -37,14 +38,8 @@ async function assertOwnDecision(
   if (event.status === 'cancelled' || event.status === 'pending') {
     throw new AppError('event_closed', `Event ${event.id} was cancelled or has expired`);
   }
-  const ownEntries = await transaction.get(
-    getModerationLog(db)
-      .where('targetId', '==', event.id)
-      .where('moderatorId', '==', caller.userId)
-      .where('action', '==', action)
-      .limit(1)
-  );
-  if (ownEntries.empty || event.status !== STATUS_BY_ACTION[action]) {
+  const isLogged = await hasLoggedDecision(context, transaction, { targetId: event.id, action });
+  if (!isLogged || event.status !== STATUS_BY_ACTION[action]) {
     throw new AppError('already_decided', `Event ${event.id} already has status ${event.status}`);
   }
 }
@@ -84,8 +79,6 @@ async function decideEvent(
   });
   return {};
 }
-
-// The host hears once about a series. Its other occurrences were never live, so have no RSVPs.
 
 export const approveEvent = defineCallable(
   approveEventContract,

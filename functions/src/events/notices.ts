@@ -1,5 +1,4 @@
 import { differenceWith, isEqual } from 'es-toolkit';
-import { isMatch } from 'es-toolkit/compat';
 import { FieldValue } from 'firebase-admin/firestore';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
@@ -7,36 +6,13 @@ import { isEventFull } from '@/domain/events/capacity';
 import type { EventNotice, PetEvent } from '@/domain/events/schemas';
 import type { NotificationKind } from '@/domain/notifications/schemas';
 import { isOpenForRsvps } from '@/domain/rsvps/rules';
-import type { Rsvp } from '@/domain/rsvps/schemas';
 
-import { getEvents, getRsvps } from '../core/collections';
+import { refreshRsvpCopies } from './rsvp-copies';
+import { getEvents } from '../core/collections';
 import type { Endpoint, ServerContext } from '../core/context';
-import { defineJob } from '../core/job';
+import { BACKGROUND_TIMEOUT_SECONDS, defineJob } from '../core/job';
 import { iteratePages } from '../core/paging';
 import { type Notice, notifyRsvpHolders, notifyUsers } from '../notifications/notify';
-
-const TRIGGER_TIMEOUT_SECONDS = 540;
-
-function getRsvpCopies(event: PetEvent): Pick<Rsvp, 'eventStartAt' | 'eventEndAt' | 'eventStatus'> {
-  return { eventStartAt: event.startAt, eventEndAt: event.endAt, eventStatus: event.status };
-}
-
-async function refreshRsvpCopies({ db }: ServerContext, event: PetEvent): Promise<void> {
-  const expectedCopies = getRsvpCopies(event);
-  for await (const page of iteratePages(getRsvps(db, event.id))) {
-    const staleRefs = page.filter(doc => !isMatch(doc.data(), expectedCopies)).map(doc => doc.ref);
-    if (staleRefs.length === 0) continue;
-
-    // The event may have changed again, and a member may have withdrawn, since they were read.
-    await db.runTransaction(async transaction => {
-      const latestEvent = (await transaction.get(getEvents(db).doc(event.id))).data() ?? event;
-      const rsvps = await transaction.getAll(...staleRefs);
-      for (const { ref, exists } of rsvps) {
-        if (exists) transaction.update(ref, getRsvpCopies(latestEvent));
-      }
-    });
-  }
-}
 
 async function sendNotice(
   context: ServerContext,
@@ -97,11 +73,10 @@ export const sendNewEventNotices: Endpoint = {
   name: 'sendNewEventNotices',
   createFunction: getContext =>
     onDocumentUpdated(
-      { document: 'events/{eventId}', timeoutSeconds: TRIGGER_TIMEOUT_SECONDS },
+      { document: 'events/{eventId}', timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
       async ({ data, params }) => {
-        const [before, after] = [data?.before, data?.after].map(
-          doc => doc?.get('unsentNotices') ?? []
-        );
+        const before = data?.before.get('unsentNotices') ?? [];
+        const after = data?.after.get('unsentNotices') ?? [];
         if (differenceWith(after, before, isEqual).length === 0) return;
 
         const context = await getContext();

@@ -1,11 +1,11 @@
 import { assertSuccessStatus, type Gateway, postJson } from './post-json';
 
-export interface PushToken {
+interface PushToken {
   platform: 'ios' | 'android';
   token: string;
 }
 
-export interface PushPayload {
+interface PushPayload {
   title: string;
   body: string;
   data: Record<string, string>;

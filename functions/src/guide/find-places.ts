@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 
 import { getBoundsAround } from '@/domain/geo/bounds';
 import type { Coordinates } from '@/domain/geo/coordinates';
@@ -25,7 +25,7 @@ export async function readPlacesAround(
     tileIds => getPlaceTiles(db).where(FieldPath.documentId(), 'in', tileIds).get()
   );
   const snapshots = await Promise.all(requests);
-  return snapshots.flatMap(({ docs }) => docs.flatMap(doc => decodeTile(doc.data(), logError)));
+  return snapshots.flatMap(({ docs }) => docs.flatMap(doc => decodeTile(doc.data(), logger.error)));
 }
 
 function countUnknownHours(places: PlaceSummary[], search: GuideSearch, now: number): number {

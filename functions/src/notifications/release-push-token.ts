@@ -1,7 +1,7 @@
 import { releasePushTokenContract } from '@/domain/notifications/contracts';
 
-import { hashAddress } from '../accounts/phone-codes';
 import { defineCallable } from '../core/callable';
+import { hashAddress } from '../core/keyed-hash';
 import { iteratePages } from '../core/paging';
 import { consumeRateLimits } from '../core/rate-limit';
 

@@ -6,20 +6,7 @@ import { refreshPhotoCopies } from './photo-copies';
 import { eraseReplacedAvatars } from './replaced-avatars';
 import { type CallContext, defineCallable } from '../core/callable';
 import { getPhotos } from '../core/collections';
-import { getModerationLog, logModeration } from '../core/moderation-log';
-
-async function isRepeatedReview(
-  { db, caller }: CallContext<'moderator'>,
-  { photoId, decision }: PhotoReview
-): Promise<boolean> {
-  const entries = await getModerationLog(db)
-    .where('targetId', '==', photoId)
-    .where('moderatorId', '==', caller.userId)
-    .where('action', '==', decision)
-    .limit(1)
-    .get();
-  return !entries.empty;
-}
+import { hasLoggedDecision, logModeration } from '../core/moderation-log';
 
 function applyReview(context: CallContext<'moderator'>, review: PhotoReview): Promise<Photo> {
   const { photoId, url, decision } = review;
@@ -30,7 +17,8 @@ function applyReview(context: CallContext<'moderator'>, review: PhotoReview): Pr
       throw new AppError('not_found', `Photo ${photoId} is missing or has another url`);
     }
     if (photo.status !== 'pending') {
-      if (await isRepeatedReview(context, review)) return photo;
+      const entry = { targetId: photoId, action: decision };
+      if (await hasLoggedDecision(context, transaction, entry)) return photo;
       throw new AppError('already_decided', `Photo ${photoId} has status ${photo.status}`);
     }
 

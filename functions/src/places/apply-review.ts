@@ -8,7 +8,7 @@ import { updateStarCounts } from '@/domain/reviews/star-counts';
 import { type PlaceChange, preparePlaceWrites } from './write-places';
 import { getPlaces, getReviews } from '../core/collections';
 
-export interface ReviewChange {
+interface ReviewChange {
   placeId: string;
   authorId: string;
   /** Maps the stored review to the new one. Null is no document, so returning it deletes. */

@@ -1,5 +1,5 @@
-import { logger } from 'firebase-functions';
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { deleteAccountContract } from '@/domain/safety/contracts';
 import { MINUTE_MS } from '@/domain/time/durations';
@@ -18,10 +18,8 @@ import { deletePhoneRecords } from '../accounts/phone-codes';
 import { defineCallable } from '../core/callable';
 import { getAccessRef, getMembers } from '../core/collections';
 import type { Endpoint, ServerContext } from '../core/context';
-import { defineJob } from '../core/job';
+import { BACKGROUND_TIMEOUT_SECONDS, defineJob } from '../core/job';
 import { iteratePages } from '../core/paging';
-
-const TRIGGER_TIMEOUT_SECONDS = 540;
 
 /** Longer than the hour of the account's last ID token plus the longest function timeout. */
 export const DELETION_RECORD_LIFETIME_MS = 75 * MINUTE_MS;
@@ -37,7 +35,10 @@ async function eraseLogin(context: ServerContext, userId: string): Promise<void>
   const [user] = (await context.auth.getUsers([{ uid: userId }])).users;
   if (!user) return;
   if (user.phoneNumber) await deletePhoneRecords(context, user.phoneNumber);
-  await context.auth.deleteUser(userId);
+  await context.auth.deleteUser(userId).catch(error => {
+    // `deleteAccount` and the trigger that it starts run this step concurrently.
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
 }
 
 const DELETION_STEPS = [
@@ -79,7 +80,11 @@ export const eraseDeletedAccount: Endpoint = {
   name: 'eraseDeletedAccount',
   createFunction: getContext =>
     onDocumentCreated(
-      { document: 'accountDeletions/{id}', retry: true, timeoutSeconds: TRIGGER_TIMEOUT_SECONDS },
+      {
+        document: 'accountDeletions/{id}',
+        retry: true,
+        timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS,
+      },
       async ({ data }) => {
         if (data) await eraseAccount(await getContext(), data.get('userId'));
       }

@@ -17,7 +17,7 @@ import {
 import type { ServerContext } from '../core/context';
 import { iteratePages } from '../core/paging';
 import { getRateLimits } from '../core/rate-limit';
-import { cancelEventById } from '../events/end-event';
+import { cancelEventById } from '../events/cancel-event';
 import { erasePhoto } from '../photos/delete-photo';
 import { applyReviewChange } from '../places/apply-review';
 import { getPlaceSuggestions } from '../places/collections';

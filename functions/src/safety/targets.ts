@@ -9,7 +9,7 @@ import type { ServerContext } from '../core/context';
 import { refreshPhotoCopies } from '../photos/photo-copies';
 import { prepareReviewChange } from '../places/apply-review';
 
-export interface TargetSummary {
+interface TargetSummary {
   ownerId: string | null;
   excerpt: string;
   /** False once it is removed or rejected, and for a photo that awaits screening. */

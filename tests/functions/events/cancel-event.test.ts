@@ -1,8 +1,7 @@
 import { insertRsvp } from '@/dev/attendance-inserts';
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
-import { cancelEvent } from '@/functions/src/events/cancel-event';
-import { cancelEventById } from '@/functions/src/events/end-event';
+import { cancelEvent, cancelEventById } from '@/functions/src/events/cancel-event';
 import { sendDueReminders } from '@/functions/src/notifications/send-reminders';
 import { insertDevice, readPushes } from '@/tests/support/notifications';
 import { callAs, server } from '@/tests/support/server';

@@ -1,6 +1,6 @@
 import { buildEvent } from '@/dev/builders';
 import { RATE_LIMITS } from '@/domain/core/rate-limits';
-import { hashAddress } from '@/functions/src/accounts/phone-codes';
+import { hashAddress } from '@/functions/src/core/keyed-hash';
 import { getRateLimits } from '@/functions/src/core/rate-limit';
 import { markInboxRead } from '@/functions/src/notifications/mark-inbox-read';
 import { notifyUsers } from '@/functions/src/notifications/notify';

@@ -1,5 +1,3 @@
-import { logger } from 'firebase-functions';
-
 import { insertEvent, insertMember } from '@/dev/inserts';
 import { getAccountDeletionRef } from '@/functions/src/safety/collections';
 import {
@@ -11,6 +9,8 @@ import { server } from '@/tests/support/server';
 
 import { callByName, deleteAccountOf, insertActiveMember, MEMBER_NAME } from './active-member';
 import { readCollection, readDocument } from './support';
+
+jest.mock('firebase-functions/logger');
 
 function requestDeletion(member) {
   return callByName(member, 'deleteAccount', { isConfirmed: true });
@@ -64,6 +64,8 @@ async function insertMemberAwaitingErasure() {
   await requestDeletion(member);
   return member;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('for a member who has used every feature', () => {
   it('leaves no id, name, photo or phone record outside the deletion record', async () => {
@@ -165,9 +167,18 @@ it('succeeds again when the first response was lost', async () => {
   expect(await findTraces(member)).toEqual([getRecordPath(member)]);
 });
 
-describe('the sweep', () => {
-  afterEach(() => jest.restoreAllMocks());
+it('succeeds when the trigger deletes the login during the request', async () => {
+  const member = await insertMember(server);
+  const deleteUser = server.auth.deleteUser.bind(server.auth);
+  jest.spyOn(server.auth, 'deleteUser').mockImplementationOnce(async userId => {
+    await deleteUser(userId);
+    return deleteUser(userId);
+  });
 
+  await expect(requestDeletion(member)).resolves.toEqual({});
+});
+
+describe('the sweep', () => {
   it('erases a comment that was authorized before the deletion and committed after it', async () => {
     const [member, event] = [await insertMember(server), await insertEvent(server)];
     const runTransaction = server.db.runTransaction.bind(server.db);
@@ -193,7 +204,6 @@ describe('the sweep', () => {
 
   it('keeps an expired record whose erasure failed', async () => {
     await insertMemberAwaitingErasure();
-    jest.spyOn(logger, 'error').mockImplementationOnce(() => {});
     jest.spyOn(server.db, 'runTransaction').mockRejectedValueOnce(new Error('Interrupted'));
 
     await runSweep(DELETION_RECORD_LIFETIME_MS);
