@@ -9,10 +9,16 @@ import { createFirestore } from '@/services/create-firestore';
 import type { FirebaseClients } from '@/services/firebase';
 
 import { connectToEmulators, getEmulatorOptions } from './emulator-clients';
-import type { Stack } from './stack';
+import type { PortName, Stack } from './stack';
 
-/** The app's Firebase clients under Node, for tests and benchmarks. Each call is a new device. */
-export function createNodeClients(stack: Stack): FirebaseClients {
+/**
+ * The app's Firebase clients under Node. Each call is a new device. Firestore's Node build uses gRPC,
+ * which the proxy does not forward, so only a caller with the phone's build passes `firestoreProxy`.
+ */
+export function createNodeClients(
+  stack: Stack,
+  firestorePortName: PortName = 'firestore'
+): FirebaseClients {
   const app = initializeApp(getEmulatorOptions(stack), randomUUID());
   const firebase = {
     auth: initializeAuth(app),
@@ -20,5 +26,5 @@ export function createNodeClients(stack: Stack): FirebaseClients {
     liteDb: getLiteFirestore(app),
     functions: getFunctions(app),
   };
-  return connectToEmulators(firebase, stack);
+  return connectToEmulators(firebase, stack, firestorePortName);
 }

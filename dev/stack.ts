@@ -14,6 +14,7 @@ const PORT_OFFSETS = {
   eventarc: 6,
   tasks: 7,
   inspector: 8,
+  firestoreProxy: 9,
   phoneBundler: 10,
   browserPreview: 11,
 };

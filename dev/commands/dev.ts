@@ -8,7 +8,13 @@ import { runJobsContract } from '../contracts';
 import { createNodeClients } from '../node-clients';
 import { seedDemoData } from '../seed';
 import { createDevContext } from '../server-context';
-import { getBrowserPreviewUrl, getOrigin, getStack, type Stack } from '../stack';
+import {
+  getBrowserPreviewUrl,
+  getOrigin,
+  getStack,
+  getStackEnvironment,
+  type Stack,
+} from '../stack';
 import { getTestEmail, TEST_LOGINS, TEST_PASSWORD } from '../test-logins';
 import { runCommand, waitForInterrupt } from './processes';
 import { startBrowserPreview, startPhoneBundler } from './start-bundlers';
@@ -47,7 +53,7 @@ Outpaw is running. Ctrl-C stops it.
 
   Browser preview  ${getBrowserPreviewUrl(stack)}
   Phone bundler    ${getOrigin(stack, 'phoneBundler')} (open it in a development build)
-  Firestore        ${getOrigin(stack, 'firestore')} (project ${stack.projectId})
+  Firestore        ${getStackEnvironment(stack).FIRESTORE_EMULATOR_HOST} (project ${stack.projectId})
   Logs             ${getBuildDirectory(stack)}
 
 ${isEmpty ? EMPTY_DATABASE_NOTE : describeTestLogins()}

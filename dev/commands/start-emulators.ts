@@ -6,6 +6,7 @@ import { context as createBundler } from 'esbuild';
 import { prepareFunctionsBundle } from '@/scripts/functions-bundle';
 
 import { getPort, getStackEnvironment, LOOPBACK_HOST, type PortName, type Stack } from '../stack';
+import { startFirestoreProxy } from './firestore-proxy';
 import { assertPortIsFree, findProgram, onStop, startServer } from './processes';
 
 const RULES_FILE = 'firestore.rules';
@@ -18,7 +19,7 @@ const EMULATOR_NAMES = [
   'eventarc',
   'tasks',
 ] as const;
-const DEVICE_FACING_EMULATORS: PortName[] = ['auth', 'firestore', 'functions'];
+const DEVICE_FACING_PORTS: PortName[] = ['auth', 'firestoreProxy', 'functions'];
 
 /** Generated configuration, the functions bundle and logs. The CLI does not watch a dot directory. */
 export function getBuildDirectory(stack: Stack): string {
@@ -27,10 +28,14 @@ export function getBuildDirectory(stack: Stack): string {
   return buildDirectory;
 }
 
+function getListenHost(stack: Stack, name: PortName): string {
+  const isOpenToLan = stack.host !== LOOPBACK_HOST && DEVICE_FACING_PORTS.includes(name);
+  return isOpenToLan ? '0.0.0.0' : LOOPBACK_HOST;
+}
+
 function writeFirebaseConfig(stack: Stack): void {
   function getAddress(name: PortName): { host: string; port: number } {
-    const isOpenToLan = stack.host !== LOOPBACK_HOST && DEVICE_FACING_EMULATORS.includes(name);
-    return { host: isOpenToLan ? '0.0.0.0' : LOOPBACK_HOST, port: getPort(stack, name) };
+    return { host: getListenHost(stack, name), port: getPort(stack, name) };
   }
   const config = {
     firestore: { rules: RULES_FILE },
@@ -57,6 +62,8 @@ export async function startEmulators(stack: Stack, { isWatching = false } = {}):
   const command = findProgram(['firebase'], 'The Firebase CLI');
   for (const name of EMULATOR_NAMES)
     await assertPortIsFree(getPort(stack, name), `${name} emulator`);
+  await assertPortIsFree(getPort(stack, 'firestoreProxy'), 'Firestore proxy');
+  await startFirestoreProxy(stack, getListenHost(stack, 'firestoreProxy'));
 
   const buildDirectory = getBuildDirectory(stack);
   writeFirebaseConfig(stack);

@@ -54,7 +54,7 @@ export function createArea() {
 
 /** Firebase clients for another device, to call services as `member` without a screen. */
 export async function connectAs(member) {
-  const firebase = createNodeClients(stack);
+  const firebase = createNodeClients(stack, 'firestoreProxy');
   openClients.push(firebase);
   if (member)
     await signInWithEmailAndPassword(firebase.auth, getTestEmail(member.id), TEST_PASSWORD);

@@ -2,8 +2,8 @@ import { getCurrentStack, getPort } from '@/dev/stack';
 
 import { setIsOnline } from '../support/device';
 
-const [AUTH_PORT, FIRESTORE_PORT, FUNCTIONS_PORT] = ['auth', 'firestore', 'functions'].map(name =>
-  getPort(getCurrentStack(), name)
+const [AUTH_PORT, FIRESTORE_PORT, FUNCTIONS_PORT] = ['auth', 'firestoreProxy', 'functions'].map(
+  name => getPort(getCurrentStack(), name)
 );
 
 function sendError(route, httpStatus, error) {

@@ -33,7 +33,7 @@ test('changing the profile and the reminder, then restarting offline', async ({ 
   await pressButton(page, 'Back');
   await page.waitForFunction(() => localStorage.getItem('outpaw.queries')?.includes('Robin Vale'));
 
-  for (const portName of ['auth', 'firestore', 'functions'] as const) {
+  for (const portName of ['auth', 'firestoreProxy', 'functions'] as const) {
     await page.route(`${getOrigin(getCurrentStack(), portName)}/**`, route => route.abort());
   }
   await page.reload();

@@ -1,6 +1,6 @@
 import { getCurrentStack, getPort } from '@/dev/stack';
 
-const SERVER_PORTS = ['firestore', 'functions'].map(name => getPort(getCurrentStack(), name));
+const SERVER_PORTS = ['firestoreProxy', 'functions'].map(name => getPort(getCurrentStack(), name));
 
 /** Holds each new request to Firestore and the functions until the returned function is called. */
 export async function holdRequests(page) {
