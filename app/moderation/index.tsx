@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ModerationTabs } from '@/components/moderation/ModerationTabs';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 import { QUEUE_NAMES } from '@/hooks/moderation/use-queue-counts';
 import { t } from '@/locales/translate';
 

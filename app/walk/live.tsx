@@ -5,8 +5,8 @@ import { DetailSkeleton } from '@/components/ui/DetailScreen';
 import { NotFoundScreen } from '@/components/ui/MessageScreen';
 import { LiveWalk } from '@/components/walks/LiveWalk';
 import { WalkGate } from '@/components/walks/WalkGate';
+import { useLastPresent } from '@/hooks/core/use-last-present';
 import { useActiveWalk } from '@/hooks/walks/use-active-walk';
-import { useLastPresent } from '@/hooks/walks/use-last-present';
 import { t } from '@/locales/translate';
 
 function LiveWalkLoader(): ReactNode {

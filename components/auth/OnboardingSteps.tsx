@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
+import { useCloseScreen } from '@/hooks/core/use-close-screen';
 import { hasLocationAccess, usePositionStore } from '@/hooks/location/position-store';
 import {
   closeOnboarding,
@@ -8,7 +9,6 @@ import {
   setOnboardingStep,
   useOnboardingStore,
 } from '@/hooks/session/onboarding-store';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 
 import { LocationStep } from './LocationStep';
 import { PetStep } from './PetStep';

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Rsvp, RsvpState } from '@/domain/rsvps/schemas';
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 import { useRsvpPets } from '@/hooks/rsvps/use-rsvp-pets';
 import { formatCompanions } from '@/lib/format/pet-names';
 import { t } from '@/locales/translate';

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { List } from '@/hooks/core/use-list';
 import { t } from '@/locales/translate';
@@ -46,24 +45,19 @@ export function QueueList<Item extends { id: string }>({
   header,
   pictureHeight,
 }: QueueListProps<Item>): ReactNode {
-  if (list.isPending) {
-    return (
-      <ScrollBody>
-        {header}
-        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
-          {range(SKELETON_CARD_COUNT).map(index => (
-            <CardSkeleton key={index} pictureHeight={pictureHeight} />
-          ))}
-        </View>
-      </ScrollBody>
-    );
-  }
   return (
     <PagedList
       list={list}
       getKey={item => item.id}
       renderItem={item => <View style={styles.item}>{renderCard(item)}</View>}
       header={header}
+      skeleton={
+        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
+          {range(SKELETON_CARD_COUNT).map(index => (
+            <CardSkeleton key={index} pictureHeight={pictureHeight} />
+          ))}
+        </View>
+      }
       emptyState={emptyState}
     />
   );
@@ -71,7 +65,7 @@ export function QueueList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   item: { paddingVertical: SPACE.sm },
-  cards: { gap: SPACE.lg },
+  cards: { gap: SPACE.lg, paddingVertical: SPACE.sm },
   body: { gap: SPACE.md, padding: SPACE.lg },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
 });

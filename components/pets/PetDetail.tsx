@@ -17,7 +17,7 @@ import { StaleBanner } from '@/components/ui/StaleBanner';
 import { Tag } from '@/components/ui/Tag';
 import type { Member } from '@/domain/members/schemas';
 import type { Pet } from '@/domain/pets/schemas';
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 import { useDeletePet } from '@/hooks/pets/use-delete-pet';
 import { usePetPhotos } from '@/hooks/photos/use-photos';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';

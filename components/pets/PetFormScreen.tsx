@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { Pet } from '@/domain/pets/schemas';
+import { useCloseScreen } from '@/hooks/core/use-close-screen';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { usePetForm } from '@/hooks/pets/use-pet-form';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 

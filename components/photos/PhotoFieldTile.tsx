@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 import type { PhotoFieldState } from '@/hooks/photos/use-photo-field';
 import { usePhoto } from '@/hooks/photos/use-photos';
 import { t } from '@/locales/translate';

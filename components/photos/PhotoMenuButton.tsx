@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { isPublicPhoto, type Photo } from '@/domain/photos/schemas';
 import { confirmAction } from '@/hooks/core/confirmation-store';
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 import { useDeletePhotos } from '@/hooks/photos/use-delete-photos';
 import { useSafetyMenuItems } from '@/hooks/safety/use-safety-menu-items';
 import { useUserId } from '@/hooks/session/session-store';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Touchable } from '@/components/ui/Touchable';
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 import type { PhotoUploads } from '@/hooks/photos/use-photo-uploads';
 import type { Upload } from '@/lib/upload-queue';
 import { t } from '@/locales/translate';

@@ -6,12 +6,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { profileFormSchema } from '@/domain/members/profile';
 import type { Member, MemberSettings } from '@/domain/members/schemas';
+import { useCloseScreen } from '@/hooks/core/use-close-screen';
 import { useDiscardGuard } from '@/hooks/core/use-discard-guard';
 import { useZodForm } from '@/hooks/core/use-zod-form';
 import { useIsOwnAccountSuspended } from '@/hooks/members/use-member';
 import { useSaveProfile } from '@/hooks/members/use-save-profile';
 import { usePhotoUploads } from '@/hooks/photos/use-photo-uploads';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 import { showToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MenuButton } from '@/components/ui/MenuButton';
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 import { usePlace } from '@/hooks/places/use-place';
 import { useDeleteReview } from '@/hooks/reviews/use-review-actions';
 import { t } from '@/locales/translate';

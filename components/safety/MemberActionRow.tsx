@@ -5,8 +5,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { useTextWidth } from '@/components/ui/font-scale';
 import { ListRow } from '@/components/ui/ListRow';
+import type { ConfirmedAction } from '@/hooks/core/use-confirmed-action';
 import { useMember } from '@/hooks/members/use-member';
-import type { ConfirmedAction } from '@/hooks/safety/use-confirmed-action';
 import { useMemberName } from '@/hooks/safety/use-member-name';
 
 const MIN_WIDTH_FOR_ROW = 280;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { MenuItem } from '@/hooks/menu-item';
+import type { MenuItem } from '@/hooks/core/menu-item';
 
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';

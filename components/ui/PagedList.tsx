@@ -16,6 +16,7 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Shown once the list has loaded without items. */
   emptyState: ReactNode;
+  skeleton?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
   Separator?: ComponentType;
@@ -33,6 +34,7 @@ export function PagedList<Item>({
   getKey,
   renderItem,
   emptyState,
+  skeleton = <RowSkeletons />,
   header,
   footer,
   Separator,
@@ -50,7 +52,7 @@ export function PagedList<Item>({
 
   function renderWithoutItems(): ReactNode {
     if (list.error) return <ErrorView error={list.error} onRetry={list.refetch} />;
-    return list.isPending || list.hasNextPage ? <RowSkeletons /> : emptyState;
+    return list.isPending || list.hasNextPage ? skeleton : emptyState;
   }
 
   return (

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { DetailSkeleton } from '@/components/ui/DetailScreen';
 import { ErrorScreen, NotFoundScreen } from '@/components/ui/MessageScreen';
 import type { JournalWalk } from '@/domain/walks/queue';
+import { useLastPresent } from '@/hooks/core/use-last-present';
 import { useWalk } from '@/hooks/walks/use-journal';
-import { useLastPresent } from '@/hooks/walks/use-last-present';
 import { t } from '@/locales/translate';
 
 interface WalkLoaderProps {

@@ -2,8 +2,8 @@ import type { Comment } from '@/domain/comments/schemas';
 import { t } from '@/locales/translate';
 import { deleteComment } from '@/services/comments';
 
+import { type ConfirmedAction, useConfirmedAction } from '../core/use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
-import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
 
 export function useDeleteComment({ eventId, id }: Comment): ConfirmedAction {
   const firebase = useFirebase();

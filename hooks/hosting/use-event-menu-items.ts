@@ -8,10 +8,10 @@ import { cancelEvent } from '@/services/hosting';
 import { openEditEvent, openHostAgain } from './navigation';
 import { useRemoveEvent } from './use-remove-event';
 import { confirmAction } from '../core/confirmation-store';
+import type { MenuItem } from '../core/menu-item';
 import { useAction } from '../core/use-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useNow } from '../core/use-format-context';
-import type { MenuItem } from '../menu-item';
 import { useIsModerator, useUserId } from '../session/session-store';
 
 function useCancelItems(event: PetEvent): MenuItem[] {

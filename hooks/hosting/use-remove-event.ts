@@ -2,8 +2,8 @@ import type { PetEvent } from '@/domain/events/schemas';
 import { t } from '@/locales/translate';
 import { removeEvent } from '@/services/hosting';
 
+import { type ConfirmedAction, useConfirmedAction } from '../core/use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
-import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
 
 export function useRemoveEvent({ id, title }: PetEvent): ConfirmedAction {
   const firebase = useFirebase();

@@ -3,9 +3,9 @@ import { t } from '@/locales/translate';
 import { removePost } from '@/services/moderation';
 
 import { getDecisionQueryKeys, getRemovalConfirmation } from './removal';
+import type { MenuItem } from '../core/menu-item';
+import { useConfirmedAction } from '../core/use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
-import type { MenuItem } from '../menu-item';
-import { useConfirmedAction } from '../safety/use-confirmed-action';
 import { useIsModerator } from '../session/session-store';
 
 /** Null for anyone but a moderator, and for an event or a member, which have their own items. */

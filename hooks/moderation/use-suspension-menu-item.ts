@@ -1,7 +1,7 @@
 import { t } from '@/locales/translate';
 
 import { useIsSuspended, useRestoreMember, useSuspendMember } from './use-suspensions';
-import type { MenuItem } from '../menu-item';
+import type { MenuItem } from '../core/menu-item';
 
 /** Suspend or Restore, whichever applies. Null, and no read, for a null `userId`. */
 export function useSuspensionMenuItem(userId: string | null, name: string): MenuItem | null {

@@ -7,10 +7,10 @@ import {
   suspendMember,
 } from '@/services/moderation';
 
+import { type ConfirmedAction, useConfirmedAction } from '../core/use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useDocument } from '../core/use-document';
 import { type List, useList } from '../core/use-list';
-import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
 
 const SUSPENSION_QUERY_KEYS = [['suspensions'], ['moderationLog']];
 

@@ -1,10 +1,9 @@
-import { Mutex } from 'es-toolkit';
-
 import { excludeHiddenUsers } from '@/domain/safety/block-filter';
 import { readDevicePreferences } from '@/lib/device-preferences';
 import { createId } from '@/lib/ids';
 import { logError } from '@/lib/log';
 import { assertOnline } from '@/lib/query-client';
+import { createSerialRunner } from '@/lib/serial-runner';
 import { releasePushToken, saveDevice } from '@/services/devices';
 import { getAccessSource, getSettingsSource } from '@/services/members';
 import { fetchGoingEvents } from '@/services/reminders';
@@ -16,7 +15,7 @@ import type { AppDependencies } from '../core/use-dependencies';
 type Dependencies = Pick<AppDependencies, 'firebase' | 'adapters'>;
 
 // The screen, the background task and sign-out can all start a sync.
-const syncMutex = new Mutex();
+const runSerially = createSerialRunner();
 
 /** The local steps come first, since they work offline. */
 async function detachAccount({
@@ -90,9 +89,8 @@ async function syncAccount(dependencies: Dependencies, userId: string): Promise<
  * Makes the local reminders and the device document those of `userId`, or removes them for null.
  * After a rejection, the next call continues the work.
  */
-export async function syncDevice(dependencies: Dependencies, userId: string | null): Promise<void> {
-  await syncMutex.acquire();
-  try {
+export function syncDevice(dependencies: Dependencies, userId: string | null): Promise<void> {
+  return runSerially(async () => {
     await useDeviceStore.persist.rehydrate();
     const stored = useDeviceStore.getState();
     const hasFormerAccount = stored.userId
@@ -100,7 +98,5 @@ export async function syncDevice(dependencies: Dependencies, userId: string | nu
       : stored.registration !== null;
     if (hasFormerAccount) await detachAccount(dependencies);
     if (userId !== null) await syncAccount(dependencies, userId);
-  } finally {
-    syncMutex.release();
-  }
+  });
 }

@@ -2,11 +2,11 @@ import type { Pet } from '@/domain/pets/schemas';
 import { t } from '@/locales/translate';
 import { deletePet } from '@/services/pets';
 
+import { useCloseScreen } from '../core/use-close-screen';
+import { type ConfirmedAction, useConfirmedAction } from '../core/use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
 import { useReleasePhotos } from '../photos/use-delete-photos';
 import { usePetPhotos } from '../photos/use-photos';
-import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
-import { useCloseScreen } from '../use-close-screen';
 
 /** Asks, deletes `pet` and its photos, and leaves the pet's screen. */
 export function useDeletePet(pet: Pet): ConfirmedAction {

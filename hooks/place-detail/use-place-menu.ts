@@ -4,7 +4,7 @@ import type { Place } from '@/domain/places/schemas';
 import { t } from '@/locales/translate';
 
 import { confirmAction } from '../core/confirmation-store';
-import type { MenuItem } from '../menu-item';
+import type { MenuItem } from '../core/menu-item';
 import { useSetPlaceRemoved } from '../places/use-place-editing';
 import { useIsModerator } from '../session/session-store';
 import { usePostAction } from '../session/use-member-action';

@@ -6,9 +6,9 @@ import { t } from '@/locales/translate';
 import { deleteReview, saveReview } from '@/services/reviews';
 
 import { type Action, useAction } from '../core/use-action';
+import { type ConfirmedAction, useConfirmedAction } from '../core/use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
 import { expireTileAt } from '../places/tile-store';
-import { type ConfirmedAction, useConfirmedAction } from '../safety/use-confirmed-action';
 
 function getAffectedKeys(placeId: string): QueryKey[] {
   return [['places', placeId], ['reviews']];

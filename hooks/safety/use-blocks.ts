@@ -2,7 +2,7 @@ import type { Block } from '@/domain/safety/blocks';
 import { t } from '@/locales/translate';
 import { blockMember, getBlocksSource, unblockMember } from '@/services/safety';
 
-import { type ConfirmedAction, useConfirmedAction } from './use-confirmed-action';
+import { type ConfirmedAction, useConfirmedAction } from '../core/use-confirmed-action';
 import { useFirebase } from '../core/use-dependencies';
 import { type List, useList } from '../core/use-list';
 import { useUserId } from '../session/session-store';

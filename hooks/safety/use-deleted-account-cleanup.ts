@@ -9,11 +9,11 @@ import { isProfileDeleted } from '@/services/safety';
 
 import { useIsOnline } from '../core/use-connection';
 import { useFirebase } from '../core/use-dependencies';
+import { useLastPresent } from '../core/use-last-present';
 import { useOwnProfile } from '../members/use-member';
 import { useUserId } from '../session/session-store';
 import { useSignOut } from '../session/use-sign-out';
 import { eraseLocalWalks } from '../walks/erase-local-walks';
-import { useLastPresent } from '../walks/use-last-present';
 import { listUserIds } from '../walks/walk-storage';
 
 /** Only an account with a profile can store a walk, so a missing profile means deletion. */

@@ -3,9 +3,9 @@ import { compact } from 'es-toolkit';
 import type { ReportTarget } from '@/domain/safety/reports';
 import { t } from '@/locales/translate';
 
-import type { MenuItem } from '../menu-item';
 import { openReportSheet } from './report-store';
 import { useBlockMember } from './use-blocks';
+import type { MenuItem } from '../core/menu-item';
 import { useMember } from '../members/use-member';
 import { useRemovalMenuItem } from '../moderation/use-removal-menu-item';
 import { useSuspensionMenuItem } from '../moderation/use-suspension-menu-item';

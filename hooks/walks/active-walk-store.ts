@@ -13,10 +13,10 @@ import type { WalkSample } from '@/domain/walks/distance';
 import { type RoutePoint, routePointSchema } from '@/domain/walks/route';
 import type { Walk } from '@/domain/walks/schemas';
 import { logError } from '@/lib/log';
+import { createSerialRunner } from '@/lib/serial-runner';
 
 import { enqueueChange } from './queue-store';
 import { storeRoute } from './route-storage';
-import { createSerialRunner } from './serial-runner';
 import { listAccountKeys, readValue, removeValues, type WalkKey, writeValue } from './walk-storage';
 
 /** A full chunk is written once, so the cost of a sample does not grow with the route. */

@@ -4,6 +4,7 @@ import { hasErrorReason } from '@/domain/core/errors';
 import type { WalkChange } from '@/domain/walks/queue';
 import type { Walk } from '@/domain/walks/schemas';
 import { logError } from '@/lib/log';
+import { createSerialRunner } from '@/lib/serial-runner';
 import type { FirebaseClients } from '@/services/firebase';
 import type { Page } from '@/services/list-source';
 import {
@@ -15,7 +16,6 @@ import {
 } from '@/services/walks';
 
 import { dequeueChange, loadQueue, setRefusalReason } from './queue-store';
-import { createSerialRunner } from './serial-runner';
 
 interface SyncContext {
   firebase: FirebaseClients;

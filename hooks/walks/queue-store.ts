@@ -3,8 +3,8 @@ import { create } from 'zustand';
 
 import type { ErrorReason } from '@/domain/core/errors';
 import { type WalkChange, walkChangeSchema } from '@/domain/walks/queue';
+import { createSerialRunner } from '@/lib/serial-runner';
 
-import { createSerialRunner } from './serial-runner';
 import { listAccountKeys, readValue, removeValues, type WalkKey, writeValue } from './walk-storage';
 
 const NO_CHANGES: WalkChange[] = [];

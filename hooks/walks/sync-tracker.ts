@@ -1,9 +1,9 @@
 import type { Adapters } from '@/adapters/types';
 import { logError } from '@/lib/log';
+import { createSerialRunner } from '@/lib/serial-runner';
 import { t } from '@/locales/translate';
 
 import { updateActiveWalk, useActiveWalkStore } from './active-walk-store';
-import { createSerialRunner } from './serial-runner';
 
 const runSerially = createSerialRunner();
 

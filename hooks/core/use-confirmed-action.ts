@@ -2,8 +2,8 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import { showToast } from '@/lib/toast';
 
-import { confirmAction, type ConfirmationRequest } from '../core/confirmation-store';
-import { useAction } from '../core/use-action';
+import { confirmAction, type ConfirmationRequest } from './confirmation-store';
+import { useAction } from './use-action';
 
 interface ConfirmedActionOptions {
   confirmation: ConfirmationRequest;
