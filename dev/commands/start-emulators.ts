@@ -96,6 +96,7 @@ export async function startEmulators(stack: Stack, { isWatching = false } = {}):
     ],
     environment: {
       METADATA_SERVER_DETECTION: 'none',
+      NODE_OPTIONS: `--require ${JSON.stringify(path.resolve('dev/commands/disable-keep-alive.js'))}`,
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
