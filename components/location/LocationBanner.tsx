@@ -13,7 +13,7 @@ export function LocationBanner(): ReactNode {
   const requestLocation = useRequestLocation();
   if (permission === null || center?.source === 'city') return null;
 
-  if (center?.source === 'device') {
+  if (center?.source === 'device' && !hasFailed) {
     if (permission !== 'approximate') return null;
     return (
       <Banner

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { MapFilters } from '@/domain/map/filters';
 import { getPins, isEvent } from '@/domain/map/pins';
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import { useAdapters } from '@/hooks/core/use-dependencies';
 import { useFormatContext } from '@/hooks/core/use-format-context';
+import { useStableCallback } from '@/hooks/core/use-stable-callback';
 import { useDevicePosition } from '@/hooks/location/position-store';
 import { useMapFilterStore } from '@/hooks/map/filter-store';
 import { useCityInView } from '@/hooks/map/use-city-in-view';
@@ -13,7 +15,6 @@ import { ContentInViewContext, useClippedContent } from '@/hooks/map/use-content
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapContent } from '@/hooks/map/use-map-content';
 import { usePinSelection } from '@/hooks/map/use-pin-selection';
-import { useStableCallback } from '@/hooks/map/use-stable-callback';
 import { usePostAction } from '@/hooks/session/use-member-action';
 import { getTimeBadge } from '@/lib/format/event-time';
 import { t } from '@/locales/translate';
@@ -24,14 +25,13 @@ import { PositionDot } from './PinDisc';
 import { MARKER_Z_INDEXES, PinMarker } from './PinMarker';
 import { PreviewCard } from './PreviewCard';
 
-export function DiscoveryMap(): ReactNode {
+const FilteredMap = memo(function FilteredMap({ filters }: { filters: MapFilters }): ReactNode {
   const { map } = useAdapters();
   const { width } = useWindowDimensions();
   const formatContext = useFormatContext();
   const position = useDevicePosition();
   const { mapRef, region, ...camera } = useMapCamera();
-  // A chip shows its new state at once, and the pins follow.
-  const content = useMapContent(region, useDeferredValue(useMapFilterStore()));
+  const content = useMapContent(region, filters);
 
   const { events, places } = content;
   const pins = useMemo(
@@ -103,6 +103,11 @@ export function DiscoveryMap(): ReactNode {
       {hasPreview && <PreviewCard items={selectedItems} onClose={clearSelection} />}
     </View>
   );
+});
+
+export function DiscoveryMap(): ReactNode {
+  // A chip shows its new state at once, and the pins follow.
+  return <FilteredMap filters={useDeferredValue(useMapFilterStore())} />;
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

@@ -6,7 +6,7 @@ import { getRegionAround, getRegionBounds, isInBounds, type Region } from '@/dom
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { getMapDetail } from '@/domain/map/viewport';
 
-import { useStableCallback } from './use-stable-callback';
+import { useStableCallback } from '../core/use-stable-callback';
 import { useDevicePosition, useIsLocating } from '../location/position-store';
 import { clearSearchedCity, saveLastRegion, useSearchStore } from '../location/search-store';
 import { useRequestLocation } from '../location/use-request-location';

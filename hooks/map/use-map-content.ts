@@ -17,8 +17,8 @@ import type { PlaceSummary } from '@/domain/places/schemas';
 
 import { saveSnapshotEvents, saveSnapshotPlaces, useMapSnapshotStore } from './map-snapshot-store';
 import { useAreaEvents } from './use-area-events';
-import { useStableCallback } from './use-stable-callback';
 import { useNow } from '../core/use-format-context';
+import { useStableCallback } from '../core/use-stable-callback';
 import { useStableValue } from '../core/use-stable-value';
 import { useUnblockedItems } from '../members/use-hidden-users';
 import { usePlaceTiles } from '../places/use-place-tiles';

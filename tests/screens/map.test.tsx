@@ -150,6 +150,16 @@ it('shows the last view while the position request never answers', async () => {
   expect(await findPin('Elm Park, Park')).toBeOnTheScreen();
 });
 
+it('says so when a later position request fails', async () => {
+  const { adapters } = await renderApp({ position: createArea() });
+  await screen.findByText('Nothing in this area');
+  adapters.location.getPosition = () => Promise.reject(new Error('No fix'));
+
+  await act(() => refreshPosition(adapters.location));
+
+  expect(await screen.findByText(/^We couldn’t find your location/)).toBeOnTheScreen();
+});
+
 it('centres on the neighbourhood with a banner when location is denied', async () => {
   const area = createArea();
   const member = await insertMember(
