@@ -4,6 +4,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import type { MapAdapter, MapMarkerProps, MapRouteProps, MapViewProps } from '@/adapters/map/types';
 import { getRegionBounds, type Region } from '@/domain/geo/bounds';
 import { wrapLongitude } from '@/domain/geo/coordinates';
+import { useStableCallback } from '@/hooks/core/use-stable-callback';
 import { MOTION_MS } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { type LngLatBoundsLike, Map as LibreMap, Marker, setWorkerUrl } from 'maplibre-gl';
@@ -12,7 +13,6 @@ import {
   type ReactNode,
   use,
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
   useRef,
   useState,
@@ -51,12 +51,12 @@ function BrowserMapView(props: MapViewProps): ReactNode {
       map?.fitBounds(toLibreBounds(region), { duration: MOTION_MS.slow, linear: true }),
   }));
 
-  const reportRegion = useEffectEvent((libreMap: LibreMap) => {
+  const reportRegion = useStableCallback((libreMap: LibreMap) => {
     // A map in a hidden screen has no size.
     if (libreMap.getContainer().clientWidth > 0) props.onRegionChange?.(readRegion(libreMap));
   });
-  const reportPress = useEffectEvent(() => props.onPress?.());
-  const createMap = useEffectEvent((container: HTMLElement) => {
+  const reportPress = useStableCallback(() => props.onPress?.());
+  const createMap = useStableCallback((container: HTMLElement) => {
     const libreMap = new LibreMap({
       container,
       bounds: toLibreBounds(initialRegion),
@@ -78,7 +78,10 @@ function BrowserMapView(props: MapViewProps): ReactNode {
     setMap(libreMap);
     return () => libreMap.remove();
   });
-  useEffect(() => (containerRef.current ? createMap(containerRef.current) : undefined), []);
+  useEffect(
+    () => (containerRef.current ? createMap(containerRef.current) : undefined),
+    [createMap]
+  );
   useEffect(() => void map?.setStyle(getMapStyle(theme)), [map, theme]);
 
   return (

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { MapAdapter, MapMarkerProps, MapViewProps } from '@/adapters/map/types';
 import type { Region } from '@/domain/geo/bounds';
+import { useStableCallback } from '@/hooks/core/use-stable-callback';
 
 export interface FakeMap extends MapAdapter {
   /** The region of the interactive map that mounted or moved last. */
@@ -32,11 +33,11 @@ export function createFakeMap(): FakeMap {
   }: MapViewProps): ReactNode {
     const [region, setRegion] = useState(initialRegion);
     useImperativeHandle(ref, () => ({ animateToRegion: setRegion }));
-    const reportRegion = useEffectEvent(() => {
+    const reportRegion = useStableCallback(() => {
       if (isInteractive) activeMap = { region, setRegion };
       onRegionChange?.(region);
     });
-    useEffect(() => reportRegion(), [region]);
+    useEffect(() => reportRegion(), [region, reportRegion]);
     return <View testID="map">{children}</View>;
   }
 

@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
+
+import { useStableCallback } from './use-stable-callback';
 
 /** While `isEnabled`, Android back calls `onBack` instead of leaving the screen. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useStableCallback(onBack);
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -12,5 +14,5 @@ export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [handleBack, isEnabled]);
 }

@@ -1,10 +1,15 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** One function that calls the latest `callback`, so that a memoized child can take it as a prop. */
-export function useStableCallback(callback: () => void): () => void {
+/**
+ * One function that calls the latest `callback`, for an effect or a memoized child. React 19.2's
+ * `useEffectEvent` keeps the first render's callback inside a `memo` component.
+ */
+export function useStableCallback<Args extends unknown[], Result>(
+  callback: (...args: Args) => Result
+): (...args: Args) => Result {
   const callbackRef = useRef(callback);
   useLayoutEffect(() => {
     callbackRef.current = callback;
   });
-  return useCallback(() => callbackRef.current(), []);
+  return useCallback((...args) => callbackRef.current(...args), []);
 }

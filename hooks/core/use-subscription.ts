@@ -1,8 +1,9 @@
 import { hashKey, type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { listenToSource, type Subscribable } from '@/lib/query-updates';
 
+import { useStableCallback } from './use-stable-callback';
 import { useSessionStore, useUserId } from '../session/session-store';
 
 /** Listens to `source` while it is not null, and anew for each account. */
@@ -14,7 +15,7 @@ export function useSubscription<Value>(
   const userId = useUserId();
   const keyHash = source && hashKey(source.key);
 
-  const startListener = useEffectEvent(() => {
+  const startListener = useStableCallback(() => {
     if (!source) return undefined;
     return listenToSource(queryClient, source, value => {
       // The cache is cleared for another account before this effect is cleaned up.
@@ -22,5 +23,5 @@ export function useSubscription<Value>(
     });
   });
 
-  useEffect(() => startListener(), [keyHash, userId]);
+  useEffect(() => startListener(), [keyHash, startListener, userId]);
 }

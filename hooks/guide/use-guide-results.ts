@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import type { PetEvent } from '@/domain/events/schemas';
 import type { ResultRef } from '@/domain/guide/schemas';
@@ -10,6 +10,7 @@ import { getPlaceSource } from '@/services/places';
 
 import { useFirebase } from '../core/use-dependencies';
 import { useDocuments } from '../core/use-document';
+import { useStableCallback } from '../core/use-stable-callback';
 import { useHiddenUserIds } from '../members/use-hidden-users';
 
 export interface GuideResult extends ResultRef {
@@ -31,14 +32,14 @@ export function useGuideResults(resultRefs: ResultRef[]): GuideResult[] {
 
   // A tab stays mounted, so nothing else would read an old card again.
   const isFocused = useIsFocused();
-  const refetchStaleResults = useEffectEvent(() => {
+  const refetchStaleResults = useStableCallback(() => {
     for (const query of queries) {
       if (query.isStale) void query.refetch({ cancelRefetch: false });
     }
   });
   useEffect(() => {
     if (isFocused) refetchStaleResults();
-  }, [isFocused]);
+  }, [isFocused, refetchStaleResults]);
 
   function isUnavailable(item: PetEvent | Place): boolean {
     return 'isRemoved' in item

@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { MapHandle } from '@/adapters/map/types';
@@ -54,7 +54,7 @@ export function useMapCamera(): MapCamera {
 
   const moveTo = useCallback((target: Region) => mapRef.current?.animateToRegion(target), []);
 
-  const showCenter = useEffectEvent(() => {
+  const showCenter = useStableCallback(() => {
     if (!center || center.source === 'lastView') return;
     const isAlreadyShown =
       center.source !== 'city' &&
@@ -68,7 +68,7 @@ export function useMapCamera(): MapCamera {
   const centerName = center?.name;
   useEffect(() => {
     if (followedSource) showCenter();
-  }, [followedSource, searchedCity, centerName]);
+  }, [followedSource, searchedCity, centerName, showCenter]);
 
   const recenter = useStableCallback(() => {
     if (position) moveTo(getViewport(position, 'device'));

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { haveSameItems } from '@/domain/core/have-same-items';
 import type { PetEvent } from '@/domain/events/schemas';
@@ -39,12 +39,12 @@ const SNAPSHOT_DELAY_MS = 500;
 
 /** Calls `save` once `value` has settled, which keeps serialising out of the frame of a pan. */
 function useDeferredSave<Value>(value: Value | null, save: (value: Value) => void): void {
-  const saveValue = useEffectEvent(save);
+  const saveValue = useStableCallback(save);
   useEffect(() => {
     if (value === null) return;
     const timer = setTimeout(() => saveValue(value), SNAPSHOT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [saveValue, value]);
 }
 
 function useLoadedTileIds(region: Region, isEnabled: boolean): string[] {

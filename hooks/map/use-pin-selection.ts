@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { getRegionContaining, type Region } from '@/domain/geo/bounds';
 import { getItemKey, type MapItem, type Pin } from '@/domain/map/pins';
@@ -7,6 +7,7 @@ import { getRegionAbovePreview } from '@/domain/map/viewport';
 
 import type { MapContent } from './use-map-content';
 import { useBackHandler } from '../core/use-back-handler';
+import { useStableCallback } from '../core/use-stable-callback';
 
 const MIN_CLUSTER_ZOOM_RADIUS_M = 40;
 /** Chips and the sheet cover more than half of the map's height. */
@@ -37,13 +38,13 @@ export function usePinSelection(
   // A preview that a filter has closed must not reopen when the filter is cleared.
   if (selectedPin && !firstItem) setSelectedPin(null);
 
-  const revealPin = useEffectEvent((pin: Pin) => {
+  const revealPin = useStableCallback((pin: Pin) => {
     const target = getRegionAbovePreview(region, pin);
     if (target) moveTo(target);
   });
   useEffect(() => {
     if (selectedPin && selectedPin.items.length > 1) revealPin(selectedPin);
-  }, [selectedPin]);
+  }, [revealPin, selectedPin]);
 
   const selectPin = useCallback(
     (pin: Pin) => {

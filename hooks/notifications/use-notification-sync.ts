@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import type { InboxEntry } from '@/domain/notifications/schemas';
 
@@ -9,6 +9,7 @@ import { syncDevice } from './sync-device';
 import { useUnreadEntries } from './use-inbox';
 import { useNotificationPermission } from './use-notification-permission';
 import { useAdapters, useFirebase } from '../core/use-dependencies';
+import { useStableCallback } from '../core/use-stable-callback';
 import { useHiddenUserIds } from '../members/use-hidden-users';
 import { useOwnSettings } from '../members/use-member';
 import { useUserId } from '../session/session-store';
@@ -48,7 +49,7 @@ function useEventRefresh(unreadEntries: InboxEntry[]): void {
   const newestEntryId = unreadEntries[0]?.id;
 
   // Several entries can arrive together, such as for a cancelled series.
-  const refreshEvents = useEffectEvent(() => {
+  const refreshEvents = useStableCallback(() => {
     for (const eventId of uniq(unreadEntries.map(entry => entry.eventId))) {
       void queryClient.invalidateQueries({ queryKey: ['events', eventId] });
     }
@@ -56,7 +57,7 @@ function useEventRefresh(unreadEntries: InboxEntry[]): void {
   });
   useEffect(() => {
     if (newestEntryId !== undefined) refreshEvents();
-  }, [newestEntryId]);
+  }, [newestEntryId, refreshEvents]);
 }
 
 export function useNotificationSync(): void {

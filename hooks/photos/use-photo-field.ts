@@ -1,5 +1,5 @@
 import { without } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { ImageSource } from '@/adapters/image-picker/types';
 import type { PhotoTarget } from '@/domain/photos/schemas';
@@ -8,6 +8,7 @@ import type { Upload } from '@/lib/upload-queue';
 
 import { useReleasePhotos } from './use-delete-photos';
 import { type PhotoUploads, usePhotoUploads } from './use-photo-uploads';
+import { useStableCallback } from '../core/use-stable-callback';
 
 export interface PhotoFieldOptions extends PhotoTarget {
   photoIds: string[];
@@ -32,12 +33,12 @@ export interface PhotoFieldState {
 
 /** Calls `onChange` when `isSet` changes, and with false on unmount. */
 function useReportedFlag(isSet: boolean, onChange?: (isSet: boolean) => void): void {
-  const reportFlag = useEffectEvent((value: boolean) => onChange?.(value));
+  const reportFlag = useStableCallback((value: boolean) => onChange?.(value));
   useEffect(() => {
     if (!isSet) return;
     reportFlag(true);
     return () => reportFlag(false);
-  }, [isSet]);
+  }, [isSet, reportFlag]);
 }
 
 export function usePhotoField({

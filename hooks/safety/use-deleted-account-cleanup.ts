@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { hasErrorReason } from '@/domain/core/errors';
 import { logError } from '@/lib/log';
@@ -10,6 +10,7 @@ import { isProfileDeleted } from '@/services/safety';
 import { useIsOnline } from '../core/use-connection';
 import { useFirebase } from '../core/use-dependencies';
 import { useLastPresent } from '../core/use-last-present';
+import { useStableCallback } from '../core/use-stable-callback';
 import { useOwnProfile } from '../members/use-member';
 import { useUserId } from '../session/session-store';
 import { useSignOut } from '../session/use-sign-out';
@@ -41,14 +42,14 @@ function useSignOutOnDeletion(): void {
   const lastProfile = useLastPresent(profile);
   const hasProfileDisappeared = profile === null && lastProfile?.id === userId;
 
-  const signOutIfDeleted = useEffectEvent(async () => {
+  const signOutIfDeleted = useStableCallback(async () => {
     if (!userId || !(await isProfileDeleted(firebase, userId))) return;
     await signOut();
     showToast(t('accountDeletion.deleted'));
   });
   useEffect(() => {
     if (hasProfileDisappeared) signOutIfDeleted().catch(reportFailure);
-  }, [hasProfileDisappeared]);
+  }, [hasProfileDisappeared, signOutIfDeleted]);
 }
 
 /** Ends the session and erases the walks of an account that was deleted on another device. */

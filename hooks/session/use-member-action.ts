@@ -1,11 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { AppError } from '@/domain/core/errors';
 import { showErrorToast } from '@/lib/toast';
 
 import { useUserId } from './session-store';
 import { setSignInPrompt } from './sign-in-prompt-store';
+import { useStableCallback } from '../core/use-stable-callback';
 import { useIsOwnAccountSuspended, useOwnProfile } from '../members/use-member';
 
 /** True when signed in, unless the profile is known to be missing because onboarding is open. */
@@ -33,14 +34,14 @@ export function useMemberAction<Args extends unknown[]>(
   const isFocused = useIsFocused();
   const pendingArgsRef = useRef<Args | null>(null);
 
-  const resumeAction = useEffectEvent(() => {
+  const resumeAction = useStableCallback(() => {
     const args = pendingArgsRef.current;
     pendingArgsRef.current = null;
     if (args && isMember) action(...args);
   });
   useEffect(() => {
     if (isFocused) resumeAction();
-  }, [isFocused]);
+  }, [isFocused, resumeAction]);
 
   return function runAsMember(...args) {
     if (isMember) {

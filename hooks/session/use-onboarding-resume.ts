@@ -1,5 +1,5 @@
 import { router, useSegments } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import {
   closeOnboarding,
@@ -9,6 +9,7 @@ import {
   useOnboardingStore,
 } from './onboarding-store';
 import { useUserId } from './session-store';
+import { useStableCallback } from '../core/use-stable-callback';
 import { useOwnProfile } from '../members/use-member';
 
 /**
@@ -24,7 +25,7 @@ export function useOnboardingResume(): void {
     void useOnboardingStore.persist.rehydrate();
   }, []);
 
-  const resumeOnboarding = useEffectEvent((accountId: string) => {
+  const resumeOnboarding = useStableCallback((accountId: string) => {
     if (useOnboardingStore.getState().userId !== accountId) {
       if (profile) closeOnboarding(accountId);
       else openOnboarding(accountId);
@@ -34,5 +35,5 @@ export function useOnboardingResume(): void {
   const isReady = isRestored && profile !== undefined;
   useEffect(() => {
     if (userId && isReady) resumeOnboarding(userId);
-  }, [userId, isReady]);
+  }, [userId, isReady, resumeOnboarding]);
 }
