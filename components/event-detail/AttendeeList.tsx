@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { RowSkeletons } from '@/components/ui/Skeleton';
 import type { PetEvent } from '@/domain/events/schemas';
 import { hasEventEnded } from '@/domain/events/time-filter';
 import { isOpenForRsvps } from '@/domain/rsvps/rules';
@@ -12,6 +13,7 @@ import { useNow } from '@/hooks/core/use-format-context';
 import { useEventLinks } from '@/hooks/events/use-event-links';
 import { useAttendees } from '@/hooks/rsvps/use-rsvp';
 import { t } from '@/locales/translate';
+import { SIZES } from '@/theme/tokens';
 
 import { AttendeeRow } from './AttendeeRow';
 
@@ -36,6 +38,7 @@ export function AttendeeList({ event }: { event: PetEvent }): ReactNode {
         getKey={rsvp => rsvp.userId}
         renderItem={rsvp => <AttendeeRow rsvp={rsvp} />}
         header={<SegmentedControl options={tabs} value={state} onChange={setState} />}
+        skeleton={<RowSkeletons count={6} pictureSize={SIZES.touchTarget} />}
         emptyState={
           <EmptyState
             illustration="paw-prints"

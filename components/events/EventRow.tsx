@@ -29,7 +29,7 @@ interface EventRowProps {
   origin?: Coordinates;
 }
 
-const COVER_SIZE = 88;
+export const COVER_SIZE = 88;
 
 /** An event in any list. A tap opens its detail. */
 export function EventRow({ event, note, titlePrefix, origin }: EventRowProps): ReactNode {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { RowSkeletons } from '@/components/ui/Skeleton';
 import type { List } from '@/hooks/core/use-list';
 import {
   type OwnEvent,
@@ -12,6 +13,7 @@ import {
 } from '@/hooks/events/use-own-events';
 import { t } from '@/locales/translate';
 
+import { COVER_SIZE } from './EventRow';
 import { OwnEventRow } from './OwnEventRow';
 
 export const OWN_EVENT_TABS = ['upcoming', 'hosted', 'attended'] as const;
@@ -27,6 +29,7 @@ function OwnEventList({ tab, list }: { tab: OwnEventTab; list: List<OwnEvent> })
       list={list}
       getKey={item => item.event.id}
       renderItem={item => <OwnEventRow {...item} />}
+      skeleton={<RowSkeletons pictureSize={COVER_SIZE} />}
       emptyState={
         <EmptyState
           illustration={tab === 'hosted' ? 'party-popper' : 'world-map'}

@@ -46,7 +46,7 @@ export const PlaceRow = memo(function PlaceRow({
         <OpenStatusLine
           place={place}
           suffix={firstKnownFor && formatKnownFor(firstKnownFor)}
-          numberOfLines={isNarrow ? undefined : 1}
+          numberOfLines={isNarrow ? undefined : 2}
         />
       </View>
     </Touchable>

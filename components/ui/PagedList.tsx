@@ -1,5 +1,5 @@
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/core/use-bottom-inset';
 import type { List } from '@/hooks/core/use-list';
@@ -42,7 +42,6 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(list.refetch);
   const paddingBottom = useBottomInset() + SPACE.xl;
-  const emptyHeight = useWindowDimensions().height / 2;
   const hasItems = list.items.length > 0;
 
   const listRef = useRef<FlatList<Item>>(null);
@@ -68,9 +67,7 @@ export function PagedList<Item>({
           {list.error && hasItems && <StaleBanner onRetry={list.refetch} />}
         </View>
       }
-      ListEmptyComponent={
-        <View style={!list.isPending && { minHeight: emptyHeight }}>{renderWithoutItems()}</View>
-      }
+      ListEmptyComponent={<View style={styles.empty}>{renderWithoutItems()}</View>}
       ListFooterComponent={<>{list.isFetchingNextPage ? <RowSkeletons count={1} /> : footer}</>}
       onEndReached={list.fetchNextPage}
       onEndReachedThreshold={0.5}
@@ -78,10 +75,14 @@ export function PagedList<Item>({
       windowSize={MOUNTED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: SPACE.edge, paddingBottom }}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       {...refreshProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACE.md, paddingVertical: SPACE.xs } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACE.edge },
+  empty: { flexGrow: 1 },
+  header: { gap: SPACE.md, paddingVertical: SPACE.xs },
+});
