@@ -79,7 +79,7 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps): ReactNode {
 const useStyles = createStylesHook(({ colors }) => ({
   day: {
     minHeight: SIZES.touchTarget + SPACE.xs,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

@@ -18,11 +18,13 @@ interface BannerProps {
 }
 
 const FONT_SCALE_LIMIT = 1.5;
-/** Below this `useTextWidth`, the action moves under the message. */
-const MIN_SINGLE_ROW_WIDTH = 280;
+/** Below its `useTextWidth`, the action moves under the message. */
+const MIN_SINGLE_ROW_WIDTHS = { shortMessage: 280, longMessage: 340 };
+const MAX_SHORT_MESSAGE_LENGTH = 60;
 
 export function Banner({ icon, message, tone = 'caution', action }: BannerProps): ReactNode {
-  const isStacked = useTextWidth() < MIN_SINGLE_ROW_WIDTH;
+  const messageKind = message.length > MAX_SHORT_MESSAGE_LENGTH ? 'longMessage' : 'shortMessage';
+  const isStacked = useTextWidth() < MIN_SINGLE_ROW_WIDTHS[messageKind];
   const textProps = { tone, maxFontSizeMultiplier: FONT_SCALE_LIMIT };
   return (
     <View role="status" style={[styles.banner, { backgroundColor: useStatusFill(tone) }]}>

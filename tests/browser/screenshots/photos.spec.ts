@@ -229,16 +229,16 @@ test('a rejected photo among three pets', async ({ page }) => {
   await insertPet(server, { ownerId });
   await insertPet(server, { ownerId, name: 'Kiwi', species: 'bird' });
   await openApp(page, { url: '/profile', userId: ownerId });
-  await getButton(page, 'Miso · Tabby · Not approved').waitFor();
+  await getButton(page, 'Miso · Tabby · Photo rejected').waitFor();
   await captureScreen(page, 'pets-rejected');
   await navigateTo(page, `/pet/${target.contextId}/edit`);
-  await getButton(page, 'Photo 2 · Not approved').waitFor();
+  await getButton(page, 'Photo 2 · Photo rejected').waitFor();
   await captureScreen(page, 'pet-form-rejected');
 });
 
 test('a pet as a guest', async ({ page }) => {
   await openApp(page, { url: '/pet/koda' });
-  await page.getByText('Pets are for members').waitFor();
+  await page.getByText('Meet the local pets').waitFor();
   await captureScreen(page, 'pet-guest');
 });
 

@@ -257,7 +257,7 @@ test('new place and a rejected correction', async ({ page }) => {
 
 test('check-in with an approximate position', async ({ page }) => {
   await openApp(page, { url: '/place/oz-park', permission: 'approximate' });
-  await page.getByText('Rough location').waitFor();
+  await page.getByText('Precise location is off').waitFor();
   await captureScreen(page, 'place-location-approximate');
 });
 

@@ -118,7 +118,7 @@ for (const [name, url] of [
 
 test('another member’s profile as a guest, and a missing one', async ({ page }) => {
   await openApp(page, { url: '/member/omar' });
-  await page.getByText('Pets are for members').waitFor();
+  await page.getByText('Meet the local pets').waitFor();
   await captureScreen(page, 'member-profile-guest');
   await navigateTo(page, '/member/missing');
   await page.getByText('This profile isn’t available').waitFor();
