@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EditProfileForm } from '@/components/profile/EditProfileForm';
-import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { EditProfileSkeleton } from '@/components/profile/EditProfileSkeleton';
 import { MemberGate } from '@/components/ui/MemberGate';
 import { ErrorScreen } from '@/components/ui/MessageScreen';
 import { useOwnProfile, useOwnSettings } from '@/hooks/members/use-member';
@@ -14,7 +14,7 @@ export default function EditProfileScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (failedQuery) return <ErrorScreen error={failedQuery.error} onRetry={failedQuery.refetch} />;
-    if (!profileQuery.data || settingsQuery.data === undefined) return <LoadingScreen />;
+    if (!profileQuery.data || settingsQuery.data === undefined) return <EditProfileSkeleton />;
     return <EditProfileForm member={profileQuery.data} settings={settingsQuery.data} />;
   }
 

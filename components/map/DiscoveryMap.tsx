@@ -87,6 +87,7 @@ const FilteredMap = memo(function FilteredMap({ filters }: { filters: MapFilters
       </map.View>
       <MapOverlay
         city={city}
+        hasCategory={filters.category !== null}
         isStale={content.error !== null && events.length + places.length > 0}
         onRetry={content.refetch}
       />

@@ -25,8 +25,7 @@ function TimeChip({ time, label }: { time: TimeFilter; label: string }): ReactNo
   );
 }
 
-function TimeChips(): ReactNode {
-  const hasCategory = useMapFilterStore(filters => filters.category !== null);
+function TimeChips({ hasCategory }: { hasCategory: boolean }): ReactNode {
   if (hasCategory) return <TimeChip time="now" label={t('map.openNow')} />;
   return TIME_FILTERS.map(time => (
     <TimeChip key={time} time={time} label={t(`timeFilters.${time}`)} />
@@ -77,11 +76,11 @@ function renderCategoryChips(categories: PlaceCategory[]): ReactNode {
 }
 
 /** Event and place kinds alternate, so that the most used of both are on screen. */
-export function MapFilterChips(): ReactNode {
+export function MapFilterChips({ hasCategory }: { hasCategory: boolean }): ReactNode {
   return (
     <View>
       <ChipRow>
-        <TimeChips />
+        <TimeChips hasCategory={hasCategory} />
       </ChipRow>
       <ChipRow>
         <AllKindsChip />

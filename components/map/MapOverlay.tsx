@@ -15,6 +15,8 @@ import { MapSearchBar } from './MapSearchBar';
 
 interface MapOverlayProps {
   city: City | null;
+  /** From the deferred filters, so the row of time chips changes after the tapped chip. */
+  hasCategory: boolean;
   /** Reading failed, and the map shows cached items. */
   isStale: boolean;
   onRetry: () => void;
@@ -23,6 +25,7 @@ interface MapOverlayProps {
 /** The search bar, chips and banner at the top of the map. */
 export const MapOverlay = memo(function MapOverlay({
   city,
+  hasCategory,
   isStale,
   onRetry,
 }: MapOverlayProps): ReactNode {
@@ -38,7 +41,7 @@ export const MapOverlay = memo(function MapOverlay({
         <MapSearchBar city={city} />
         <InboxButton />
       </View>
-      <MapFilterChips />
+      <MapFilterChips hasCategory={hasCategory} />
       <View style={styles.banner}>
         {isStale ? <StaleBanner onRetry={onRetry} /> : <LocationBanner />}
       </View>

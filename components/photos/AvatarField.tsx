@@ -18,7 +18,7 @@ import { formatPhotoStatus } from './PhotoStatusBadge';
 import { SlowUploadBanner } from './SlowUploadBanner';
 import { UploadTile } from './UploadTile';
 
-const AVATAR_SIZE = 112;
+export const AVATAR_SIZE = 112;
 
 interface AvatarFieldProps {
   member: Member;

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { RowSkeletons } from '@/components/ui/Skeleton';
 import { useBlocks } from '@/hooks/safety/use-blocks';
 import { t } from '@/locales/translate';
+import { SIZES } from '@/theme/tokens';
 
 import { BlockedMemberRow } from './BlockedMemberRow';
 
@@ -13,6 +15,7 @@ export function BlockedMemberList(): ReactNode {
   return (
     <PagedList
       list={blocks}
+      skeleton={<RowSkeletons pictureSize={SIZES.touchTarget} />}
       getKey={block => block.blockedId}
       renderItem={block => <BlockedMemberRow block={block} />}
       header={

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { RowSkeletons } from '@/components/ui/Skeleton';
 import type { JournalWalk } from '@/domain/walks/queue';
 import { getRecentWeeks, groupByWeek, type WalkWeek } from '@/domain/walks/weeks';
 import { useFormatContext } from '@/hooks/core/use-format-context';
@@ -11,7 +12,7 @@ import { useActiveWalk } from '@/hooks/walks/use-active-walk';
 import { useJournal } from '@/hooks/walks/use-journal';
 import { selectWalkPets } from '@/hooks/walks/use-walk-pets';
 import { t } from '@/locales/translate';
-import { SPACE } from '@/theme/tokens';
+import { SIZES, SPACE } from '@/theme/tokens';
 
 import { ActiveWalkCard } from './ActiveWalkCard';
 import { StartWalkPanel } from './StartWalkPanel';
@@ -91,6 +92,7 @@ export function WalkJournal({ userId }: { userId: string }): ReactNode {
   return (
     <PagedList
       list={{ ...walks, items: rows }}
+      skeleton={<RowSkeletons pictureSize={SIZES.touchTarget} />}
       getKey={row => row.key}
       renderItem={renderRow}
       header={

@@ -210,9 +210,12 @@ test('events queue', async ({ page }) => {
 });
 
 test('empty events queue', async ({ page }) => {
-  // Other specs need the seeded queue, so this page's query names a field that no event has.
+  // Other specs need the seeded queue, so this page's query asks for a value that no event has.
+  const filterPattern = /(isAwaitingReview.*?)booleanValue%22%3Atrue/g;
   await page.route(/Firestore\/Listen/, route =>
-    route.fallback({ postData: route.request().postData()?.replace('isAwaitingReview', 'absent') })
+    route.fallback({
+      postData: route.request().postData()?.replace(filterPattern, '$1integerValue%22%3A0'),
+    })
   );
   await openApp(page, { url: '/moderation', userId: 'morgan' });
   await page.getByText('No events waiting').waitFor();
