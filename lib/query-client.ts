@@ -49,7 +49,17 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function shouldPersistQuery({ meta, observers, state }: Query): boolean {
+/** A screen that is still closing can read a former account's documents again after the reset. */
+const formerUserIds = new Set<unknown>();
+
+/** From now on, no query whose key names `previousUserId` is stored, until it signs in again. */
+export function switchPersistedAccount(previousUserId: string | null, userId: string | null): void {
+  if (previousUserId !== null) formerUserIds.add(previousUserId);
+  formerUserIds.delete(userId);
+}
+
+function shouldPersistQuery({ queryKey, meta, observers, state }: Query): boolean {
+  if (queryKey.some(part => formerUserIds.has(part))) return false;
   // `meta` is that of the last observer to render, which may not be the one that asked for this.
   const isPersisted =
     meta?.isPersisted || observers.some(({ options }) => options.meta?.isPersisted);

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { AppError } from '@/domain/core/errors';
 import { logError } from '@/lib/log';
+import { switchPersistedAccount } from '@/lib/query-client';
 import { showErrorToast } from '@/lib/toast';
 import { t } from '@/locales/translate';
 import { updateIdToken } from '@/services/id-token';
@@ -20,6 +21,7 @@ function switchAccount(queryClient: QueryClient, userId: string | null): void {
   const previousUserId = useSessionStore.getState().userId;
   if (userId === previousUserId) return;
   useSessionStore.setState({ userId, role: 'member' });
+  switchPersistedAccount(previousUserId, userId);
   if (previousUserId === null) refreshGuestData(queryClient);
   else clearAccountData(queryClient);
 

@@ -43,6 +43,19 @@ it('shows nothing of the first member after another signs in', async () => {
   ).not.toBeOnTheScreen();
 });
 
+it('stores nothing of the first member after another signs in', async () => {
+  const first = await insertMember(server, { displayName: 'Beatrix' });
+  const second = await insertMember(server, { displayName: 'Quentin' });
+  const { firebase } = await renderApp({ url: '/profile', member: first });
+  await screen.findByText('Beatrix');
+
+  await signOut();
+  await signInWithEmailAndPassword(firebase.auth, getTestEmail(second.id), TEST_PASSWORD);
+  await waitFor(async () => expect(await readStoredQueries()).toContain('Quentin'));
+
+  expect(await readStoredQueries()).not.toContain(first.id);
+});
+
 it('removes the stored queries at a sign-out without a connection', async () => {
   const member = await insertMember(server, { displayName: 'Wilhelmina' });
   const { adapters } = await renderApp({ url: '/profile', member });
@@ -55,16 +68,16 @@ it('removes the stored queries at a sign-out without a connection', async () => 
 });
 
 it('shows the profile after a restart without a connection', async () => {
-  const member = await insertMember(server, { displayName: 'Wilhelmina' });
+  const member = await insertMember(server, { displayName: 'Ottoline' });
   await renderApp({ url: '/profile', member });
-  await waitFor(async () => expect(await readStoredQueries()).toContain('Wilhelmina'));
+  await waitFor(async () => expect(await readStoredQueries()).toContain('Ottoline'));
   const adapters = createFakeAdapters();
   adapters.connectivity.setIsOnline(false);
 
   await renderApp({ url: '/profile', member, adapters });
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
-  expect(screen.getByText('Wilhelmina')).toBeOnTheScreen();
+  expect(screen.getByText('Ottoline')).toBeOnTheScreen();
 });
 
 it('offers Moderation only once the role is set', async () => {
