@@ -41,6 +41,9 @@ export async function openApp(page, { url = '/', userId, position, permission } 
   // An edit to the source must not reload the page during a test.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   await page.addInitScript(setup => (globalThis.deviceSetup = setup), { position, permission });
+  // react-native-web's lists mount further rows when idle, which a busy machine never is. Without
+  // this function they use a timer, as on a phone.
+  await page.addInitScript(() => delete globalThis.requestIdleCallback);
   await setSafeAreaInsets(page);
   await page.goto(url, { timeout: 200_000 });
   await page.getByTestId('root-layout').waitFor({ timeout: 60_000 });
