@@ -24,12 +24,12 @@ function mountQuery() {
 
 function startListening(queryClient) {
   const listeners = [];
-  function subscribe(onChange, onError) {
+  function addListener(onChange, onError) {
     const unsubscribe = jest.fn();
     listeners.push({ onChange, onError, unsubscribe });
     return unsubscribe;
   }
-  const stopListening = listenToSource(queryClient, { key: KEY, subscribe }, value =>
+  const stopListening = listenToSource(queryClient, { key: KEY, subscribe: addListener }, value =>
     queryClient.setQueryData(KEY, value)
   );
   return { listeners, stopListening };

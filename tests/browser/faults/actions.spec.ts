@@ -3,7 +3,6 @@ import { expect, test } from '@playwright/test';
 
 import { insertMember } from '@/dev/inserts';
 
-import { GUEST_ACTIONS, MEMBER_ACTIONS, MODERATOR_ACTIONS } from './actions';
 import {
   dropResponse,
   holdListeners,
@@ -14,6 +13,9 @@ import {
   refuseRefreshToken,
   refuseRequest,
 } from './fault-injection';
+import { GUEST_ACTIONS } from './guest-actions';
+import { MEMBER_ACTIONS } from './member-actions';
+import { MODERATOR_ACTIONS } from './moderator-actions';
 import { getButton, getField } from '../support/controls';
 import { navigateTo, openApp, server, setIsOnline, signIn } from '../support/device';
 

@@ -76,7 +76,7 @@ test('a list with several pages follows its listener', async ({ page }) => {
 test('a walk syncs once after an unanswered commit and a lost response', async ({ page }) => {
   const { id } = await insertMember(server);
   const countWalks = async () => (await server.db.collection(`users/${id}/walks`).get()).size;
-  async function reconnect() {
+  async function reconnectDevice() {
     await setIsOnline(page, false);
     await setIsOnline(page, true);
   }
@@ -89,7 +89,7 @@ test('a walk syncs once after an unanswered commit and a lost response', async (
 
   stopIgnoring();
   await interceptEndpoint(page, ':commit', dropResponse, { times: 1 });
-  await reconnect();
+  await reconnectDevice();
 
   await expect.poll(countWalks).toBe(1);
   await page.waitForFunction(() => !Object.keys(localStorage).some(key => key.includes('.queue.')));
